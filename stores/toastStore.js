@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+export const useToastStore = create(() => ({ toast: null }));
+
+/** `tone` is 'success', 'info' or 'error'. */
+export function showToast(tone, message) {
+  useToastStore.setState({ toast: { tone, message } });
+}
+
+export function hideToast() {
+  useToastStore.setState({ toast: null });
+}

@@ -1,0 +1,96 @@
+import { Platform } from 'react-native';
+
+const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
+const ANDROID_DEFAULT_CAPACITY = 6 * 1024 * 1024;
+const IOS_INLINE_LIMIT = 1024;
+
+let appRun = 0;
+let callsInFlight = 0;
+
+/** What is under AsyncStorage's own JavaScript: a disk with each phone's limits and faults. */
+export const disk = {
+  values: new Map(),
+  /** Every operation so far, as `{ type: 'read' | 'list' | 'write' | 'remove', key }`. */
+  log: [],
+  /** Asked before each operation. Returns 'fail', 'kill' or nothing. */
+  fault: () => undefined,
+  wasKilled: false,
+
+  wipe() {
+    disk.kill();
+    disk.values = new Map();
+    disk.log = [];
+    disk.heal();
+  },
+  heal() {
+    disk.fault = () => undefined;
+    disk.wasKilled = false;
+  },
+  /** Calls under way never answer, which stops for good whatever was awaiting them. */
+  kill() {
+    appRun += 1;
+    disk.wasKilled = true;
+  },
+  fail(type, key) {
+    disk.fault = (op) => (op.type === type && (key ?? op.key) === op.key ? 'fail' : undefined);
+  },
+  size: () => [...disk.values].reduce((sum, [key, text]) => sum + key.length + text.length, 0),
+  json: (key) => JSON.parse(disk.values.get(key) ?? 'null'),
+  /** Resolves once the app has stopped using the disk. Works under fake timers too. */
+  async idle() {
+    for (let quietTurns = 0; quietTurns < 100; quietTurns += 1) {
+      if (callsInFlight > 0) quietTurns = 0;
+      await null;
+    }
+  },
+};
+
+// Several keys in one call are separate steps, as on iOS and in a browser.
+async function perform(type, keys, step, answer) {
+  const caller = appRun;
+  const errors = [];
+  callsInFlight += 1;
+  await null;
+  callsInFlight -= 1;
+  for (const key of keys) {
+    if (caller !== appRun) return;
+    const fault = disk.fault({ type, key });
+    if (fault === 'kill') return disk.kill();
+    disk.log.push({ type, key });
+    if (!step(key, fault === 'fail')) errors.push({ message: `Could not ${type} ${key}`, key });
+  }
+  answer(errors.length > 0 ? errors : null);
+}
+
+function canRead(key, fails) {
+  const length = disk.values.get(key)?.length ?? 0;
+  if (fails && Platform.OS === 'ios' && length > IOS_INLINE_LIMIT) disk.values.delete(key);
+  return !fails && !(Platform.OS === 'android' && length > ANDROID_READ_LIMIT);
+}
+
+export const nativeStorage = {
+  multiGet(keys, callback) {
+    const pairs = () => keys.map((key) => [key, disk.values.get(key) ?? null]);
+    perform('read', keys, canRead, (errors) => callback(errors, errors ? undefined : pairs()));
+  },
+  multiSet(pairs, callback) {
+    const texts = new Map(pairs);
+    const write = (key, fails) => {
+      const growth = texts.get(key).length - (disk.values.get(key)?.length ?? -key.length);
+      const isFull = Platform.OS === 'android' && disk.size() + growth > ANDROID_DEFAULT_CAPACITY;
+      return !fails && !isFull && disk.values.set(key, texts.get(key));
+    };
+    perform('write', [...texts.keys()], write, callback);
+  },
+  multiRemove(keys, callback) {
+    const remove = (key, fails) => {
+      if (!fails) disk.values.delete(key);
+      return !fails;
+    };
+    perform('remove', keys, remove, callback);
+  },
+  getAllKeys(callback) {
+    const answer = (errors) => callback(errors?.[0], errors ? undefined : [...disk.values.keys()]);
+    perform('list', [null], (_, fails) => !fails, answer);
+  },
+};

@@ -1,0 +1,18 @@
+import { configureGlobal } from 'fast-check';
+import { NativeModules } from 'react-native';
+import { disk, nativeStorage } from './fakeDisk';
+
+NativeModules.RNCAsyncStorage = nativeStorage;
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Error: 'error' },
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('react-native-safe-area-context', () => {
+  return require('react-native-safe-area-context/jest/mock').default;
+});
+
+configureGlobal({ seed: 11 });
+
+beforeEach(() => disk.wipe());
