@@ -1,0 +1,48 @@
+import { resolve } from 'node:path';
+import { describeFigures, findFaults } from './checkBank.mjs';
+import { InputError } from './faults.mjs';
+import { readBank } from './readBank.mjs';
+import { checkReleased, readReleased, withNewIds, writeReleased } from './released.mjs';
+
+const USAGE = 'Usage: node scripts/check-bank.mjs [--record] [bank.json]';
+
+function parseArguments(args, appBankFile) {
+  const [file = appBankFile, ...extra] = args.filter((arg) => arg !== '--record');
+  if (extra.length || file.startsWith('-')) throw new InputError(USAGE);
+  const isAppBank = resolve(file) === appBankFile;
+  const record = args.includes('--record');
+  if (record && !isAppBank) throw new InputError(`--record applies only to ${appBankFile}`);
+  return { file, isAppBank, record };
+}
+
+function check(args, { appBankFile, releasedFile, standard }) {
+  const { file, isAppBank, record } = parseArguments(args, appBankFile);
+  const bank = readBank(file);
+  const faults = findFaults(bank, standard);
+  const notes = [];
+
+  if (isAppBank) {
+    const before = readReleased(releasedFile);
+    const released = record ? withNewIds(before, bank) : before;
+    faults.push(...checkReleased(bank, released));
+    // A record is permanent, so a bank that still needs mending gets none.
+    if (record && faults.length === 0) {
+      writeReleased(releasedFile, released);
+      notes.push(`New ids recorded: ${Object.keys(released).length - Object.keys(before).length}`);
+    }
+  }
+
+  if (faults.length === 0) return { passed: true, lines: [...describeFigures(bank), ...notes] };
+  const summary = `Faults: ${faults.length}${record ? '. Nothing was recorded.' : ''}`;
+  return { passed: false, lines: [...faults, summary] };
+}
+
+/** Returns whether the bank passed, and the lines to print. */
+export function runCommand(args, settings) {
+  try {
+    return check(args, settings);
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    return { passed: false, lines: [error.message] };
+  }
+}
