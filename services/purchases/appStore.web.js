@@ -1,0 +1,3 @@
+import { unavailableStore } from './unavailableStore';
+
+export const openAppStore = () => unavailableStore;
