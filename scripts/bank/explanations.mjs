@@ -1,6 +1,6 @@
 import { eachQuestion } from './faults.mjs';
 import { ORDINALS } from './forms.mjs';
-import { naughtyPhrasesIn } from './lexicon.mjs';
+import { baseFormOf, naughtyPhrasesIn } from './lexicon.mjs';
 import { answerOf, combinedWordOf, correctionOf, wordsIn } from './questions.mjs';
 
 const MAX_LENGTH = 300;
@@ -32,7 +32,8 @@ export const checkExplanations = eachQuestion((question) => {
   const { explanation } = question;
   if (!explanation?.trim()) return ['has no explanation'];
   const { length } = explanation;
-  const named = wordsIn(explanation);
+  // "A stone sinks" names sink.
+  const named = wordsIn(explanation).flatMap((word) => [word, baseFormOf(word)]);
   const references = POSITION_REFERENCES.flatMap(
     (pattern) => explanation.match(pattern)?.[0] ?? [],
   );

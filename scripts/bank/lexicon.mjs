@@ -40,8 +40,8 @@ export function naughtyPhrasesIn(text) {
 /** A cuss rating of 0 is mostly harmless words. */
 export const isProfane = (word) => cuss[word] >= 1 || naughtyPhrases.includes(word);
 
-/** The shortest lemma, so that doubtful forms merge and the count errs low. */
-export const baseFormOf = (word) =>
-  [lemmatizer.noun(word), lemmatizer.verb(word), lemmatizer.adjective(word)].sort(
-    (a, b) => a.length - b.length,
-  )[0];
+/** A word that could be a form of another is taken to be one, so that the count errs low. */
+export function baseFormOf(word) {
+  const lemmas = [lemmatizer.noun(word), lemmatizer.verb(word), lemmatizer.adjective(word)];
+  return lemmas.filter((lemma) => lemma !== word).sort((a, b) => a.length - b.length)[0] ?? word;
+}

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod/v3';
 import { InputError } from './faults.mjs';
+import { TOPIC_IDS } from './forms.mjs';
 
 const text = z.string().trim().min(1);
 
@@ -9,7 +10,7 @@ const bankShape = z.object({
     z.object({
       id: text,
       title: text,
-      order: z.number().int(),
+      order: z.number().int().min(1).max(TOPIC_IDS.length),
       freeInLite: z.boolean(),
       instructions: text,
     }),

@@ -52,10 +52,8 @@ export function areSynonyms(word, other) {
   return overlap(nearMeanings, meaningsOf(other));
 }
 
-const oppositesOf = (word) =>
-  meaningsOf(word)
-    .flatMap(headsOf)
-    .flatMap((head) => follow(head, ANTONYM));
-
-export const areAntonyms = (word, other) =>
-  overlap(oppositesOf(word), meaningsOf(other)) || overlap(oppositesOf(other), meaningsOf(word));
+export function areAntonyms(word, other) {
+  const [heads, otherHeads] = [word, other].map((each) => meaningsOf(each).flatMap(headsOf));
+  const opposites = heads.flatMap((head) => follow(head, ANTONYM));
+  return overlap(opposites, otherHeads);
+}

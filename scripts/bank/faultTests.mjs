@@ -1,0 +1,21 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { findFaults } from './checkBank.mjs';
+import { SAMPLE_STANDARD } from './sampleBank.mjs';
+
+/** Both run every check, so that a check left out of the full run fails its own tests. */
+export function testFinds(name, bank, expectedFault, standard = {}) {
+  test(`finds ${name}`, () => {
+    const faults = findFaults(bank, { ...SAMPLE_STANDARD, ...standard });
+    assert.ok(
+      faults.includes(expectedFault),
+      `Expected\n  ${expectedFault}\nbut found\n  ${faults.join('\n  ') || 'no fault'}`,
+    );
+  });
+}
+
+export function testAccepts(name, bank, standard = {}) {
+  test(`accepts ${name}`, () => {
+    assert.deepEqual(findFaults(bank, { ...SAMPLE_STANDARD, ...standard }), []);
+  });
+}
