@@ -1,0 +1,101 @@
+import { billing } from '../testing/fakeBilling';
+import { disk } from '../testing/fakeDisk';
+import { app } from '../testing/unlockApp';
+import { buy, restore } from './unlockStore';
+
+const BUILDS = {
+  'phone release': { hasBilling: true },
+  'phone development': { hasBilling: true, isDev: true },
+  'development without billing': { isDev: true },
+  demo: { testStoreFlag: '1' },
+  'phone demo': { hasBilling: true, testStoreFlag: '1' },
+  'release without billing': {},
+};
+
+async function launch(build) {
+  const { hasBilling, isDev = false, testStoreFlag = '' } = BUILDS[build];
+  globalThis.__DEV__ = isDev;
+  process.env.EXPO_PUBLIC_TEST_STORE = testStoreFlag;
+  if (hasBilling) billing.install();
+  else billing.uninstall();
+  await app.launchToUnlockScreen();
+}
+
+beforeEach(app.install);
+
+test.each([
+  ['phone release', '£3.49', null],
+  ['phone development', '£3.49', null],
+  ['development without billing', '£2.99', 'Test store: no money is charged'],
+  ['demo', '£2.99', 'Test store: no money is charged'],
+  ['phone demo', '£2.99', 'Test store: no money is charged'],
+  ['release without billing', null, null],
+])('%s has the price %s', async (build, price, storeNote) => {
+  await launch(build);
+  expect(app.state()).toMatchObject({ price, storeNote });
+});
+
+test.each([buy, restore])('a release without billing refuses %p', async (tap) => {
+  await launch('release without billing');
+  await tap();
+  expect(app.state()).toMatchObject({ fullUnlocked: false, notice: 'unavailable' });
+});
+
+test.each([
+  ['demo', true],
+  ['phone release', false],
+  ['phone development', false],
+  ['release without billing', false],
+])('whether a test purchase unlocks %s: %s', async (build, fullUnlocked) => {
+  await launch('demo');
+  await buy();
+  await launch(build);
+  expect(app.state().fullUnlocked).toBe(fullUnlocked);
+});
+
+test.each(Object.keys(BUILDS))('a real purchase unlocks %s from the cache', async (build) => {
+  await launch('phone release');
+  await buy();
+  await launch(build);
+  expect(app.state().fullUnlocked).toBe(true);
+});
+
+describe('the test store in a browser', () => {
+  let events;
+  async function visit(search) {
+    events = new EventTarget();
+    window.location = { search };
+    window.addEventListener = events.addEventListener.bind(events);
+    await launch('demo');
+  }
+
+  test.each([
+    ['', buy, { fullUnlocked: true }],
+    ['', restore, { fullUnlocked: false, notice: 'nothing-found' }],
+    ['?store=cancelled', buy, { fullUnlocked: false, notice: null }],
+    ['?store=error', buy, { priceStatus: 'unavailable', notice: 'unavailable' }],
+    ['?store=error', restore, { fullUnlocked: false, notice: 'unavailable' }],
+    ['?store=owned', restore, { fullUnlocked: true }],
+  ])('"%s" and %p', async (search, tap, expected) => {
+    await visit(search);
+    expect(app.state().fullUnlocked).toBe(false);
+    await tap();
+    expect(app.state()).toMatchObject(expected);
+  });
+
+  test('"?store=pending" waits for the approval event', async () => {
+    await visit('?store=pending');
+    await buy();
+    expect(app.state()).toMatchObject({ fullUnlocked: false, notice: 'pending' });
+    events.dispatchEvent(new Event('test-store-approve'));
+    expect(app.state()).toMatchObject({ fullUnlocked: true, notice: null });
+  });
+
+  test('does not turn a real purchase into a test one', async () => {
+    await launch('phone release');
+    await buy();
+    await visit('?store=owned');
+    await restore();
+    expect(disk.json('entitlement').grantedBy).toBe('app-store');
+  });
+});

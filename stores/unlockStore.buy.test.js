@@ -1,0 +1,156 @@
+import { billing } from '../testing/fakeBilling';
+import { disk } from '../testing/fakeDisk';
+import { app, FINISH_CALL } from '../testing/unlockApp';
+import { buy, clearNotice, loadPrice } from './unlockStore';
+
+const UNLOCKED = 'success: All topics unlocked';
+const lockedQuietly = { fullUnlocked: false, busy: null, notice: null };
+
+beforeEach(async () => {
+  app.install();
+  await app.launchToUnlockScreen();
+});
+
+async function openPaymentSheet() {
+  billing.sheetAnswer = null;
+  buy();
+  await app.wait();
+}
+
+test('a purchase unlocks, and is on the disk before it is finished', async () => {
+  jest.setSystemTime(new Date('2027-01-06T10:00:00Z'));
+  const savedWhenFinished = [];
+  billing.onFinish = () => savedWhenFinished.push(disk.json('entitlement'));
+  expect(app.state()).toMatchObject({ price: '£3.49', priceStatus: 'ready', storeNote: null });
+
+  await buy();
+  expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notice: null });
+  expect(savedWhenFinished[0]).toMatchObject({
+    fullUnlocked: true,
+    productId: 'unlock_all_topics',
+    purchasedAt: '2027-01-06T10:00:00.000Z',
+    lastVerifiedAt: '2027-01-06T10:00:00.000Z',
+    grantedBy: 'app-store',
+  });
+  expect(billing.transactions).toMatchObject([{ isFinished: true }]);
+});
+
+test('success that arrives twice gives one toast', async () => {
+  await buy();
+  billing.announce(billing.transactions[0]);
+  await app.foreground();
+  expect(app.toasts).toEqual([UNLOCKED]);
+});
+
+test('double-tapping Buy buys once', async () => {
+  await Promise.all([buy(), buy()]);
+  await buy();
+  expect(billing.count('requestPurchase')).toBe(1);
+});
+
+test('cancelling changes nothing and says nothing', async () => {
+  billing.sheetAnswer = 'cancel';
+  await buy();
+  expect(app.state()).toMatchObject(lockedQuietly);
+  expect(app.toasts).toEqual([]);
+  expect(disk.values.size).toBe(0);
+});
+
+test('a cancellation that comes only as an event ends the purchase', async () => {
+  await openPaymentSheet();
+  billing.emit('purchase-error', { code: 'user-cancelled' });
+  await app.wait();
+  expect(app.state()).toMatchObject(lockedQuietly);
+});
+
+test.each(['already-owned', 'duplicate-purchase', 'network-error'])(
+  'an owner whose Buy ends in %s is unlocked',
+  async (code) => {
+    billing.own();
+    billing.sheetAnswer = code;
+    await buy();
+    expect(app.state().fullUnlocked).toBe(true);
+    expect(app.toasts).toEqual([UNLOCKED]);
+  },
+);
+
+test.each([
+  ['a failure', { faults: { requestPurchase: 'fail' } }],
+  ['an empty result', { faults: { requestPurchase: 'empty' } }],
+  ['a false "already owned"', { sheetAnswer: 'already-owned' }],
+])('%s says that the store is unavailable', async (_, settings) => {
+  Object.assign(billing, settings);
+  await buy();
+  expect(app.state()).toMatchObject({ ...lockedQuietly, notice: 'unavailable' });
+  clearNotice();
+  expect(app.state().notice).toBeNull();
+});
+
+test('a failed price fetch does not end a purchase under way', async () => {
+  await openPaymentSheet();
+  billing.faults.fetchProducts = 'fail';
+  await loadPrice();
+  expect(app.state()).toMatchObject({ busy: 'buying', notice: null });
+});
+
+test('the toast comes even when the foreground check sees the purchase first', async () => {
+  await openPaymentSheet();
+  billing.own();
+  await app.foreground();
+  billing.answerSheet('network-error');
+  await app.wait();
+  expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notice: null });
+  expect(app.toasts).toEqual([UNLOCKED]);
+});
+
+test('a parent who is slow in the payment sheet is never told that it failed', async () => {
+  await openPaymentSheet();
+  await app.wait(10 * 60_000);
+  expect(app.state()).toMatchObject(lockedQuietly);
+  billing.answerSheet('pay');
+  await app.wait();
+  expect(app.toasts).toEqual([UNLOCKED]);
+});
+
+describe('a purchase that needs approval', () => {
+  beforeEach(async () => {
+    billing.sheetAnswer = 'ask';
+    await buy();
+  });
+
+  test('stays locked and unfinished, though it comes through the success listener', async () => {
+    billing.announce(billing.transactions[0]);
+    await app.foreground();
+    clearNotice();
+    expect(app.state()).toMatchObject({ ...lockedQuietly, notice: 'pending' });
+    expect(billing.count(FINISH_CALL)).toBe(0);
+    expect(app.toasts).toEqual([]);
+  });
+
+  test.each([
+    ['an event', () => {}],
+    ['the next foreground', billing.dropConnection],
+  ])('unlocks with one toast when %s brings the approval', async (_, beforeApproval) => {
+    beforeApproval();
+    billing.approve();
+    await app.foreground();
+    expect(app.state()).toMatchObject({ fullUnlocked: true, notice: null });
+    expect(app.toasts).toEqual([UNLOCKED]);
+  });
+
+  test('can be bought again after it is declined with no event', async () => {
+    billing.decline();
+    billing.sheetAnswer = 'pay';
+    await buy();
+    expect(app.state()).toMatchObject({ fullUnlocked: true, notice: null });
+  });
+
+  test('unlocks and is acknowledged when approved while the app is closed', async () => {
+    app.kill();
+    billing.approve();
+    await app.launch();
+    expect(app.state().fullUnlocked).toBe(true);
+    expect(billing.transactions).toMatchObject([{ isFinished: true }]);
+    expect(app.toasts).toEqual([]);
+  });
+});

@@ -1,0 +1,182 @@
+import { Platform } from 'react-native';
+import { PRODUCT_ID } from '../services/purchases/product';
+
+const isIos = Platform.OS === 'ios';
+const never = () => new Promise(() => {});
+
+let appRun = 0;
+// Never reused, because expo-iap remembers the ids it has delivered for as long as it is loaded.
+let lastTransactionId = 1000;
+let listeners = [];
+let isConnected = false;
+let openSheet = null;
+
+/** What is under expo-iap's own JavaScript: a store account, its payment sheet and its faults. */
+export const billing = {
+  /** Gives the app a billing module with an empty account. Call it before `loadUnlock`. */
+  install() {
+    billing.kill();
+    Object.assign(billing, {
+      /** Null for a product that the store does not know. */
+      price: '£3.49',
+      /** 'pay', 'ask' (for approval), 'cancel', an error code, or null to leave the sheet open. */
+      sheetAnswer: 'pay',
+      /** By native call: 'fail' or 'hang', and 'empty' for a listing. */
+      faults: {},
+      isRestricted: false,
+      /** As `{ id, productId, state: 'pending' | 'purchased' | 'refunded', isFinished }`. */
+      transactions: [],
+      /** The name of every native call so far. */
+      calls: [],
+      onFinish: () => {},
+    });
+    globalThis.expo.modules.ExpoIap = nativeBilling;
+  },
+  uninstall() {
+    delete globalThis.expo.modules.ExpoIap;
+  },
+  /** The app dies: calls under way never answer and events go unheard. The account stays. */
+  kill() {
+    appRun += 1;
+    listeners = [];
+    isConnected = false;
+    openSheet = null;
+  },
+  dropConnection() {
+    isConnected = false;
+  },
+  answerSheet(answer) {
+    openSheet?.(answer);
+    openSheet = null;
+  },
+  /** Bought earlier or on another device, so no event is sent. */
+  own(productId = PRODUCT_ID) {
+    addTransaction('purchased', productId).isFinished = true;
+  },
+  approve: () => move('pending', 'purchased').forEach(billing.announce),
+  decline() {
+    billing.transactions = billing.transactions.filter(({ state }) => state !== 'pending');
+  },
+  refund: () => void move('purchased', 'refunded'),
+  announce: (transaction) => billing.emit('purchase-updated', toPurchase(transaction)),
+  emit(event, payload) {
+    if (!isConnected) return;
+    listeners.filter((each) => each.event === event).forEach((each) => each.listener(payload));
+  },
+  count: (call) => billing.calls.filter((name) => name === call).length,
+};
+
+const inState = (...states) => billing.transactions.filter(({ state }) => states.includes(state));
+
+const move = (from, state) => inState(from).map((each) => Object.assign(each, { state }));
+
+function addTransaction(state, productId) {
+  lastTransactionId += 1;
+  const transaction = { id: String(lastTransactionId), productId, state, isFinished: false };
+  billing.transactions.push(transaction);
+  return transaction;
+}
+
+function toPurchase({ id, productId, state, isFinished }) {
+  const shared = { id, productId, transactionDate: 1.8e12, quantity: 1, isAutoRenewing: false };
+  const purchaseState = state === 'pending' ? 'pending' : 'purchased';
+  const revocationDateIOS = state === 'refunded' ? 1.9e12 : undefined;
+  const own = isIos
+    ? { store: 'apple', transactionId: id, revocationDateIOS }
+    : { store: 'google', purchaseToken: `token-${id}`, isAcknowledgedAndroid: isFinished };
+  return { ...shared, purchaseState, ...own };
+}
+
+function failure(code, { broadcast }) {
+  const details = { code, message: code, platform: Platform.OS };
+  if (broadcast) billing.emit('purchase-error', details);
+  return Object.assign(new Error(`OPENIAP_ERROR_JSON:${JSON.stringify(details)}`), { code });
+}
+
+function sell(productId, answer) {
+  const refuse = (code) => Promise.reject(failure(code, { broadcast: true }));
+  if (answer === 'cancel') return refuse('user-cancelled');
+  if (answer !== 'pay' && answer !== 'ask') return refuse(answer);
+  if (inState('purchased').some((each) => each.productId === productId)) {
+    return refuse('already-owned');
+  }
+  billing.decline();
+  const transaction = addTransaction(answer === 'pay' ? 'purchased' : 'pending', productId);
+  if (isIos && answer === 'ask') return refuse('deferred-payment');
+  billing.announce(transaction);
+  return isIos ? toPurchase(transaction) : [toPurchase(transaction)];
+}
+
+async function requestPurchase(args) {
+  const productId = isIos ? args.request.apple.sku : args.skus[0];
+  const answer = billing.sheetAnswer ?? (await new Promise((resolve) => (openSheet = resolve)));
+  return sell(productId, answer);
+}
+
+function listProducts(skus) {
+  const product = (id, displayPrice) => ({ id, platform: Platform.OS, displayPrice });
+  return skus.flatMap((id) => {
+    if (id === PRODUCT_ID && billing.price) return [product(id, billing.price)];
+    return isIos ? [] : [product(id, '')];
+  });
+}
+
+function finish(id) {
+  billing.onFinish();
+  billing.transactions.find((transaction) => transaction.id === id).isFinished = true;
+  return true;
+}
+
+const sharedCalls = {
+  initConnection() {
+    isConnected = !billing.isRestricted;
+    if (isConnected || isIos) return isConnected;
+    throw failure('init-connection', { broadcast: false });
+  },
+  requestPurchase,
+};
+const iosCalls = {
+  fetchProducts: ({ skus }) => listProducts(skus),
+  getAvailableItems: () => inState('purchased').map(toPurchase),
+  getAllTransactionsIOS: () => inState('purchased', 'refunded').map(toPurchase),
+  syncIOS: () => true,
+  finishTransaction: ({ id }) => finish(id),
+};
+const androidCalls = {
+  fetchProducts: (type, skus) => listProducts(skus),
+  getAvailableItems: () => inState('purchased', 'pending').map(toPurchase),
+  acknowledgePurchaseAndroid: (token) => finish(token.replace('token-', '')),
+};
+
+function perform(name, call, args) {
+  const fault = billing.faults[name];
+  if (fault === 'hang') return never();
+  if (name !== 'initConnection' && !isConnected) throw failure('not-prepared', {});
+  if (fault === 'empty') return [];
+  if (fault !== 'fail') return call(...args);
+  // The library reports success whatever Google Play answered.
+  if (name === 'acknowledgePurchaseAndroid') return { responseCode: 0 };
+  throw failure('network-error', { broadcast: isIos || name === 'requestPurchase' });
+}
+
+function acrossTheBridge([name, call]) {
+  async function nativeCall(...args) {
+    const caller = appRun;
+    const ifAlive = (step) => (caller === appRun ? step() : never());
+    billing.calls.push(name);
+    const answer = Promise.resolve().then(() => ifAlive(() => perform(name, call, args)));
+    await answer.catch(() => {});
+    return ifAlive(() => answer);
+  }
+  return [name, nativeCall];
+}
+
+const calls = { ...sharedCalls, ...(isIos ? iosCalls : androidCalls) };
+const nativeBilling = {
+  ...Object.fromEntries(Object.entries(calls).map(acrossTheBridge)),
+  addListener(event, listener) {
+    const entry = { event, listener };
+    listeners.push(entry);
+    return { remove: () => (listeners = listeners.filter((each) => each !== entry)) };
+  },
+};

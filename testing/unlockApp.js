@@ -1,0 +1,56 @@
+import { AppState, Platform } from 'react-native';
+import { useToastStore } from '../stores/toastStore';
+import { loadPrice, loadUnlock, useUnlockStore, watchPurchases } from '../stores/unlockStore';
+import { billing } from './fakeBilling';
+import { disk } from './fakeDisk';
+
+export const FINISH_CALL =
+  Platform.OS === 'ios' ? 'finishTransaction' : 'acknowledgePurchaseAndroid';
+
+const appStateListeners = new Set();
+
+/** The unlock's side of the app, without screens, on a fake phone with a fake clock. */
+export const app = {
+  /** Every toast so far, as 'tone: message'. */
+  toasts: [],
+  state: useUnlockStore.getState,
+
+  install() {
+    jest.useFakeTimers();
+    AppState.addEventListener.mockImplementation((_, listener) => {
+      appStateListeners.add(listener);
+      return { remove: () => appStateListeners.delete(listener) };
+    });
+    app.kill();
+    disk.wipe();
+    billing.install();
+    app.toasts = [];
+  },
+  kill() {
+    disk.kill();
+    billing.kill();
+    jest.clearAllTimers();
+    appStateListeners.clear();
+  },
+  /** Kills any earlier run, and resolves to the function that stops watching. */
+  async launch() {
+    app.kill();
+    await loadUnlock();
+    const stopWatching = watchPurchases();
+    await app.wait();
+    return stopWatching;
+  },
+  async launchToUnlockScreen() {
+    await app.launch();
+    await loadPrice();
+  },
+  async foreground() {
+    for (const state of ['background', 'active']) {
+      appStateListeners.forEach((listener) => listener(state));
+    }
+    await app.wait();
+  },
+  wait: (ms = 0) => jest.advanceTimersByTimeAsync(ms),
+};
+
+useToastStore.subscribe(({ toast }) => toast && app.toasts.push(`${toast.tone}: ${toast.message}`));
