@@ -1,3 +1,4 @@
+import { PRODUCT_ID } from '../services/purchases/product';
 import { billing } from '../testing/fakeBilling';
 import { disk } from '../testing/fakeDisk';
 import { app, FINISH_CALL } from '../testing/unlockApp';
@@ -27,7 +28,7 @@ test('a purchase unlocks, and is on the disk before it is finished', async () =>
   expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notice: null });
   expect(savedWhenFinished[0]).toMatchObject({
     fullUnlocked: true,
-    productId: 'unlock_all_topics',
+    productId: PRODUCT_ID,
     purchasedAt: '2027-01-06T10:00:00.000Z',
     lastVerifiedAt: '2027-01-06T10:00:00.000Z',
     grantedBy: 'app-store',
@@ -61,6 +62,13 @@ test('a cancellation that comes only as an event ends the purchase', async () =>
   billing.emit('purchase-error', { code: 'user-cancelled' });
   await app.wait();
   expect(app.state()).toMatchObject(lockedQuietly);
+});
+
+test('a pending purchase that comes only as an event frees the buttons', async () => {
+  await openPaymentSheet();
+  billing.announce({ id: 'waiting', productId: PRODUCT_ID, state: 'pending' });
+  await app.wait();
+  expect(app.state()).toMatchObject({ ...lockedQuietly, notice: 'pending' });
 });
 
 test.each(['already-owned', 'duplicate-purchase', 'network-error'])(
