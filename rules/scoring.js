@@ -1,0 +1,22 @@
+export function outcomeOf({ chosenIndex, isCorrect }) {
+  if (chosenIndex === null) return 'skipped';
+  return isCorrect ? 'correct' : 'incorrect';
+}
+
+export function summarise(answers) {
+  const summary = { correct: 0, incorrect: 0, skipped: 0, total: answers.length, timeMs: 0 };
+  for (const answer of answers) {
+    summary[outcomeOf(answer)] += 1;
+    summary.timeMs += answer.timeMs;
+  }
+  return summary;
+}
+
+/** Where the wrong and skipped answers are, in the order that the test had. */
+export function mistakePositions(answers) {
+  return answers.flatMap((answer, position) => (answer.isCorrect ? [] : [position]));
+}
+
+export function mockResultOf({ id, finishedAt, answers }) {
+  return { id, takenAt: finishedAt, score: summarise(answers).correct };
+}
