@@ -17,6 +17,6 @@ export function openEntitlement() {
   const vault = openVault();
   return {
     read: () => vault.enqueue(() => vault.read(KEY, schema)),
-    save: (entitlement) => vault.enqueue(() => vault.write(KEY, schema, entitlement)),
+    save: (entitlement) => vault.enqueue(() => vault.write(KEY, entitlement)),
   };
 }

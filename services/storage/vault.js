@@ -17,12 +17,13 @@ function parseJson(text) {
 
 /** Versioned JSON over AsyncStorage that never writes over a value it could not read. */
 export function openVault() {
-  const unreadable = new Set();
+  /** The schema of each key whose last read failed. */
+  const unreadable = new Map();
   let queue = Promise.resolve();
 
   async function read(key, schema) {
     const failedBefore = unreadable.has(key);
-    unreadable.add(key);
+    unreadable.set(key, schema);
     const text = await AsyncStorage.getItem(key).catch((cause) => {
       throw new ReadError(`Could not read ${key}`, { cause });
     });
@@ -54,8 +55,8 @@ export function openVault() {
     /** Resolves to null for an empty key, and for corrupt text once that is moved aside. */
     read,
 
-    async write(key, schema, body) {
-      if (unreadable.has(key)) await read(key, schema);
+    async write(key, body) {
+      if (unreadable.has(key)) await read(key, unreadable.get(key));
       await AsyncStorage.setItem(key, JSON.stringify({ v: FORMAT_VERSION, ...body }));
     },
 
@@ -69,7 +70,7 @@ export function openVault() {
       const listed = await AsyncStorage.getAllKeys().catch((cause) => {
         throw new ReadError('Could not list the stored keys', { cause });
       });
-      return [...new Set([...listed, ...unreadable])];
+      return [...new Set([...listed, ...unreadable.keys()])];
     },
   };
 }
