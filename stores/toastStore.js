@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export const useToastStore = create(() => ({ toast: null }));
 
-/** `tone` is 'success', 'info' or 'error'. */
+/** `tone` is 'success' or 'error'. */
 export function showToast(tone, message) {
   useToastStore.setState({ toast: { tone, message } });
 }
