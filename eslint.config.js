@@ -3,6 +3,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 const MAY_IMPORT = {
+  navigation: ['screens', 'components', 'stores', 'theme'],
   screens: ['components', 'stores', 'theme', 'rules'],
   components: ['theme', 'rules'],
   stores: ['services', 'rules'],

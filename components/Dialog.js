@@ -1,0 +1,59 @@
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { themedStyles } from '../theme/theme';
+import { AppText, Heading } from './AppText';
+import { Button, ButtonRow } from './Button';
+
+/** `cancel` and `confirm` are Button props. Back and Escape cancel, unless `onEscape` is given. */
+export function Dialog({ title, message, cancel, confirm, onEscape = cancel.onPress, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onEscape}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          style={{ marginTop: top, marginBottom: bottom }}
+          contentContainerStyle={styles.centre}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View style={styles.sheet}>
+            {/* Takes the first focus in a browser, so that a stray Enter presses nothing. */}
+            <Heading variant="prompt" tone="text" tabIndex={-1} style={styles.title}>
+              {title}
+            </Heading>
+            <AppText tone="secondary">{message}</AppText>
+            {children}
+            <ButtonRow>
+              <Button testID="dialog-cancel" kind="outline" {...cancel} />
+              <Button testID="dialog-confirm" {...confirm} />
+            </ButtonRow>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.edge },
+  title: { outlineWidth: 0, outlineStyle: 'solid' },
+  sheet: {
+    width: '100%',
+    maxWidth: 380,
+    padding: 22,
+    gap: SPACE.gap,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

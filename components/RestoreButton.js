@@ -1,0 +1,12 @@
+import { Button } from './Button';
+
+export function RestoreButton({ busy, onPress }) {
+  return (
+    <Button
+      label={busy === 'restoring' ? 'Restoring…' : 'Restore purchase'}
+      kind="outline"
+      disabled={Boolean(busy)}
+      onPress={onPress}
+    />
+  );
+}
