@@ -1,0 +1,66 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AdultGate } from './components/AdultGate';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { Toast } from './components/Toast';
+import { Navigator } from './navigation/Navigator';
+import { allowRequest, answerGate, closeGate, useGateStore } from './stores/gateStore';
+import { retryFailedSave } from './stores/historyStore';
+import { launch } from './stores/launch';
+import { interrupt, useQuizStore } from './stores/quizStore';
+import { hideToast, useToastStore } from './stores/toastStore';
+import { watchPurchases } from './stores/unlockStore';
+import { ThemeProvider } from './theme/theme';
+
+function AppGate() {
+  const { gate, request, hasPassed } = useGateStore();
+  if (!request) return null;
+  return (
+    <AdultGate
+      gate={gate}
+      confirmation={hasPassed && request.confirmation}
+      onAnswer={answerGate}
+      onConfirm={allowRequest}
+      onCancel={closeGate}
+    />
+  );
+}
+
+/** Good news waits until the test is over. */
+function AppToast() {
+  const { toast } = useToastStore();
+  const isInTest = useQuizStore(({ phase }) => phase === 'running');
+  return <Toast toast={isInTest && toast?.tone === 'success' ? null : toast} onDone={hideToast} />;
+}
+
+function LaunchedApp() {
+  useEffect(() => watchPurchases(), []);
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', retryFailedSave);
+    return () => listener.remove();
+  }, []);
+  return (
+    <ErrorBoundary onGoHome={interrupt}>
+      <Navigator />
+      <AppGate />
+      <AppToast />
+    </ErrorBoundary>
+  );
+}
+
+export default function App() {
+  const [isLaunched, setLaunched] = useState(false);
+  useEffect(() => {
+    launch().then(() => setLaunched(true));
+  }, []);
+  return (
+    <ThemeProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        {isLaunched && <LaunchedApp />}
+      </SafeAreaProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,77 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { HeaderBar } from '../../components/HeaderBar';
+import { Icon } from '../../components/Icon';
+import { Page, PageScroll } from '../../components/Page';
+import { PurchaseNotice } from '../../components/PurchaseNotice';
+import { RestoreButton } from '../../components/RestoreButton';
+import { lockedTopics } from '../../rules/locks';
+import { useBankStore } from '../../stores/bankStore';
+import { buy, clearNotice, loadPrice, restore, useUnlockStore } from '../../stores/unlockStore';
+import { WRAPPING_ROW } from '../../theme/metrics';
+import { PriceCard } from './PriceCard';
+
+function renderTopic(topic, style) {
+  return (
+    <View key={topic.id} accessible style={style}>
+      <Icon name="lock-closed" size={18} />
+      <View style={styles.words}>
+        <AppText variant="label">{topic.title}</AppText>
+        <AppText
+          variant="caption"
+          tone="secondary"
+        >{`${topic.questions.length} questions`}</AppText>
+      </View>
+    </View>
+  );
+}
+
+function askForPrice() {
+  clearNotice();
+  loadPrice();
+}
+
+export function UnlockScreen({ navigation }) {
+  const { topics } = useBankStore();
+  const { fullUnlocked, price, priceStatus, storeNote, busy, notice } = useUnlockStore();
+  useEffect(askForPrice, []);
+  useEffect(() => {
+    if (fullUnlocked) navigation.popToTop();
+  }, [fullUnlocked, navigation]);
+
+  return (
+    <Page
+      header={
+        <HeaderBar title="Unlock all topics" subtitle="For parents" onBack={navigation.goBack} />
+      }
+      footer={
+        <>
+          <PurchaseNotice
+            notice={notice ?? (priceStatus === 'unavailable' ? 'unavailable' : null)}
+          />
+          <Button
+            label={busy === 'buying' ? 'Buying…' : 'Buy'}
+            disabled={Boolean(busy) || priceStatus === 'loading'}
+            onPress={buy}
+          />
+          <RestoreButton busy={busy} onPress={restore} />
+        </>
+      }
+    >
+      <PageScroll tabIndex={0}>
+        <PriceCard
+          price={price}
+          priceStatus={priceStatus}
+          storeNote={storeNote}
+          onRetry={askForPrice}
+        />
+        <ListCard items={lockedTopics(topics, false)} renderRow={renderTopic} />
+      </PageScroll>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ words: { ...WRAPPING_ROW, flex: 1 } });
