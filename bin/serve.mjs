@@ -1,0 +1,25 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { serveBuild } from './staticServer.mjs';
+
+// A browser keeps progress for each address, so the port is fixed and never picked for you.
+const DEFAULT_PORT = '8411';
+const USAGE = `Usage: vocabulary-quiz-study [--port <number>]   (default ${DEFAULT_PORT})`;
+
+try {
+  const { port, help } = parseArgs({
+    options: { port: { type: 'string', default: DEFAULT_PORT }, help: { type: 'boolean' } },
+  }).values;
+  if (help) {
+    console.log(USAGE);
+  } else {
+    if (!/^\s*\d+\s*$/.test(port) || Number(port) > 65535) {
+      throw new Error(`The port must be a number from 0 to 65535, not "${port}"`);
+    }
+    const { url } = await serveBuild('dist', Number(port));
+    console.log(`Vocabulary Quiz Study is at ${url}`);
+  }
+} catch (error) {
+  console.error(`${error.message}\n${USAGE}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,3 @@
+import { expo } from './expo.mjs';
+
+expo(['start', ...process.argv.slice(2)]);
