@@ -14,11 +14,6 @@ export const PAID = JSON.stringify({
   grantedBy: 'app-store',
 });
 
-export function seededRandom(seed) {
-  let state = seed;
-  return () => (state = (state * 48271) % 2147483647) / 2147483647;
-}
-
 /** A session of the given questions, before or after `answers` are added to it. */
 export function sessionOf(questions, answers = [], day = 0) {
   const isMock = questions.some(({ topicId }) => topicId !== questions[0].topicId);

@@ -4,6 +4,8 @@ const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 const ANDROID_DEFAULT_CAPACITY = 6 * 1024 * 1024;
 const IOS_INLINE_LIMIT = 1024;
 
+const isChange = (type) => type === 'write' || type === 'remove';
+
 let appRun = 0;
 let callsInFlight = 0;
 
@@ -34,6 +36,12 @@ export const disk = {
   fail(type, key) {
     disk.fault = (op) => (op.type === type && (key ?? op.key) === op.key ? 'fail' : undefined);
   },
+  /** Lets that many more writes or removals through, then makes the next one a 'kill' or 'fail'. */
+  breakAfterChanges(allowed, fault) {
+    let changes = 0;
+    disk.fault = ({ type }) => (isChange(type) && changes++ === allowed ? fault : undefined);
+  },
+  changedKeys: () => disk.log.filter(({ type }) => isChange(type)).map(({ key }) => key),
   size: () => [...disk.values].reduce((sum, [key, text]) => sum + key.length + text.length, 0),
   json: (key) => JSON.parse(disk.values.get(key) ?? 'null'),
   /** Resolves once the app has stopped using the disk. Works under fake timers too. */

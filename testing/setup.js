@@ -1,6 +1,7 @@
 import { configureGlobal } from 'fast-check';
 import { NativeModules } from 'react-native';
 import { disk, nativeStorage } from './fakeDisk';
+import { seededRandom } from './seededRandom.cjs';
 
 NativeModules.RNCAsyncStorage = nativeStorage;
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -15,4 +16,7 @@ jest.mock('react-native-safe-area-context', () => {
 
 configureGlobal({ seed: 11 });
 
-beforeEach(() => disk.wipe());
+beforeEach(() => {
+  disk.wipe();
+  Math.random = seededRandom(11);
+});

@@ -4,7 +4,7 @@ import { LinkCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Page, PageScroll } from '../../components/Page';
 import { lockedTopics } from '../../rules/locks';
-import { countStatuses } from '../../rules/progress';
+
 import { MOCK_LENGTH } from '../../rules/selection';
 import { useBankStore } from '../../stores/bankStore';
 import { askAdult } from '../../stores/gateStore';
@@ -15,7 +15,7 @@ import { TopicCard } from './TopicCard';
 
 export function HomeScreen({ navigation }) {
   const { topics } = useBankStore();
-  const progress = useHistoryStore((state) => state.progress);
+
   const lastScore = useHistoryStore((state) => state.lastMock?.score);
   const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
   const locked = lockedTopics(topics, fullUnlocked);
@@ -64,7 +64,7 @@ export function HomeScreen({ navigation }) {
           <TopicCard
             key={topic.id}
             topic={topic}
-            counts={countStatuses(topic.questions, progress)}
+
             isLocked={locked.includes(topic)}
             onPress={() => openTopic(topic)}
           />

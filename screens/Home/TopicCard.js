@@ -1,13 +1,18 @@
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
 import { LinkCard } from '../../components/Card';
 import { Pie } from '../../components/Pie';
-import { isMastered } from '../../rules/progress';
+import { countStatuses, isMastered } from '../../rules/progress';
 import { formatCorrect } from '../../rules/wording';
+import { useHistoryStore } from '../../stores/historyStore';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 
-export function TopicCard({ topic, counts, isLocked, onPress }) {
+export function TopicCard({ topic, isLocked, onPress }) {
   const styles = useStyles();
+  const counts = useHistoryStore(
+    useShallow(({ progress }) => countStatuses(topic.questions, progress)),
+  );
   const detail = formatCorrect(counts);
   const mastered = isMastered(counts);
   const spoken = [topic.title, detail, mastered && '100%', isLocked && 'locked'];

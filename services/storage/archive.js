@@ -1,7 +1,6 @@
 import { countSession, NO_PROGRESS } from '../../rules/progress';
 import { ANSWERS, MOCKS, progressSchema, SESSIONS } from './format';
 import { pagedList } from './pagedList';
-import { SET_ASIDE } from './vault';
 
 const PROGRESS = 'progress';
 
@@ -16,10 +15,10 @@ export function openArchive(vault) {
   async function readProgress(keys) {
     const stored = await vault.read(PROGRESS, progressSchema);
     if (stored) return stored;
-    const wasCorrupt = keys.some(
-      (key) => key === PROGRESS || key.startsWith(`${SET_ASIDE}:${PROGRESS}:`),
-    );
-    return wasCorrupt ? NO_PROGRESS : recountAnswers(keys);
+    if (!keys.includes(PROGRESS)) return recountAnswers(keys);
+    // It was corrupt and has been moved aside, so it starts again from empty.
+    await vault.write(PROGRESS, NO_PROGRESS);
+    return NO_PROGRESS;
   }
 
   // Progress is written before answers, so answers alone mean that iOS forgot the progress key.

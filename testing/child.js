@@ -1,0 +1,57 @@
+import { countStatuses } from '../rules/progress';
+import { currentQuestionId } from '../rules/session';
+import { useBankStore } from '../stores/bankStore';
+import { useHistoryStore } from '../stores/historyStore';
+import { launch } from '../stores/launch';
+import { answer, startMock, startPractice, useQuizStore } from '../stores/quizStore';
+import { hideToast, useToastStore } from '../stores/toastStore';
+import { disk } from './fakeDisk';
+
+export const topic = (id) => useBankStore.getState().topicsById.get(id);
+export const quiz = useQuizStore.getState;
+export const progress = () => useHistoryStore.getState().progress;
+export const pie = (id) => countStatuses(topic(id).questions, progress());
+export const toast = () => useToastStore.getState().toast?.message;
+
+export const currentQuestion = () =>
+  useBankStore.getState().questionsById.get(currentQuestionId(quiz().session));
+
+/** A move is one letter: r is right, w is wrong and s skips. */
+export function indexFor(move) {
+  const { correctIndex, options } = currentQuestion();
+  return { r: correctIndex, w: (correctIndex + 1) % options.length, s: null }[move];
+}
+
+/** Kills the app and opens it again. A launch that is itself killed never ends, so is not awaited. */
+export async function relaunch() {
+  disk.kill();
+  disk.wasKilled = false;
+  hideToast();
+  launch();
+  await disk.idle();
+}
+
+/** Answers through the stores, without screens. Resolves to the session if that finished it. */
+export async function play(moves) {
+  let finished = null;
+  for (const move of moves) {
+    finished = answer(indexFor(move), 1000 * (quiz().session.answers.length + 1));
+    await disk.idle();
+  }
+  return finished;
+}
+
+export function practise(topicId, moves) {
+  startPractice(topic(topicId), 'all', moves.length);
+  return play(moves);
+}
+
+export const mockMoves = (score) => 'r'.repeat(score).padEnd(50, 'w');
+
+export function takeMock(score) {
+  startMock();
+  return play(mockMoves(score));
+}
+
+export const attempts = () =>
+  Object.values(progress().questions).reduce((sum, each) => sum + (each?.attempts ?? 0), 0);
