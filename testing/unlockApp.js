@@ -44,10 +44,9 @@ export const app = {
     await app.launch();
     await loadPrice();
   },
+  setAppState: (state) => appStateListeners.forEach((listener) => listener(state)),
   async foreground() {
-    for (const state of ['background', 'active']) {
-      appStateListeners.forEach((listener) => listener(state));
-    }
+    ['background', 'active'].forEach(app.setAppState);
     await app.wait();
   },
   wait: (ms = 0) => jest.advanceTimersByTimeAsync(ms),

@@ -15,10 +15,12 @@ export function openArchive(vault) {
   async function readProgress(keys) {
     const stored = await vault.read(PROGRESS, progressSchema);
     if (stored) return stored;
-    if (!keys.includes(PROGRESS)) return recountAnswers(keys);
-    // It was corrupt and has been moved aside, so it starts again from empty.
-    await vault.write(PROGRESS, NO_PROGRESS);
-    return NO_PROGRESS;
+    const wasCorrupt = keys.includes(PROGRESS);
+    const progress = wasCorrupt ? NO_PROGRESS : await recountAnswers(keys);
+    // If this write fails, the next read simply recounts.
+    if (wasCorrupt || progress !== NO_PROGRESS)
+      await vault.write(PROGRESS, progress).catch(() => {});
+    return progress;
   }
 
   // Progress is written before answers, so answers alone mean that iOS forgot the progress key.

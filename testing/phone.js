@@ -1,0 +1,59 @@
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../App';
+import { useGateStore } from '../stores/gateStore';
+import { hideToast } from '../stores/toastStore';
+import { indexFor } from './child';
+import { app } from './unlockApp';
+
+export const wait = (ms = 0) => act(() => app.wait(ms));
+export const setAppState = (state) => act(() => app.setAppState(state));
+
+export const button = (name) => screen.getByRole('button', { name });
+
+/** A new phone, with a fake clock, disk and store, and nothing running. */
+export function newPhone() {
+  app.install();
+  useGateStore.setState(useGateStore.getInitialState());
+}
+
+/** Kills any earlier run, then opens the whole app. */
+export async function openApp() {
+  await cleanupAsync();
+  app.kill();
+  hideToast();
+  render(<App />);
+  await wait();
+}
+
+/** Presses a button, by its name or its testID, as a screen reader does: with no touch. */
+export async function press(nameOrId) {
+  fireEvent.press(screen.queryByTestId(nameOrId) ?? button(nameOrId));
+  await wait();
+}
+
+export async function startPractice(topicId, count) {
+  for (const control of [`topic-${topicId}`, `count-${count}`, 'Start']) await press(control);
+}
+
+/** Thinks for a second before each move. */
+export async function play(moves) {
+  for (const move of moves) {
+    await wait(1000);
+    await press(move === 's' ? 'Skip' : `option-${indexFor(move)}`);
+  }
+}
+
+export function gateAnswer() {
+  const [left, right] = screen.getByTestId('gate-question').props.children.match(/\d+/g);
+  return left * right;
+}
+
+export async function typeAtGate(typed) {
+  fireEvent.changeText(screen.getByTestId('gate-input'), String(typed));
+  await press('dialog-confirm');
+}
+
+export async function openUnlock() {
+  await press('unlock-banner');
+  await typeAtGate(gateAnswer());
+}
