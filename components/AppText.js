@@ -2,11 +2,18 @@ import { Text } from 'react-native';
 import { TYPE } from '../theme/metrics';
 import { stylesByTone, themedStyles } from '../theme/theme';
 
+// These start large, and would break a long word in two if they doubled.
+const LARGEST_SCALE = { display: 1.3, score: 1.3 };
+
 /** `variant` names a size in TYPE; `tone` is 'secondary', 'onFill' or a tone of the palette. */
 export function AppText({ variant = 'body', tone = 'text', centred, style, ...props }) {
   const styles = useStyles();
   return (
-    <Text style={[styles[variant], styles[tone], centred && styles.centred, style]} {...props} />
+    <Text
+      maxFontSizeMultiplier={LARGEST_SCALE[variant]}
+      style={[styles[variant], styles[tone], centred && styles.centred, style]}
+      {...props}
+    />
   );
 }
 

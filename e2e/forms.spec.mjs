@@ -36,9 +36,7 @@ test("each topic's longest questions read well at 320 px, and Review shows why a
   for (const { id } of LONGEST) {
     await app.id(`question-${id}`).waitFor();
     expect.soft(await layoutFaults(page), id).toEqual([]);
-    expect
-      .soft(Math.max(...(await linesIn(app.id(/^option-/).locator('[dir]')))), id)
-      .toBeLessThanOrEqual(2);
+    expect.soft(Math.max(...(await linesIn(app.id(/^option-/).locator('[dir]')))), id).toBe(1);
     await app.play('w');
   }
   expect(await layoutFaults(page)).toEqual([]);

@@ -41,11 +41,25 @@ export function formatPlace(position, total) {
   return `Question ${position + 1} of ${total}`;
 }
 
-/** Splits text so that every second piece is the first mention of a word found in `phrase`. */
-export function splitAtWords(text, phrase) {
-  const wanted = new Set(phrase.toLowerCase().match(/[a-z]+/g));
+const wordsIn = (texts) =>
+  texts
+    .join(' ')
+    .toLowerCase()
+    .match(/[a-z]+/g) ?? [];
+
+/**
+ * Splits the explanation so that every second piece is the first mention of a word to stress: one
+ * of the right answer or the child's own, or a corrected spelling or joined word.
+ */
+export function splitAtKeyWords(
+  { explanation, prompt, options, correctIndex, words },
+  chosenIndex,
+) {
+  const shown = wordsIn([prompt, ...options]);
+  const revealed = words.filter((word) => !shown.includes(word));
+  const wanted = new Set(wordsIn([options[correctIndex], options[chosenIndex], ...revealed]));
   const pieces = [''];
-  for (const token of text.split(/([A-Za-z'-]+)/)) {
+  for (const token of explanation.split(/([A-Za-z'-]+)/)) {
     if (wanted.delete(token.toLowerCase())) pieces.push(token, '');
     else pieces[pieces.length - 1] += token;
   }

@@ -1,4 +1,10 @@
-import { formatDuration, formatList, formatPercent, questionLabel, splitAtWords } from './wording';
+import {
+  formatDuration,
+  formatList,
+  formatPercent,
+  questionLabel,
+  splitAtKeyWords,
+} from './wording';
 
 test.each([
   [0, '0.0 s'],
@@ -30,12 +36,17 @@ test('a list reads as a sentence would', () => {
   ]);
 });
 
-test('only the first whole mention of each word is picked out', () => {
-  expect(splitAtWords('Rest is in restrain. Rest, then rain.', 'rest + rain')).toEqual([
-    '',
-    'Rest',
-    ' is in restrain. Rest, then ',
-    'rain',
-    '.',
-  ]);
+test("an explanation stresses the answer, the child's choice and the joined word, once each", () => {
+  const question = {
+    prompt: '(rest, doze) (rain, fog)',
+    options: ['rest + rain', 'doze + fog'],
+    correctIndex: 0,
+    words: ['rest', 'doze', 'rain', 'fog', 'restrain'],
+    explanation: 'Rest + rain is restrain. Rest is like doze.',
+  };
+  const stressed = (chosenIndex) =>
+    splitAtKeyWords(question, chosenIndex).filter((_, index) => index % 2 === 1);
+  expect(stressed(null)).toEqual(['Rest', 'rain', 'restrain']);
+  expect(stressed(1)).toEqual(['Rest', 'rain', 'restrain', 'doze']);
+  expect(splitAtKeyWords(question, 1).join('')).toBe(question.explanation);
 });

@@ -12,7 +12,7 @@ export function ScoreCard({ summary }) {
   return (
     <Card style={styles.card}>
       <View>
-        <AppText testID="score" variant="score" tone="accent" centred maxFontSizeMultiplier={1.4}>
+        <AppText testID="score" variant="score" tone="accent" centred>
           {formatPercent(correct, total)}
         </AppText>
         <AppText variant="caption" tone="secondary" centred>

@@ -1,15 +1,10 @@
 import { StyleSheet, Text } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { splitAtWords } from '../../rules/wording';
+import { splitAtKeyWords } from '../../rules/wording';
 
-/** The words of the right answer and of the child's own stand out, so each is quick to find. */
 export function Explanation({ question, chosenIndex }) {
-  const { explanation, options, correctIndex } = question;
-  const pieces = splitAtWords(
-    explanation,
-    `${options[correctIndex]} ${options[chosenIndex] ?? ''}`,
-  );
+  const pieces = splitAtKeyWords(question, chosenIndex);
   return (
     <Card testID="explanation" tone="accent" style={styles.card}>
       <Heading level={3} tone="accent">

@@ -30,9 +30,18 @@ export function TopicScreen({ navigation, route }) {
   const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
   const [filter, setFilter] = useState('all');
   const [wantedCount, setWantedCount] = useState(DEFAULT_COUNT);
+  const counts = countStatuses(topic.questions, progress);
+  const mastered = isMastered(counts);
+
+  // The last mistake put right should be met by the whole green pie, not by an empty red slice.
+  const [wasMastered, setWasMastered] = useState(mastered);
+  if (mastered !== wasMastered) {
+    setWasMastered(mastered);
+    setFilter('all');
+  }
+
   if (!isPlayable(topic, fullUnlocked)) return <LeaveWhenInView navigation={navigation} />;
 
-  const counts = countStatuses(topic.questions, progress);
   const poolSize = filterPool(topic.questions, progress, filter).length;
   const count = countFits(wantedCount, poolSize) ? wantedCount : 'all';
 
@@ -54,7 +63,7 @@ export function TopicScreen({ navigation, route }) {
       }
     >
       <PageScroll>
-        {isMastered(counts) && (
+        {mastered && (
           <Notice
             tone="correct"
             icon="trophy"

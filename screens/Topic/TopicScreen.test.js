@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { practise, relaunch } from '../../testing/child';
-import { button, newPhone, openApp, press } from '../../testing/phone';
+import { button, newPhone, openApp, play, press, wait } from '../../testing/phone';
 
 async function openSynonymsAfter(moves) {
   newPhone();
@@ -62,4 +62,15 @@ test.each([
   expect(screen.queryAllByText('Well done! You know all 40.')).toHaveLength(times);
   await press('Back');
   expect(screen.queryAllByText('100%')).toHaveLength(times);
+});
+
+test('putting the last mistake right comes back to the whole pie', async () => {
+  await openSynonymsAfter('r'.repeat(39) + 'w');
+  await press('filter-incorrect');
+  await press('Start');
+  await play('r');
+  await wait(400);
+  await press('Done');
+  expect(control('filter-all')).toBeSelected();
+  expect(screen.getByText('Well done! You know all 40.')).toBeVisible();
 });

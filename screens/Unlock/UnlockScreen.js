@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -37,7 +37,12 @@ function askForPrice() {
 export function UnlockScreen({ navigation }) {
   const { topics } = useBankStore();
   const { fullUnlocked, price, priceStatus, storeNote, busy, notice } = useUnlockStore();
+  const shownNotice = notice ?? (priceStatus === 'unavailable' ? 'unavailable' : null);
+  const scroller = useRef(null);
   useEffect(askForPrice, []);
+  useEffect(() => {
+    scroller.current.scrollTo({ y: 0, animated: false });
+  }, [shownNotice]);
   useEffect(() => {
     if (fullUnlocked) navigation.popToTop();
   }, [fullUnlocked, navigation]);
@@ -49,9 +54,6 @@ export function UnlockScreen({ navigation }) {
       }
       footer={
         <>
-          <PurchaseNotice
-            notice={notice ?? (priceStatus === 'unavailable' ? 'unavailable' : null)}
-          />
           <Button
             label={busy === 'buying' ? 'Buying…' : 'Buy'}
             disabled={Boolean(busy) || priceStatus === 'loading'}
@@ -61,7 +63,8 @@ export function UnlockScreen({ navigation }) {
         </>
       }
     >
-      <PageScroll tabIndex={0}>
+      <PageScroll ref={scroller} tabIndex={0}>
+        <PurchaseNotice notice={shownNotice} />
         <PriceCard
           price={price}
           priceStatus={priceStatus}
