@@ -13,7 +13,7 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { readMockAnswers, readMocks, retryFailedSave, useHistoryStore } from './historyStore';
-import { resume, startMock, startPractice } from './quizStore';
+import { abandon, resume, startMock, startPractice } from './quizStore';
 import { hideToast } from './toastStore';
 
 const scores = async () => (await readMocks()).map(({ score }) => score);
@@ -101,6 +101,28 @@ describe('a failed read', () => {
     expect(disk.values.has('progress')).toBe(Platform.OS === 'android');
     await relaunchHealthy();
     expect(useHistoryStore.getState().progress).toEqual(before);
+  });
+
+  test('of the mock list, however long, costs no score', async () => {
+    const taken = Array.from({ length: 29 }, (_, score) => score);
+    for (const score of taken) await takeMock(score);
+    disk.fail('read');
+    await scores();
+    await relaunchHealthy();
+    expect(await scores()).toEqual(taken);
+  });
+
+  test('while quitting does not stop the next test from being kept', async () => {
+    startMock();
+    await play('r'.repeat(20));
+    disk.fail('read');
+    abandon();
+    await disk.idle();
+    disk.heal();
+    startMock();
+    await play('rr');
+    await relaunch();
+    expect(quiz().session.answers).toHaveLength(2);
   });
 
   test('of a past mock says so', async () => {

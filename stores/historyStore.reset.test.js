@@ -59,7 +59,14 @@ test.each([1, 2, 3, 4, 5, 6, 7])(
   },
 );
 
-test('that cannot begin says so and deletes nothing', async () => {
+test('frees a disk too full for its marker', async () => {
+  const full = disk.size();
+  disk.fault = ({ type }) => (type === 'write' && disk.size() >= full ? 'fail' : undefined);
+  await resetHistory();
+  expect(storedKeys()).toEqual(['entitlement']);
+});
+
+test('that cannot begin says so and keeps the progress', async () => {
   disk.fail('write');
   await resetHistory();
   expect(toast()).toMatch(/^The reset did not finish/);

@@ -37,6 +37,7 @@ export function openArchive(vault) {
     readLastMock: mocks.last,
     mockPagesIn: mocks.pagesIn,
     readMockPage: mocks.readPage,
+    eraseSessions: sessions.erase,
 
     /** A mock that was listed while it waited in the journal does not know its page. */
     async findMockSession(keys, { id, answersPage }) {

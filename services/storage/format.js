@@ -84,7 +84,8 @@ export const ANSWERS = {
 
 export const MOCKS = {
   name: 'mocks',
-  perPage: 100,
+  // Keeps a page within the 1,024 characters that iOS holds inline and so can never forget.
+  perPage: 15,
   pack(session, answersPage) {
     const { id, takenAt, score } = mockResultOf(session);
     return [id, takenAt, score, answersPage];

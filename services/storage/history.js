@@ -1,12 +1,10 @@
 import { countSession, NO_PROGRESS } from '../../rules/progress';
 import { mockResultOf } from '../../rules/scoring';
+import { ACTIVE, openActiveSession } from './activeSession';
 import { ARCHIVE_KEYS, openArchive } from './archive';
-import { activeSchema } from './format';
 import { JOURNAL, openJournal } from './journal';
 import { openReset } from './reset';
 import { openVault, ReadError, SET_ASIDE } from './vault';
-
-const ACTIVE = 'activeSession';
 
 const mockResultsOf = (sessions) =>
   sessions.filter(({ kind }) => kind === 'mock').map(mockResultOf);
@@ -29,6 +27,7 @@ export function openHistory() {
   const vault = openVault();
   const archive = openArchive(vault);
   const journal = openJournal(vault);
+  const activeSession = openActiveSession(vault);
   const reset = openReset(vault, [...ARCHIVE_KEYS, ACTIVE, JOURNAL, SET_ASIDE], forgetDisk);
 
   // What the disk is known to hold, and what only memory holds so far.
@@ -47,11 +46,6 @@ export function openHistory() {
 
   const unfiled = () => [...stored.journal, ...unsaved.finished];
 
-  // Another browser tab may have begun a session of its own since.
-  async function clearActive(id) {
-    if ((await vault.read(ACTIVE, activeSchema))?.id === id) await vault.erase([ACTIVE]);
-  }
-
   async function writeUnsaved() {
     await reset.settle();
     while (unsaved.finished.length > 0) {
@@ -59,11 +53,11 @@ export function openHistory() {
       stored.journal.push(unsaved.finished.shift());
     }
     for (const id of unsaved.discardedIds) {
-      await clearActive(id);
+      await activeSession.clear(id);
       unsaved.discardedIds.delete(id);
     }
     const { active } = unsaved;
-    if (active) await vault.write(ACTIVE, active);
+    if (active) await activeSession.write(active);
     if (unsaved.active === active) unsaved.active = null;
   }
 
@@ -78,7 +72,7 @@ export function openHistory() {
     if (session) {
       stored.progress = await archive.file(keys, session);
       stored.lastMock = mockResultsOf([session])[0] ?? stored.lastMock;
-      await clearActive(session.id);
+      await activeSession.clear(session.id);
       await journal.remove(entry.key);
       stored.journal = stored.journal.filter(({ id }) => id !== session.id);
     }
@@ -102,7 +96,7 @@ export function openHistory() {
     const [progress, lastMock, active, ...waiting] = await Promise.all([
       reads.attempt(archive.readProgress(keys), NO_PROGRESS),
       reads.attempt(archive.readLastMock(keys), null),
-      reads.attempt(vault.read(ACTIVE, activeSchema), null),
+      reads.attempt(activeSession.read(), null),
       ...entries.map(({ key }) => reads.attempt(journal.read(key), null)),
     ]);
     stored = { progress, lastMock, journal: waiting.filter(Boolean) };
@@ -154,7 +148,11 @@ export function openHistory() {
 
     reset: () =>
       vault.enqueue(async () => {
-        await reset.begin();
+        // A full disk has no room even for the marker, so what no screen shows goes first.
+        await reset.begin().catch(async () => {
+          await archive.eraseSessions(await vault.keys());
+          await reset.begin();
+        });
         forgetUnsaved();
         forgetDisk();
         await reset.settle();

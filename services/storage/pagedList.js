@@ -26,6 +26,8 @@ export function pagedList(vault, { name, perPage, recordSchema }) {
     readPage: async (page) => unpack(await readPacked(page)),
     find: async (page, id) => unpack((await readPacked(page)).filter(hasId(id)))[0],
 
+    erase: (keys) => vault.erase(pagesIn(keys).map(keyOf)),
+
     async last(keys) {
       for (const page of pagesIn(keys).reverse()) {
         for (const record of (await readPacked(page)).reverse()) {
