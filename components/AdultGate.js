@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native';
 import { secondsToWait } from '../rules/gate';
-import { GUARD_MS } from '../rules/pressGuard';
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { Announced } from './Announced';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
+import { useSettled } from './useSettled';
 
 const COMPLAINTS = {
   'not-digits': 'Type the answer in digits',
@@ -23,17 +23,6 @@ function useSecondsToWait(gate) {
     return () => clearInterval(tick);
   }, [seconds]);
   return [seconds, () => setNow(performance.now())];
-}
-
-/** Turns true a moment late, so that a double tap on Continue cannot agree to a deletion. */
-function useSettled(isShown) {
-  const [isSettled, setSettled] = useState(false);
-  useEffect(() => {
-    if (!isShown) return undefined;
-    const wait = setTimeout(() => setSettled(true), GUARD_MS);
-    return () => clearTimeout(wait);
-  }, [isShown]);
-  return isSettled;
 }
 
 /**

@@ -32,6 +32,7 @@ test.each(['topic-odd-word-out', 'unlock-banner'])(
     expect(gateAnswer()).not.toBe(first);
     await typeAtGate(` 0${gateAnswer()} `);
     expect(isAtUnlock()).toBe(true);
+    expect(button('Buy')).toBeDisabled();
     expect(notificationAsync.mock.calls).toEqual([['error'], ['success']]);
   },
 );
@@ -55,7 +56,7 @@ test('three misses bring a 30-second wait that closing the gate does not clear',
   await wait(29_000);
   await openUnlock();
   expect(isAtUnlock()).toBe(false);
-  await wait(1000);
+  await wait(600);
   await typeAtGate(gateAnswer());
   expect(isAtUnlock()).toBe(true);
 });

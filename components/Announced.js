@@ -7,7 +7,8 @@ export function Announced({ message, style, children }) {
     if (Platform.OS === 'ios' && message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   return (
-    <View aria-live="polite" style={[style, !children && styles.empty]}>
+    // Android drops a view that only lays out, and its live region with it.
+    <View aria-live="polite" collapsable={false} style={[style, !children && styles.empty]}>
       {children}
     </View>
   );

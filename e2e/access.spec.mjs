@@ -39,7 +39,7 @@ for (const [width, height, isLargeText] of [
 }
 
 async function keyTo(page, control, key = 'Enter') {
-  await control.waitFor();
+  await expect(control).toBeEnabled();
   for (let tabs = 0; tabs < 30; tabs += 1) {
     if (await control.evaluate((element) => element === document.activeElement)) break;
     await page.keyboard.press('Tab');

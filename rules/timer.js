@@ -1,4 +1,4 @@
-export const MAX_QUESTION_MS = 10 * 60 * 1000;
+const MAX_QUESTION_MS = 10 * 60 * 1000;
 
 export const NEW_TIMER = { bankedMs: 0, runningSince: null };
 

@@ -56,4 +56,5 @@ export async function typeAtGate(typed) {
 export async function openUnlock() {
   await press('unlock-banner');
   await typeAtGate(gateAnswer());
+  await wait(400);
 }

@@ -66,6 +66,9 @@ test('iOS is told of each new question; Android has a live region', async () => 
   await play('r');
   const spoken = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
   const words = expect.stringMatching(`^Question 2 of 5. .* ${currentQuestion().prompt}$`);
+  expect(screen.UNSAFE_getAllByProps({ 'aria-live': 'polite', collapsable: false })).not.toEqual(
+    [],
+  );
   expect(spoken.slice(1)).toEqual(Platform.OS === 'ios' ? [words] : []);
 });
 

@@ -11,10 +11,12 @@ export function ReviewScreen({ navigation, route }) {
   const positions = onlyMistakes ? mistakePositions(answers) : [...answers.keys()];
   const [page, setPage] = useState(firstPage);
   const scroller = useRef(null);
+  const shownAtRef = useRef(-Infinity);
   const position = positions[page];
 
   function turnTo(next) {
     setPage(next);
+    shownAtRef.current = performance.now();
     scroller.current.scrollTo({ y: 0, animated: false });
   }
 
@@ -22,7 +24,11 @@ export function ReviewScreen({ navigation, route }) {
   const forward =
     page < positions.length - 1
       ? { label: 'Next', onPress: () => turnTo(page + 1) }
-      : { label: 'Finish', onPress: () => navigation.popTo('Results', { title, answers }) };
+      : {
+          label: 'Finish',
+          shownAtRef,
+          onPress: () => navigation.popTo('Results', { title, answers }),
+        };
 
   return (
     <Page

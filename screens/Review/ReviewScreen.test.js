@@ -61,8 +61,17 @@ test('Review mistakes has the wrong answer and the skip, each marked in words an
   expect(screen.queryByText('Your answer')).toBeNull();
 });
 
-test('a double tap on Finish does not fall through to Done', async () => {
-  await finish('synonyms', 'rrrrw');
-  for (const control of ['Review mistakes', 'Finish', 'Done']) await press(control);
-  expect(row('score')).toBeVisible();
+test('no double tap falls through: Next to Finish, Finish to Done, or Done to Start', async () => {
+  await finish('synonyms', 'rrrww');
+  await press('Review mistakes');
+  for (const [meant, beneath] of [
+    ['Next', 'Finish'],
+    ['Finish', 'Done'],
+    ['Done', 'Start'],
+  ]) {
+    await press(meant);
+    await press(beneath);
+    await wait(400);
+    expect(button(beneath)).toBeEnabled();
+  }
 });

@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Page, PageScroll } from '../../components/Page';
 import { PurchaseNotice } from '../../components/PurchaseNotice';
 import { RestoreButton } from '../../components/RestoreButton';
+import { useSettled } from '../../components/useSettled';
 import { lockedTopics } from '../../rules/locks';
 import { useBankStore } from '../../stores/bankStore';
 import { buy, clearNotice, loadPrice, restore, useUnlockStore } from '../../stores/unlockStore';
@@ -38,6 +39,7 @@ export function UnlockScreen({ navigation }) {
   const { topics } = useBankStore();
   const { fullUnlocked, price, priceStatus, storeNote, busy, notice } = useUnlockStore();
   const shownNotice = notice ?? (priceStatus === 'unavailable' ? 'unavailable' : null);
+  const canBuy = useSettled(true) && !busy && priceStatus !== 'loading';
   const scroller = useRef(null);
   useEffect(askForPrice, []);
   useEffect(() => {
@@ -54,11 +56,7 @@ export function UnlockScreen({ navigation }) {
       }
       footer={
         <>
-          <Button
-            label={busy === 'buying' ? 'Buying…' : 'Buy'}
-            disabled={Boolean(busy) || priceStatus === 'loading'}
-            onPress={buy}
-          />
+          <Button label={busy === 'buying' ? 'Buying…' : 'Buy'} disabled={!canBuy} onPress={buy} />
           <RestoreButton busy={busy} onPress={restore} />
         </>
       }
