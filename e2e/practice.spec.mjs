@@ -12,14 +12,12 @@ async function expectLegend(app, correct, incorrect, unattempted) {
 async function tapPieAt(app, turn) {
   const radius = (await app.id('pie').boundingBox()).width / 2;
   const angle = turn * 2 * Math.PI;
-  await app
-    .id('pie')
-    .tap({
-      position: {
-        x: radius * (1 + 0.8 * Math.sin(angle)),
-        y: radius * (1 - 0.8 * Math.cos(angle)),
-      },
-    });
+  await app.id('pie').tap({
+    position: {
+      x: radius * (1 + 0.8 * Math.sin(angle)),
+      y: radius * (1 - 0.8 * Math.cos(angle)),
+    },
+  });
 }
 
 test.use({ hasTouch: true });
