@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { NO_PROGRESS } from '../rules/progress';
 import { openHistory } from '../services/storage/history';
 import { showToast } from './toastStore';
@@ -15,8 +16,10 @@ export const useHistoryStore = create(() => ({ progress: NO_PROGRESS, lastMock: 
 let history;
 let isSaveFailing;
 
+// Every answer ends in a save, and must not make Home count its nine pies again.
 function publish() {
-  useHistoryStore.setState(history.overview());
+  const overview = history.overview();
+  if (!shallow(overview, useHistoryStore.getState())) useHistoryStore.setState(overview);
 }
 
 async function save() {
