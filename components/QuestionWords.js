@@ -1,20 +1,15 @@
 import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { splitAtCapitals, wordGroups } from '../rules/wording';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { AppText, Heading } from './AppText';
+import { StressedText } from './StressedText';
 
 const Instructions = memo(function Instructions({ text }) {
   const styles = useStyles();
   return (
-    <AppText tone="secondary">
-      {splitAtCapitals(text).map((piece, index) => (
-        <Text key={index} style={index % 2 === 1 && styles.stressed}>
-          {piece}
-        </Text>
-      ))}
-    </AppText>
+    <StressedText tone="secondary" pieces={splitAtCapitals(text)} stressStyle={styles.stressed} />
   );
 });
 

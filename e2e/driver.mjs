@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 export const bank = JSON.parse(
   readFileSync(new URL('../assets/questionBank.json', import.meta.url)),
 );
-export const questionsById = new Map(bank.questions.map((question) => [question.id, question]));
+const questionsById = new Map(bank.questions.map((question) => [question.id, question]));
 
 const PAST_THE_GUARD_MS = 430;
 

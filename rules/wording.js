@@ -1,4 +1,5 @@
 import { totalOf } from './progress';
+import { MOCK_LENGTH } from './selection';
 
 export const RETIRED_QUESTION = 'This question is no longer in the app';
 
@@ -15,6 +16,10 @@ export function formatDuration(ms) {
 
 export function formatCorrect(counts) {
   return `${counts.correct}/${totalOf(counts)} correct`;
+}
+
+export function formatMockScore(score) {
+  return `${score}/${MOCK_LENGTH}`;
 }
 
 export function formatList(items) {

@@ -10,7 +10,7 @@ const filesIn = (folder) =>
     .filter((path) => statSync(path).isFile());
 const bundlesIn = (folder) =>
   filesIn(join(folder, '_expo')).map((path) => ({ path, bytes: readFileSync(path) }));
-// Hermes keeps a string with a pound sign as UTF-16.
+// Hermes may keep a string as UTF-16.
 const holds = ({ bytes }, text) => bytes.includes(text) || bytes.includes(text, 0, 'utf16le');
 
 const [demo] = bundlesIn('dist-demo');

@@ -50,7 +50,7 @@ export function watchPurchases() {
 
 export async function loadPrice() {
   setState({ price: null, priceStatus: 'loading' });
-  if (getState().notice === 'unavailable') clearNotice();
+  clearNotice();
   const request = store.getPrice(PRODUCT_ID).catch(() => null);
   priceRequest = request;
   const price = await request;

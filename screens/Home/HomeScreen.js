@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Page, PageScroll } from '../../components/Page';
 import { lockedTopics } from '../../rules/locks';
 
-import { MOCK_LENGTH } from '../../rules/selection';
+import { formatMockScore } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
 import { askAdult } from '../../stores/gateStore';
 import { useHistoryStore } from '../../stores/historyStore';
@@ -55,7 +55,9 @@ export function HomeScreen({ navigation }) {
           picture={<Icon name="bar-chart" size={24} tone="accent" />}
           title="Mock Test"
           detail={
-            lastScore === undefined ? 'No mock tests yet' : `Last score ${lastScore}/${MOCK_LENGTH}`
+            lastScore === undefined
+              ? 'No mock tests yet'
+              : `Last score ${formatMockScore(lastScore)}`
           }
           onPress={() => navigation.navigate('Mock')}
         />

@@ -1,4 +1,5 @@
 import { Dialog } from '../../components/Dialog';
+import { formatPlace } from '../../rules/wording';
 import { abandon, resume, titleOf, useQuizStore } from '../../stores/quizStore';
 
 // Back must not throw a child's answers away, so the choice has to be made with a button.
@@ -17,7 +18,7 @@ export function ResumePrompt({ navigation }) {
     });
   }
 
-  const place = `question ${session.answers.length + 1} of ${session.questionIds.length}`;
+  const place = formatPlace(session.answers.length, session.questionIds.length).toLowerCase();
   return (
     <Dialog
       title="Resume or discard"

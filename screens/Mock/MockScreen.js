@@ -7,13 +7,13 @@ import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
 import { playableTopics } from '../../rules/locks';
 import { canDrawMock, MOCK_LENGTH } from '../../rules/selection';
-import { formatList } from '../../rules/wording';
+import { formatList, formatMockScore } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
 import { readMockAnswers, readMocks, useHistoryStore } from '../../stores/historyStore';
 import { startMock } from '../../stores/quizStore';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { PAGE_CONTENT, SPACE } from '../../theme/metrics';
-import { dateOf, scoreOf } from './mockWording';
+import { dateOf } from './mockWording';
 import { ScoreChart } from './ScoreChart';
 
 /** Oldest first; null until they have been read. */
@@ -71,7 +71,7 @@ export function MockScreen({ navigation }) {
         detail={dateOf(item)}
         badge={
           <AppText variant="title" tone="accent">
-            {scoreOf(item)}
+            {formatMockScore(item.score)}
           </AppText>
         }
         onPress={() => openResults(item, number)}
@@ -99,7 +99,6 @@ export function MockScreen({ navigation }) {
       }
     >
       <FlatList
-        testID="mock-list"
         tabIndex={0}
         data={newestFirst}
         renderItem={renderRow}

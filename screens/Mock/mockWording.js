@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { MOCK_LENGTH } from '../../rules/selection';
+import { formatMockScore } from '../../rules/wording';
 
 export const dateOf = ({ takenAt }) => format(takenAt, 'd MMM yyyy, HH:mm');
-export const scoreOf = ({ score }) => `${score}/${MOCK_LENGTH}`;
-export const describeMock = (mock, number) => `Mock ${number}: ${scoreOf(mock)} on ${dateOf(mock)}`;
+export const describeMock = (mock, number) =>
+  `Mock ${number}: ${formatMockScore(mock.score)} on ${dateOf(mock)}`;

@@ -1,6 +1,7 @@
-import { StyleSheet, Text } from 'react-native';
-import { AppText, Heading } from '../../components/AppText';
+import { StyleSheet } from 'react-native';
+import { Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { StressedText } from '../../components/StressedText';
 import { splitAtKeyWords } from '../../rules/wording';
 
 export function Explanation({ question, chosenIndex }) {
@@ -10,17 +11,7 @@ export function Explanation({ question, chosenIndex }) {
       <Heading level={3} tone="accent">
         Why
       </Heading>
-      <AppText style={styles.text}>
-        {pieces.map((piece, index) =>
-          index % 2 === 0 ? (
-            piece
-          ) : (
-            <Text key={index} style={styles.word}>
-              {piece}
-            </Text>
-          ),
-        )}
-      </AppText>
+      <StressedText style={styles.text} pieces={pieces} stressStyle={styles.word} />
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { RestoreButton } from '../../components/RestoreButton';
 import { useSettled } from '../../components/useSettled';
 import { lockedTopics } from '../../rules/locks';
 import { useBankStore } from '../../stores/bankStore';
-import { buy, clearNotice, loadPrice, restore, useUnlockStore } from '../../stores/unlockStore';
+import { buy, loadPrice, restore, useUnlockStore } from '../../stores/unlockStore';
 import { WRAPPING_ROW } from '../../theme/metrics';
 import { PriceCard } from './PriceCard';
 
@@ -30,18 +30,15 @@ function renderTopic(topic, style) {
   );
 }
 
-function askForPrice() {
-  clearNotice();
-  loadPrice();
-}
-
 export function UnlockScreen({ navigation }) {
   const { topics } = useBankStore();
   const { fullUnlocked, price, priceStatus, storeNote, busy, notice } = useUnlockStore();
   const shownNotice = notice ?? (priceStatus === 'unavailable' ? 'unavailable' : null);
   const canBuy = useSettled(true) && !busy && priceStatus !== 'loading';
   const scroller = useRef(null);
-  useEffect(askForPrice, []);
+  useEffect(() => {
+    loadPrice();
+  }, []);
   useEffect(() => {
     scroller.current.scrollTo({ y: 0, animated: false });
   }, [shownNotice]);
@@ -67,7 +64,7 @@ export function UnlockScreen({ navigation }) {
           price={price}
           priceStatus={priceStatus}
           storeNote={storeNote}
-          onRetry={askForPrice}
+          onRetry={loadPrice}
         />
         <ListCard items={lockedTopics(topics, false)} renderRow={renderTopic} />
       </PageScroll>
