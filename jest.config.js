@@ -1,6 +1,7 @@
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: { '\\.mjs$': 'babel-jest' },
   testMatch: ['**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,0 +1,37 @@
+// An .mjs file, so that the bank's checks can import it in Node as well.
+
+const backwards = (word) => [...word].reverse().join('');
+
+/**
+ * Every form that a question can take. `groups` gives the sizes of the word groups in its prompt;
+ * a form with none asks a fixed question about the options. The three that ask for an order say
+ * how a word is `read` and which way the list runs.
+ */
+export const FORMS = {
+  order: { groups: [], read: (word) => word, direction: 1 },
+  'order-reversed': { groups: [], read: (word) => word, direction: -1 },
+  'order-backwards': { groups: [], read: backwards, direction: 1 },
+  anagram: { groups: [] },
+  'opposite-pair': { groups: [3, 3] },
+  opposite: { groups: [1] },
+  join: { groups: [3, 3] },
+  spelling: { groups: [] },
+  'same-set': { groups: [3] },
+  'two-senses': { groups: [2, 2] },
+  same: { groups: [1] },
+  'odd-one-out': { groups: [] },
+};
+
+export const wordsIn = (text) => text.toLowerCase().match(/[a-z]+/g) ?? [];
+
+/** The prompt's words, in the groups that its form gives them. */
+export function promptGroups({ form, prompt }) {
+  const words = wordsIn(prompt);
+  return FORMS[form].groups.map((size) => words.splice(0, size));
+}
+
+/** The options of an order question, sorted as it asks. */
+export function optionsInOrder({ form, options }) {
+  const { read, direction } = FORMS[form];
+  return [...options].sort((a, b) => (read(a) < read(b) ? -direction : direction));
+}
