@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { NO_PROGRESS } from '../rules/progress';
 import { openHistory } from '../services/storage/history';
-import { showToast } from './toastStore';
+import { announce } from './toastStore';
 
 const PROBLEMS = {
   read: 'Some saved progress could not be read',
@@ -27,7 +27,7 @@ async function save() {
     await history.save();
     isSaveFailing = false;
   } catch {
-    if (!isSaveFailing) showToast('error', PROBLEMS.write);
+    if (!isSaveFailing) announce('error', PROBLEMS.write);
     isSaveFailing = true;
   }
   publish();
@@ -39,7 +39,7 @@ export async function loadHistory() {
   isSaveFailing = false;
   const { interrupted, problem } = await history.load();
   publish();
-  if (problem) showToast('error', PROBLEMS[problem]);
+  if (problem) announce('error', PROBLEMS[problem]);
   else save();
   return interrupted;
 }
@@ -66,23 +66,23 @@ export function retryFailedSave() {
 
 export async function readMocks() {
   const { mocks, isWhole } = await history.readMocks();
-  if (!isWhole) showToast('error', PROBLEMS.read);
+  if (!isWhole) announce('error', PROBLEMS.read);
   return mocks;
 }
 
 /** Resolves to null, with a toast, when they cannot be read. */
 export async function readMockAnswers(mock) {
   const answers = await history.readMockAnswers(mock).catch(() => null);
-  if (!answers) showToast('error', PROBLEMS.answers);
+  if (!answers) announce('error', PROBLEMS.answers);
   return answers ?? null;
 }
 
 export async function resetHistory() {
   try {
     await history.reset();
-    showToast('success', 'Progress reset');
+    announce('success', 'Progress reset');
   } catch {
-    showToast('error', PROBLEMS.reset);
+    announce('error', PROBLEMS.reset);
   }
   publish();
 }

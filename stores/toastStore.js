@@ -3,7 +3,7 @@ import { create } from 'zustand';
 export const useToastStore = create(() => ({ toast: null }));
 
 /** `tone` is 'success' or 'error'. */
-export function showToast(tone, message) {
+export function announce(tone, message) {
   useToastStore.setState({ toast: { tone, message } });
 }
 

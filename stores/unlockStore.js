@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { openOwnership } from '../services/purchases/ownership';
 import { PRODUCT_ID } from '../services/purchases/product';
 import { openPurchaseStore } from '../services/purchases/purchaseStore';
-import { showToast } from './toastStore';
+import { announce } from './toastStore';
 
 const BUSY_LIMIT_MS = 30_000;
 
@@ -37,7 +37,7 @@ export async function loadUnlock() {
 
 /** Follows the store until the returned function is called. */
 export function watchPurchases() {
-  const unsubscribe = store.subscribe(PRODUCT_ID, (status) => accept(status, { announce: true }));
+  const unsubscribe = store.subscribe(PRODUCT_ID, (status) => accept(status, { isNews: true }));
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') checkSilently();
   });
@@ -61,7 +61,7 @@ export async function buy() {
   const { busy, fullUnlocked, priceStatus } = getState();
   if (busy || fullUnlocked) return;
   if (priceStatus !== 'ready') return setState({ notice: 'unavailable' });
-  await accept(await awaitStore('buying', store.buy(PRODUCT_ID)), { announce: true });
+  await accept(await awaitStore('buying', store.buy(PRODUCT_ID)), { isNews: true });
 }
 
 export async function restore() {
@@ -71,8 +71,8 @@ export async function restore() {
     .restore()
     .then((owned) => (owned.includes(PRODUCT_ID) ? 'purchased' : 'nothing-found'));
   const outcome = await awaitStore('restoring', request);
-  if (outcome === 'purchased' && fullUnlocked) showToast('success', 'Purchase restored');
-  await accept(outcome, { announce: true });
+  if (outcome === 'purchased' && fullUnlocked) announce('success', 'Purchase restored');
+  await accept(outcome, { isNews: true });
 }
 
 export function clearNotice() {
@@ -100,18 +100,18 @@ async function checkSilently() {
   await ownership.readCache();
   const status = await ownership.check();
   // Closing the payment sheet foregrounds the app, so this check can beat the answer awaited.
-  await accept(status, { announce: awaitedRequest !== null || getState().notice === 'pending' });
+  await accept(status, { isNews: awaitedRequest !== null || getState().notice === 'pending' });
 }
 
-async function accept(status, { announce }) {
+async function accept(status, { isNews }) {
   const isLocked = !getState().fullUnlocked;
   if (status === 'pending' && isLocked) setState({ notice: 'pending' });
   if (status === 'purchased') {
     ownership.grant();
-    if (isLocked && announce) showToast('success', 'All topics unlocked');
+    if (isLocked && isNews) announce('success', 'All topics unlocked');
   }
   const failed = !(await ownership.secure());
-  if (failed && !hasReportedFailedSave) showToast('error', 'Could not save the unlock yet');
+  if (failed && !hasReportedFailedSave) announce('error', 'Could not save the unlock yet');
   hasReportedFailedSave ||= failed;
 }
 
