@@ -1,7 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
-
-const FORMAT_VERSION = 1;
 
 export const SET_ASIDE = 'corrupt';
 
@@ -15,8 +12,11 @@ function parseJson(text) {
   }
 }
 
-/** Versioned JSON over AsyncStorage that never writes over a value it could not read. */
-export function openVault() {
+/**
+ * Versioned JSON over AsyncStorage that never writes over a value it could not read.
+ * `onDamage(key)` hears of each corrupt text that is moved aside.
+ */
+export function openVault({ version = 1, onDamage = () => {} } = {}) {
   /** The schema of each key whose last read failed. */
   const unreadable = new Map();
   let queue = Promise.resolve();
@@ -36,11 +36,12 @@ export function openVault() {
 
   async function decode(key, text, schema) {
     const value = parseJson(text);
-    if (value?.v > FORMAT_VERSION) throw new ReadError(`${key} is from a newer release`);
-    const body = value?.v === FORMAT_VERSION && schema.safeParse(value).data;
+    if (value?.v > version) throw new ReadError(`${key} is from a newer release`);
+    const body = value?.v === version && schema.safeParse(value).data;
     if (body) return body;
-    await AsyncStorage.setItem(`${SET_ASIDE}:${key}:${randomUUID()}`, text);
+    await AsyncStorage.setItem(`${SET_ASIDE}:${key}:${Date.now()}`, text);
     await AsyncStorage.removeItem(key);
+    onDamage(key);
     return null;
   }
 
@@ -57,7 +58,7 @@ export function openVault() {
 
     async write(key, body) {
       if (unreadable.has(key)) await read(key, unreadable.get(key));
-      await AsyncStorage.setItem(key, JSON.stringify({ v: FORMAT_VERSION, ...body }));
+      await AsyncStorage.setItem(key, JSON.stringify({ v: version, ...body }));
     },
 
     /** Deletes whatever the keys hold, readable or not. */
