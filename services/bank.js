@@ -1,28 +1,10 @@
-import { z } from 'zod/v3';
+import glossary from '../assets/glossary.json';
 import bundledBank from '../assets/questionBank.json';
-
-const text = z.string().min(1);
-
-const topicSchema = z.object({
-  id: text,
-  title: text,
-  order: z.number().int().min(1).max(9),
-  freeInLite: z.boolean(),
-  instructions: text,
-});
-
-const questionSchema = z.object({
-  id: text,
-  topicId: text,
-  prompt: text,
-  options: z.array(text).min(2).max(5),
-  correctIndex: z.number().int().min(0),
-  explanation: text.nullable(),
-  words: z.array(text),
-});
+import retiredQuestions from '../assets/retiredQuestions.json';
+import { questionShape, topicShape } from '../rules/bankShape.mjs';
 
 function faultOf(question, { topicsById, questionsById }) {
-  const [issue] = questionSchema.safeParse(question).error?.issues ?? [];
+  const [issue] = questionShape.safeParse(question).error?.issues ?? [];
   if (issue) return `${issue.path.join('.')}: ${issue.message}`;
   if (question.correctIndex >= question.options.length) return 'correctIndex is past the options';
   if (!topicsById.has(question.topicId)) return `there is no topic "${question.topicId}"`;
@@ -33,7 +15,7 @@ function faultOf(question, { topicsById, questionsById }) {
 /** Topics in order, each with its questions. An invalid question is dropped and logged. */
 export function readBank(source = bundledBank) {
   const topics = source.topics
-    .map((topic) => ({ ...topicSchema.parse(topic), questions: [] }))
+    .map((topic) => ({ ...topicShape.parse(topic), questions: [] }))
     .sort((a, b) => a.order - b.order);
   const topicsById = new Map(topics.map((topic) => [topic.id, topic]));
   const bank = { topics, topicsById, questionsById: new Map() };
@@ -48,3 +30,8 @@ export function readBank(source = bundledBank) {
   }
   return bank;
 }
+
+// Metro evaluates an import when it is first used, so these two files cost nothing at launch.
+export const findRetiredQuestion = (id) => retiredQuestions.find((question) => question.id === id);
+
+export const lookUp = (word) => (Object.hasOwn(glossary, word) ? glossary[word] : undefined);

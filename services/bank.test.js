@@ -23,6 +23,8 @@ test.each([
   [{ ...second, correctIndex: -1 }, 'correctIndex'],
   [{ ...second, options: ['only'] }, 'options'],
   [{ ...second, prompt: '' }, 'prompt'],
+  [{ ...second, form: 'riddle' }, 'form'],
+  [{ ...second, keyWord: undefined }, 'keyWord'],
   [{ ...second, topicId: 'riddles' }, 'there is no topic "riddles"'],
   [{ ...second, id: first.id }, 'its id is already taken'],
   [null, 'Expected object'],
