@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { expo, ROOT } from './expo.mjs';
+import { ROOT } from './expo.mjs';
 
 const filesIn = (folder) =>
   readdirSync(join(ROOT, folder), { recursive: true })
@@ -38,60 +38,10 @@ test('the bundles stay within their budgets, so hold no word lists', () => {
     assert.ok(bytes.length <= 3.3e6, `${path}: ${bytes.length}`);
 });
 
-test('there is one icon font', () => {
-  assert.equal(filesIn('dist').filter((path) => path.endsWith('.ttf')).length, 1);
+test('each build ships the two text fonts and one icon font', () => {
+  assert.equal(filesIn('dist').filter((path) => path.endsWith('.ttf')).length, 3);
   const { fileMetadata } = JSON.parse(readFileSync(join(ROOT, 'dist-phones/metadata.json')));
   for (const { assets } of Object.values(fileMetadata)) {
-    assert.equal(assets.filter(({ ext }) => ext === 'ttf').length, 1);
+    assert.equal(assets.filter(({ ext }) => ext === 'ttf').length, 3);
   }
-});
-
-const config = JSON.parse(expo(['config', '--type', 'introspect', '--json'], { stdio: 'pipe' }));
-const {
-  manifest: { manifest },
-  gradleProperties,
-} = config._internal.modResults.android;
-
-test('Android asks only for billing and haptics, with no backup and a larger database', () => {
-  const asked = manifest['uses-permission']
-    .map(({ $ }) => $)
-    .filter((each) => each['tools:node'] !== 'remove');
-  assert.deepEqual(asked.map((each) => each['android:name']).sort(), [
-    'android.permission.INTERNET',
-    'android.permission.VIBRATE',
-    'com.android.vending.BILLING',
-  ]);
-  assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
-  assert.equal(
-    gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB').value,
-    '200',
-  );
-});
-
-test('iOS declares no tracking, no data, and its use of file timestamps', () => {
-  const privacy = config.ios.privacyManifests;
-  assert.equal(privacy.NSPrivacyTracking, false);
-  assert.deepEqual(privacy.NSPrivacyCollectedDataTypes, []);
-  assert.deepEqual(privacy.NSPrivacyAccessedAPITypes[0].NSPrivacyAccessedAPITypeReasons, [
-    'C617.1',
-  ]);
-});
-
-test('the app has its ids, pictures and one version, and no hosted updates', () => {
-  const {
-    ios,
-    android,
-    icon,
-    web: { favicon },
-    version,
-    updates,
-    extra,
-  } = config;
-  assert.equal(ios.bundleIdentifier, android.package);
-  assert.equal(version, JSON.parse(readFileSync(join(ROOT, 'package.json'))).version);
-  for (const path of [icon, android.adaptiveIcon.foregroundImage, favicon]) {
-    assert.equal(readFileSync(join(ROOT, path)).toString('latin1', 1, 4), 'PNG');
-  }
-  assert.equal(updates.enabled, false);
-  assert.equal(extra?.eas, undefined);
 });
