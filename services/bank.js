@@ -1,6 +1,4 @@
-import glossary from '../assets/glossary.json';
 import bundledBank from '../assets/questionBank.json';
-import retiredQuestions from '../assets/retiredQuestions.json';
 import { questionShape, topicShape } from '../rules/bankShape.mjs';
 
 function faultOf(question, { topicsById, questionsById }) {
@@ -31,7 +29,11 @@ export function readBank(source = bundledBank) {
   return bank;
 }
 
-// Metro evaluates an import when it is first used, so these two files cost nothing at launch.
-export const findRetiredQuestion = (id) => retiredQuestions.find((question) => question.id === id);
+// These two files are required when first needed. Metro would evaluate a default import at launch.
+export const findRetiredQuestion = (id) =>
+  require('../assets/retiredQuestions.json').find((question) => question.id === id);
 
-export const lookUp = (word) => (Object.hasOwn(glossary, word) ? glossary[word] : undefined);
+export function lookUp(word) {
+  const glossary = require('../assets/glossary.json');
+  return Object.hasOwn(glossary, word) ? glossary[word] : undefined;
+}
