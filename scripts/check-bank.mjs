@@ -6,8 +6,12 @@ import { STANDARD } from './bank/standard.mjs';
 const besideThisFile = (path) => fileURLToPath(new URL(path, import.meta.url));
 
 const { passed, lines } = runCommand(process.argv.slice(2), {
-  appBankFile: besideThisFile('../assets/questionBank.json'),
-  releasedFile: besideThisFile('bank/released.json'),
+  files: {
+    bank: besideThisFile('../assets/questionBank.json'),
+    glossary: besideThisFile('../assets/glossary.json'),
+    retired: besideThisFile('../assets/retiredQuestions.json'),
+    released: besideThisFile('bank/released.json'),
+  },
   standard: STANDARD,
 });
 

@@ -1,8 +1,12 @@
 import { checkExplanations } from './explanations.mjs';
 import { percent } from './faults.mjs';
-import { checkForms, isWellFormed } from './forms.mjs';
-import { bestStrategies, checkGuessing } from './guessing.mjs';
+import { checkPrefixGiveAways, checkSpellingGiveAways } from './giveAways.mjs';
+import { checkGlossaryEntries, checkWordsAreDefined } from './glossary.mjs';
+import { bestTricks, checkGuessing } from './guessing.mjs';
+import { checkKeyWords, checkKeyWordsDiffer } from './keyWords.mjs';
+import { checkLayouts } from './layouts.mjs';
 import { checkMeanings } from './meanings.mjs';
+import { checkOptions } from './options.mjs';
 import { checkPositions } from './positions.mjs';
 import { checkSolutions, countSolved } from './solvers.mjs';
 import { checkDuplicates, checkIds, checkTopics } from './structure.mjs';
@@ -16,43 +20,46 @@ import {
 } from './vocabulary.mjs';
 import { checkWordLists } from './wordLists.mjs';
 
-const CHECKS_OF_EVERY_QUESTION = [
+const CHECKS = [
   checkTopics,
   checkIds,
-  checkForms,
   checkDuplicates,
+  checkOptions,
   checkPositions,
-  checkVocabularySize,
-];
-
-const CHECKS_OF_WELL_FORMED_QUESTIONS = [
   checkWordLists,
+  checkKeyWords,
+  checkKeyWordsDiffer,
   checkSolutions,
   checkMeanings,
+  checkSpellingGiveAways,
+  checkPrefixGiveAways,
+  checkGuessing,
+  checkExplanations,
   checkDictionary,
   checkProfanity,
-  checkExplanations,
+  checkVocabularySize,
   checkCommonWords,
-  checkGuessing,
+  checkWordsAreDefined,
+  checkGlossaryEntries,
 ];
 
+/** The other checks take questions apart, so they wait until every one is laid out properly. */
 export function findFaults(bank, standard) {
-  const wellFormed = { ...bank, questions: bank.questions.filter(isWellFormed) };
-  return [
-    ...CHECKS_OF_EVERY_QUESTION.flatMap((check) => check(bank, standard)),
-    ...CHECKS_OF_WELL_FORMED_QUESTIONS.flatMap((check) => check(wellFormed, standard)),
-  ];
+  const layoutFaults = checkLayouts(bank);
+  return layoutFaults.length ? layoutFaults : CHECKS.flatMap((check) => check(bank, standard));
 }
 
 export function describeFigures(bank) {
   const { solved, computable } = countSolved(bank);
   return [
     `Questions: ${bank.questions.length}`,
+    `Retired questions: ${bank.retired.length}`,
+    `Glossary entries: ${Object.keys(bank.glossary).length}`,
     `Distinct base forms: ${countBaseForms(bank)}`,
     `Common words: ${percent(commonShare(bank))}`,
     `Solved independently: ${solved} of ${computable}`,
-    'Best guessing strategy:',
-    ...bestStrategies(bank).map(
+    'Best trick:',
+    ...bestTricks(bank).map(
       ({ topicId, name, score }) => `  ${topicId}: ${percent(score)} (${name})`,
     ),
   ];

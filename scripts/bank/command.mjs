@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import { describeFigures, findFaults } from './checkBank.mjs';
 import { InputError } from './faults.mjs';
-import { readBank } from './readBank.mjs';
-import { checkReleased, readReleased, withNewIds, writeReleased } from './released.mjs';
+import { readBank, readReleased, writeReleased } from './files.mjs';
+import { checkReleased, withNewIds } from './released.mjs';
 
 const USAGE = 'Usage: node scripts/check-bank.mjs [--record] [bank.json]';
 
@@ -15,19 +15,19 @@ function parseArguments(args, appBankFile) {
   return { file, isAppBank, record };
 }
 
-function check(args, { appBankFile, releasedFile, standard }) {
-  const { file, isAppBank, record } = parseArguments(args, appBankFile);
-  const bank = readBank(file);
+function check(args, { files, standard }) {
+  const { file, isAppBank, record } = parseArguments(args, files.bank);
+  const bank = readBank({ ...files, bank: file });
   const faults = findFaults(bank, standard);
   const notes = [];
 
   if (isAppBank) {
-    const before = readReleased(releasedFile);
+    const before = readReleased(files.released);
     const released = record ? withNewIds(before, bank) : before;
     faults.push(...checkReleased(bank, released));
     // A record is permanent, so a bank that still needs mending gets none.
     if (record && faults.length === 0) {
-      writeReleased(releasedFile, released);
+      writeReleased(files.released, released);
       notes.push(`New ids recorded: ${Object.keys(released).length - Object.keys(before).length}`);
     }
   }

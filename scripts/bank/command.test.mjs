@@ -4,16 +4,29 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, beforeEach, test } from 'node:test';
 import { runCommand } from './command.mjs';
-import { bankChanging, bankSwapping, SAMPLE_BANK, SAMPLE_STANDARD } from './sampleBank.mjs';
+import {
+  bankChanging,
+  bankSwapping,
+  SAMPLE_BANK,
+  SAMPLE_STANDARD,
+  sampleQuestion,
+} from './sampleBank.mjs';
 
 const folder = mkdtempSync(join(tmpdir(), 'question-bank-'));
-const appBankFile = join(folder, 'questionBank.json');
-const releasedFile = join(folder, 'released.json');
+const files = Object.fromEntries(
+  ['bank', 'glossary', 'retired', 'released'].map((name) => [name, join(folder, `${name}.json`)]),
+);
 const draftFile = join(folder, 'draft.json');
 
 const save = (file, data) => writeFileSync(file, JSON.stringify(data));
-const released = () => JSON.parse(readFileSync(releasedFile, 'utf8'));
-const run = (...args) => runCommand(args, { appBankFile, releasedFile, standard: SAMPLE_STANDARD });
+const released = () => JSON.parse(readFileSync(files.released, 'utf8'));
+const run = (...args) => runCommand(args, { files, standard: SAMPLE_STANDARD });
+
+function saveAsAppBank({ glossary, retired, ...bank }) {
+  save(files.bank, bank);
+  save(files.glossary, glossary);
+  save(files.retired, retired);
+}
 
 function assertFails({ passed, lines }, message) {
   assert.equal(passed, false);
@@ -21,8 +34,8 @@ function assertFails({ passed, lines }, message) {
 }
 
 beforeEach(() => {
-  save(appBankFile, SAMPLE_BANK);
-  save(releasedFile, {});
+  saveAsAppBank(SAMPLE_BANK);
+  save(files.released, {});
 });
 after(() => rmSync(folder, { recursive: true }));
 
@@ -30,12 +43,14 @@ test('prints the figures of a sound draft, whose ids need no record', () => {
   save(draftFile, SAMPLE_BANK);
   const { passed, lines } = run(draftFile);
   assert.equal(passed, true);
-  assert.deepEqual(lines.slice(0, 6), [
+  assert.deepEqual(lines.slice(0, 8), [
     'Questions: 9',
+    'Retired questions: 0',
+    `Glossary entries: ${Object.keys(SAMPLE_BANK.glossary).length}`,
     'Distinct base forms: 58',
     'Common words: 100%',
     'Solved independently: 4 of 4',
-    'Best guessing strategy:',
+    'Best trick:',
     '  alphabetical-order: 100% (position 5)',
   ]);
 });
@@ -54,7 +69,7 @@ for (const [name, bank] of Object.entries({
   test(`fails a changed ${name} under a recorded id, even with --record`, () => {
     run('--record');
     const before = released();
-    save(appBankFile, bank);
+    saveAsAppBank(bank);
     assertFails(run(), /qsyn1: its options or answer changed/);
     assertFails(run('--record'), /qsyn1: its options or answer changed/);
     assert.deepEqual(released(), before);
@@ -63,36 +78,51 @@ for (const [name, bank] of Object.entries({
 
 test('lets an explanation change under a recorded id', () => {
   run('--record');
-  save(appBankFile, bankChanging('qsyn1', { explanation: 'To begin is to start.' }));
+  saveAsAppBank(bankChanging('qsyn1', { explanation: 'To begin is to start.' }));
   assert.equal(run().passed, true);
 });
 
-test('keeps the record of a question that was replaced', () => {
+test('lets a question be replaced only if it is retired unchanged', () => {
   run('--record');
   const before = released();
-  save(appBankFile, bankChanging('qsyn1', { id: 'qsyn2' }));
+  const replaced = bankChanging('qsyn1', { id: 'qsyn2' });
+  saveAsAppBank(replaced);
+  assertFails(run('--record'), /qsyn1: was released, so it must be in the bank or retired/);
+  saveAsAppBank({ ...replaced, retired: [{ ...sampleQuestion('qsyn1'), correctIndex: 0 }] });
+  assertFails(run('--record'), /qsyn1: its options or answer changed/);
+  saveAsAppBank({ ...replaced, retired: [sampleQuestion('qsyn1')] });
   assert.equal(run('--record').lines.at(-1), 'New ids recorded: 1');
   assert.deepEqual(released(), { ...before, qsyn2: before.qsyn1 });
 });
 
 test('records nothing from a faulty bank or a draft', () => {
-  save(appBankFile, bankChanging('qsyn1', { explanation: null }));
+  saveAsAppBank(bankChanging('qsyn1', { explanation: null }));
   assertFails(run('--record'), /qsyn1: has no explanation\nFaults: 1. Nothing was recorded/);
   save(draftFile, SAMPLE_BANK);
   assertFails(run('--record', draftFile), /--record applies only to/);
   assert.deepEqual(released(), {});
 });
 
-test('explains a file that is missing, is not JSON or is not a bank', () => {
+test('accepts a file saved with a byte-order mark', () => {
+  writeFileSync(draftFile, `\uFEFF${JSON.stringify(SAMPLE_BANK)}`);
+  assert.equal(run(draftFile).passed, true);
+});
+
+test('shows the line of a slip in the JSON', () => {
+  writeFileSync(draftFile, '{\n"topics": []\n"questions": []\n}');
+  assertFails(run(draftFile), /draft.json cannot be read: .* 3 \|.*questions/s);
+});
+
+test('explains a file that is missing or has the wrong shape', () => {
   assertFails(run(join(folder, 'absent.json')), /absent.json cannot be read/);
-  writeFileSync(draftFile, '{"topics": [');
-  assertFails(run(draftFile), /draft.json is not valid JSON/);
   save(draftFile, null);
-  assertFails(run(draftFile), /is not a question bank:\n {2}top level: Expected object/);
+  assertFails(run(draftFile), /draft.json has the wrong shape:\n {2}top level: Expected object/);
   save(draftFile, bankChanging('qsyn1', { options: 'start' }));
-  assertFails(run(draftFile), /qsyn1 options: Expected array/);
-  save(releasedFile, []);
-  assertFails(run(), /released.json should be an object/);
+  assertFails(run(draftFile), /questions.qsyn1.options: Expected array/);
+  save(files.released, []);
+  assertFails(run(), /released.json has the wrong shape/);
+  save(files.glossary, { begin: { partOfSpeech: 'verb' } });
+  assertFails(run(), /glossary.json has the wrong shape:\n {2}begin.meaning: Required/);
 });
 
 test('reports an empty bank as faults', () => {
@@ -102,5 +132,5 @@ test('reports an empty bank as faults', () => {
 
 test('shows the usage for an unknown flag or a second file', () => {
   assertFails(run('--recrod'), /^Usage:/);
-  assertFails(run(draftFile, appBankFile), /^Usage:/);
+  assertFails(run(draftFile, files.bank), /^Usage:/);
 });

@@ -1,9 +1,8 @@
-import { eachQuestion } from './faults.mjs';
-import { ORDINALS } from './forms.mjs';
-import { baseFormOf, naughtyPhrasesIn } from './lexicon.mjs';
-import { answerOf, combinedWordOf, correctionOf, wordsIn } from './questions.mjs';
-
-const MAX_LENGTH = 300;
+import { wordsIn } from '../../rules/forms.mjs';
+import { causeIf, eachQuestion } from './faults.mjs';
+import { mentions } from './lexicon.mjs';
+import { looseLetterCauses, proseCauses } from './prose.mjs';
+import { answerOf, answerWordsOf, ORDINALS } from './questions.mjs';
 
 const PLACES = [...ORDINALS, '[1-5](st|nd|rd|th)', 'last', 'top', 'middle', 'bottom'].join('|');
 
@@ -16,35 +15,21 @@ const POSITION_REFERENCES = [
   /\([A-E]\)/,
 ];
 
-function wordsToName(question) {
-  const answerWords = wordsIn(answerOf(question));
-  switch (question.topicId) {
-    case 'spelling-errors':
-      return [correctionOf(question)].filter(Boolean);
-    case 'combined-words':
-      return [...answerWords, combinedWordOf(question)];
-    default:
-      return answerWords;
-  }
-}
-
 export const checkExplanations = eachQuestion((question) => {
-  const { explanation } = question;
+  const { form, explanation } = question;
   if (!explanation?.trim()) return ['has no explanation'];
-  const { length } = explanation;
-  // "A stone sinks" names sink.
-  const named = wordsIn(explanation).flatMap((word) => [word, baseFormOf(word)]);
-  const references = POSITION_REFERENCES.flatMap(
-    (pattern) => explanation.match(pattern)?.[0] ?? [],
-  );
   return [
-    ...(length > MAX_LENGTH ? [`has ${length} characters, over ${MAX_LENGTH}`] : []),
-    ...wordsToName(question)
-      .filter((word) => !named.includes(word))
-      .map((word) => `does not name "${word}"`),
-    ...references.map((reference) => `refers to an option by position or letter: "${reference}"`),
-    ...naughtyPhrasesIn(explanation).map(
-      (phrase) => `has "${phrase}", which is on a profanity list`,
+    ...proseCauses('explanation', explanation),
+    ...looseLetterCauses('explanation', explanation),
+    ...answerWordsOf(question)
+      .filter((word) => !mentions(explanation, word))
+      .map((word) => `the explanation does not name "${word}"`),
+    ...POSITION_REFERENCES.flatMap((pattern) => explanation.match(pattern)?.[0] ?? []).map(
+      (reference) => `the explanation refers to an option by position or letter: "${reference}"`,
     ),
-  ].map((cause) => `the explanation ${cause}`);
+    ...causeIf(
+      form === 'spelling' && wordsIn(explanation).includes(answerOf(question)),
+      'the explanation repeats the misspelling',
+    ),
+  ];
 });

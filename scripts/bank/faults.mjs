@@ -1,11 +1,26 @@
-/** `subject` is what to go and fix: a question id, a topic id or "bank". */
+import { questionsAndExamples } from './questions.mjs';
+
+/** `subject` is what to go and fix: a question id, a topic id, a glossary word or "bank". */
 export const fault = (subject, cause) => `${subject}: ${cause}`;
 
-/** Makes a check of a bank from a function that lists what is wrong with one question. */
+/** `causesOf` lists what is wrong with one question or topic. */
+export const faultsAmong = (items, causesOf) =>
+  items.flatMap((item) => causesOf(item).map((cause) => fault(item.id, cause)));
+
+/** Makes a check of a bank, worked examples included, from a check of one question. */
 export const eachQuestion = (causesOf) => (bank) =>
-  bank.questions.flatMap((question) =>
-    causesOf(question).map((cause) => fault(question.id, cause)),
-  );
+  faultsAmong(questionsAndExamples(bank), causesOf);
+
+export const causeIf = (isFaulty, cause) => (isFaulty ? [cause] : []);
+
+/** Each item whose key was seen before, as [item, the earlier item]. */
+export function repeats(items, keyOf = String) {
+  const keys = items.map(keyOf);
+  return items.flatMap((item, index) => {
+    const firstIndex = keys.indexOf(keys[index]);
+    return firstIndex < index ? [[item, items[firstIndex]]] : [];
+  });
+}
 
 export const quoted = (texts) => texts.map((text) => `"${text}"`).join(', ');
 

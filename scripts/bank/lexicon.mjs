@@ -5,7 +5,7 @@ import britishDictionary from 'dictionary-en-gb';
 import nspell from 'nspell';
 import lemmatizer from 'wink-lemmatizer';
 import wordListFile from 'word-list';
-import { wordsIn } from './questions.mjs';
+import { wordsIn } from '../../rules/forms.mjs';
 
 const require = createRequire(import.meta.url);
 const naughtyPhrases = require('naughty-words/en.json');
@@ -40,8 +40,25 @@ export function naughtyPhrasesIn(text) {
 /** A cuss rating of 0 is mostly harmless words. */
 export const isProfane = (word) => cuss[word] >= 1 || naughtyPhrases.includes(word);
 
+const lemmasOf = (word) => [
+  lemmatizer.noun(word),
+  lemmatizer.verb(word),
+  lemmatizer.adjective(word),
+];
+
 /** A word that could be a form of another is taken to be one, so that the count errs low. */
 export function baseFormOf(word) {
-  const lemmas = [lemmatizer.noun(word), lemmatizer.verb(word), lemmatizer.adjective(word)];
-  return lemmas.filter((lemma) => lemma !== word).sort((a, b) => a.length - b.length)[0] ?? word;
+  const lemmas = lemmasOf(word).filter((lemma) => lemma !== word);
+  return lemmas.sort((a, b) => a.length - b.length)[0] ?? word;
+}
+
+/** "A stone sinks" mentions sink, and "she spoke warily" mentions wary. */
+export function mentions(text, word) {
+  const stems = `${word}${word.at(-1)}?|${word.replace(/e$/, '').replace(/y$/, 'i')}`;
+  // The lemmatizer leaves alone a form that is a word in its own right, such as "daunting".
+  const withEnding = new RegExp(`^(${stems})(e?s|ed|ing|er|est|ly)$`);
+  // Add an ending to a very short word and it is often another word: "ear" and "early".
+  const isForm = (each) =>
+    lemmasOf(each).includes(word) || (word.length > 3 && withEnding.test(each));
+  return wordsIn(text).some((each) => each === word || isForm(each));
 }

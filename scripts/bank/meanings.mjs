@@ -1,33 +1,40 @@
+import { promptGroups, wordsIn } from '../../rules/forms.mjs';
 import { eachQuestion } from './faults.mjs';
-import { answerOf, asPair, pairingsOf, promptWordsOf, wrongOptionsOf } from './questions.mjs';
+import { answerOf, pairings, pairingsOf, promptWordsOf, wrongOptionsOf } from './questions.mjs';
 import { areAntonyms, areSynonyms } from './wordnet.mjs';
 
 const SYNONYMS = { name: 'synonyms', holds: areSynonyms };
 const ANTONYMS = { name: 'antonyms', holds: areAntonyms };
 
-const withWrongOptions = (words, question) =>
-  words.flatMap((word) => wrongOptionsOf(question).map((option) => [word, option]));
+const promptWithWrongOptions = (question) =>
+  pairings(promptWordsOf(question), wrongOptionsOf(question));
 
-const promptWithWrongOptions = (question) => withWrongOptions(promptWordsOf(question), question);
+/** Fitting one of the two senses is the form's usual trap, so only an option that fits both counts. */
+function promptWithOptionsFittingBoth(question) {
+  const fitsBoth = (option) =>
+    promptGroups(question).every((group) => group.some((word) => areSynonyms(word, option)));
+  return pairings(promptWordsOf(question), wrongOptionsOf(question).filter(fitsBoth));
+}
 
-const keyWithWrongOptions = (question) => withWrongOptions([answerOf(question)], question);
+const keyWithWrongOptions = (question) => pairings([answerOf(question)], wrongOptionsOf(question));
 
 const pairingsOtherThanKey = (question) =>
-  pairingsOf(question).filter((pairing) => asPair(pairing) !== answerOf(question));
+  pairingsOf(question).filter((pairing) => `${pairing}` !== `${wordsIn(answerOf(question))}`);
 
-/** The pairs of words that would cast doubt on the key if the relation held between them. */
+/** For each form, the pairs of words that would cast doubt on the key if the relation held. */
 const RIVALS = {
-  'antonym-pairs': { relation: ANTONYMS, pairsOf: pairingsOtherThanKey },
-  antonyms: { relation: ANTONYMS, pairsOf: promptWithWrongOptions },
-  'synonym-sets': { relation: SYNONYMS, pairsOf: promptWithWrongOptions },
-  synonyms: { relation: SYNONYMS, pairsOf: promptWithWrongOptions },
-  'odd-word-out': { relation: SYNONYMS, pairsOf: keyWithWrongOptions },
+  'opposite-pair': { relation: ANTONYMS, pairsOf: pairingsOtherThanKey },
+  opposite: { relation: ANTONYMS, pairsOf: promptWithWrongOptions },
+  'same-set': { relation: SYNONYMS, pairsOf: promptWithWrongOptions },
+  'two-senses': { relation: SYNONYMS, pairsOf: promptWithOptionsFittingBoth },
+  same: { relation: SYNONYMS, pairsOf: promptWithWrongOptions },
+  'odd-one-out': { relation: SYNONYMS, pairsOf: keyWithWrongOptions },
 };
 
 /** WordNet misses many plain pairs, so this finds faults but does not prove a question fair. */
 export const checkMeanings = eachQuestion((question) => {
-  if (!(question.topicId in RIVALS)) return [];
-  const { relation, pairsOf } = RIVALS[question.topicId];
+  if (!(question.form in RIVALS)) return [];
+  const { relation, pairsOf } = RIVALS[question.form];
   return pairsOf(question)
     .filter(([word, other]) => relation.holds(word, other))
     .map(([word, other]) => `WordNet lists "${word}" and "${other}" as ${relation.name}`);

@@ -1,5 +1,5 @@
 import { testAccepts, testFinds } from './faultTests.mjs';
-import { bankSwapping } from './sampleBank.mjs';
+import { bankChanging, bankSwapping } from './sampleBank.mjs';
 
 testFinds(
   'a second synonym',
@@ -34,3 +34,13 @@ testFinds(
 
 testAccepts('a synonym as the trap among antonyms', bankSwapping('qant1', 'bold', 'courageous'));
 testAccepts('an antonym as the trap among synonyms', bankSwapping('qsyn1', 'finish', 'end'));
+
+testFinds(
+  'a second option that fits both senses',
+  bankChanging('example-synonym-sets', { correctIndex: 2 }),
+  'example-synonym-sets: WordNet lists "ignite" and "light" as synonyms',
+);
+testAccepts(
+  'an option that fits one sense of two',
+  bankSwapping('example-synonym-sets', 'inflame', 'arouse'),
+);

@@ -1,12 +1,10 @@
 import { fault } from './faults.mjs';
 import { questionsByTopic } from './questions.mjs';
-import { OPTIONS_PER_QUESTION } from './standard.mjs';
+import { OPTIONS_PER_QUESTION, POSITIONS } from './standard.mjs';
 
 const LONGEST_RUN = 3;
 // Eight answers that echo earlier ones at a fixed distance almost never arise by chance.
 const ECHOES_IN_A_CYCLE = 8;
-
-export const POSITIONS = Array.from({ length: OPTIONS_PER_QUESTION }, (_, index) => index);
 
 function imbalances(topicId, questions) {
   const fairShare = questions.length / OPTIONS_PER_QUESTION;

@@ -1,33 +1,40 @@
-export const wordsIn = (text) => text.toLowerCase().match(/[a-z]+/g) ?? [];
+import { promptGroups, wordsIn } from '../../rules/forms.mjs';
+
+export const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 
 export const answerOf = ({ options, correctIndex }) => options[correctIndex];
 
 export const wrongOptionsOf = ({ options, correctIndex }) =>
   options.filter((_, index) => index !== correctIndex);
 
-/** A prompt that asks a question is fixed wording, so it holds no vocabulary. */
-export const promptWordsOf = ({ prompt }) => (prompt.endsWith('?') ? [] : wordsIn(prompt));
+export const promptWordsOf = (question) => promptGroups(question).flat();
 
-export const shownWordsOf = (question) => [
-  ...promptWordsOf(question),
-  ...question.options.flatMap(wordsIn),
-];
+export const pairings = (firsts, seconds) =>
+  firsts.flatMap((first) => seconds.map((second) => [first, second]));
 
 /** The nine ways to take a word from each group of "(a, b, c) (d, e, f)". */
-export function pairingsOf({ prompt }) {
-  const [firstGroup, secondGroup] = prompt.split(') (').map(wordsIn);
-  return firstGroup.flatMap((first) => secondGroup.map((second) => [first, second]));
+export const pairingsOf = (question) => pairings(...promptGroups(question));
+
+/** The answer's words, with a misspelling corrected and a joined word added. */
+export function answerWordsOf(question) {
+  if (question.form === 'spelling') return [question.keyWord];
+  const words = wordsIn(answerOf(question));
+  return question.form === 'join' ? [...words, words.join('')] : words;
 }
 
-export const asPair = (words) => words.join(' – ');
+/** What the question's `words` should hold. */
+export const vocabularyOf = (question) => [
+  ...new Set([
+    ...promptWordsOf(question),
+    ...answerWordsOf(question),
+    ...wrongOptionsOf(question).flatMap(wordsIn),
+  ]),
+];
 
-export const asJoin = (words) => words.join(' + ');
-
-export const combinedWordOf = (question) => wordsIn(answerOf(question)).join('');
-
-/** The bank has no field for a correction: it is the entry of `words` that is not shown. */
-export const correctionOf = (question) =>
-  question.words.find((word) => !question.options.includes(word));
+export const questionsAndExamples = ({ topics, questions }) => [
+  ...questions,
+  ...topics.map(({ example }) => example),
+];
 
 /** The questions of each topic that has any, as [topicId, questions]. */
 export function questionsByTopic({ questions }) {

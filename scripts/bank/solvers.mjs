@@ -1,7 +1,7 @@
+import { optionsInOrder, wordsIn } from '../../rules/forms.mjs';
 import { eachQuestion, quoted } from './faults.mjs';
-import { ORDINALS } from './forms.mjs';
 import { isAnyWord } from './lexicon.mjs';
-import { answerOf, asJoin, pairingsOf, wordsIn } from './questions.mjs';
+import { answerOf, ORDINALS, pairingsOf } from './questions.mjs';
 
 const sortedLetters = (word) => [...word].sort().join('');
 
@@ -10,35 +10,42 @@ function isAnagramPair(option) {
   return first !== second && sortedLetters(first) === sortedLetters(second);
 }
 
-/** `solve` lists every right answer, and is never given the key. */
+const ORDER_SOLVER = {
+  seeks: 'word in that place',
+  solve: (question) => [
+    optionsInOrder(question)[ORDINALS.indexOf(wordsIn(question.prompt).at(-1))],
+  ],
+};
+
+/** For each form that a program can work out. `solve` lists every right answer, without the key. */
 const SOLVERS = {
-  'alphabetical-order': {
-    seeks: 'word in that place',
-    solve: ({ prompt, options }) => [options.toSorted()[ORDINALS.indexOf(wordsIn(prompt).at(-1))]],
-  },
-  'anagram-pairs': {
+  order: ORDER_SOLVER,
+  'order-reversed': ORDER_SOLVER,
+  'order-backwards': ORDER_SOLVER,
+  anagram: {
     seeks: 'pair of anagrams',
     solve: ({ options }) => options.filter(isAnagramPair),
   },
-  'combined-words': {
+  join: {
     seeks: 'join that makes a word',
     solve: (question) =>
       pairingsOf(question)
         .filter((pairing) => isAnyWord(pairing.join('')))
-        .map(asJoin),
+        .map((pairing) => pairing.join(' + ')),
   },
-  'spelling-errors': {
+  spelling: {
     seeks: 'option that is no word, variant or American spelling',
     solve: ({ options }) => options.filter((option) => !isAnyWord(option)),
   },
 };
 
-const isComputable = ({ topicId }) => topicId in SOLVERS;
+const isComputable = ({ form }) => form in SOLVERS;
 
 function solverCauses(question) {
   if (!isComputable(question)) return [];
-  const { seeks, solve } = SOLVERS[question.topicId];
-  const found = solve({ prompt: question.prompt, options: question.options });
+  const { form, prompt, options } = question;
+  const { seeks, solve } = SOLVERS[form];
+  const found = solve({ form, prompt, options });
   const key = answerOf(question);
   if (found.length === 0) return [`the key is "${key}", but there is no ${seeks}`];
   if (found.length > 1) return [`there is more than one ${seeks}: ${quoted(found)}`];

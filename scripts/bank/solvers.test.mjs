@@ -48,3 +48,16 @@ testFinds(
   bankSwapping('qspe1', 'freind', 'calender'),
   `qspe1: the key is "calender", but there is no ${MISSPELLING}`,
 );
+testFinds(
+  'a key that ignores "in reverse order"',
+  bankChanging('example-alphabetical-order', { correctIndex: 1 }),
+  'example-alphabetical-order: the key is "fig", but the word in that place is "pear"',
+);
+testFinds(
+  'a key that ignores "spelt backwards"',
+  bankChanging('qalp1', {
+    form: 'order-backwards',
+    prompt: 'If each were spelt backwards, which would come second?',
+  }),
+  'qalp1: the key is "planet", but the word in that place is "plank"',
+);

@@ -1,5 +1,10 @@
 export const OPTIONS_PER_QUESTION = 5;
 
+export const POSITIONS = [...Array(OPTIONS_PER_QUESTION).keys()];
+
+/** The most characters that each text may have. */
+export const MAX_LENGTH = { summary: 24, tip: 170, explanation: 180, meaning: 70, example: 75 };
+
 /** The figures that a whole bank must meet. Tests pass smaller ones. */
 export const STANDARD = {
   questionsPerTopic: 40,

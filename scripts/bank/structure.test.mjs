@@ -1,5 +1,5 @@
 import { testAccepts, testFinds } from './faultTests.mjs';
-import { bankChanging, bankOf, bankSwapping, SAMPLE_BANK, sampleQuestion } from './sampleBank.mjs';
+import { bankChanging, bankOf, SAMPLE_BANK, sampleQuestion } from './sampleBank.mjs';
 
 const { topics, questions } = SAMPLE_BANK;
 
@@ -7,21 +7,26 @@ function bankWithCopyOf(id, changes) {
   return bankOf([...questions, { ...sampleQuestion(id), id: 'qcopy', ...changes }]);
 }
 
+const bankWithFirstTopic = (changes) => ({
+  ...SAMPLE_BANK,
+  topics: topics.with(0, { ...topics[0], ...changes }),
+});
+
 testAccepts('the sound sample bank', SAMPLE_BANK);
 
 testFinds(
   'a missing topic',
-  { questions, topics: topics.slice(1) },
+  { ...SAMPLE_BANK, topics: topics.slice(1) },
   'alphabetical-order: is missing from topics',
 );
 testFinds(
   'a tenth topic',
-  { questions, topics: [...topics, { ...topics[0], id: 'riddles' }] },
+  { ...SAMPLE_BANK, topics: [...topics, { ...topics[0], id: 'riddles' }] },
   'riddles: is not one of the nine topics',
 );
 testFinds(
   'a topic listed twice',
-  { questions, topics: [...topics, topics[0]] },
+  { ...SAMPLE_BANK, topics: [...topics, topics[0]] },
   'alphabetical-order: is listed twice in topics',
 );
 testFinds(
@@ -50,12 +55,37 @@ testFinds(
   'qcopy: asks the same as qodd1',
 );
 testFinds(
-  'a repeated option',
-  bankSwapping('qsyn1', 'beg', 'finish'),
-  'qsyn1: the option "finish" appears twice',
+  'an id that is both live and retired',
+  { ...SAMPLE_BANK, retired: [sampleQuestion('qsyn1')] },
+  'qsyn1: this id is used by more than one question',
 );
 testFinds(
-  'a pair repeated the other way round',
-  bankSwapping('qana1', 'table – cable', 'broad – bread'),
-  'qana1: the option "broad – bread" appears twice',
+  'a worked example that is among the questions',
+  bankChanging('example-synonyms', { prompt: 'begin' }),
+  'example-synonyms: asks the same as qsyn1',
+);
+testFinds(
+  "another topic's worked example",
+  bankWithFirstTopic({ example: topics[1].example }),
+  'alphabetical-order: its example should have the id "example-alphabetical-order" and the topicId "alphabetical-order"',
+);
+
+testAccepts(
+  'the longest summary and tip',
+  bankWithFirstTopic({ summary: 'a'.repeat(24), tip: 'a'.repeat(170) }),
+);
+testFinds(
+  'a long summary',
+  bankWithFirstTopic({ summary: 'a'.repeat(25) }),
+  'alphabetical-order: the summary has 25 characters, over 24',
+);
+testFinds(
+  'a long tip',
+  bankWithFirstTopic({ tip: 'a'.repeat(171) }),
+  'alphabetical-order: the tip has 171 characters, over 170',
+);
+testFinds(
+  'an unmarked letter in a tip',
+  bankWithFirstTopic({ tip: 'Start at z.' }),
+  'alphabetical-order: the tip has a stray "z": write loose letters as [c] or [ance]',
 );

@@ -1,13 +1,14 @@
+import { wordsIn } from '../../rules/forms.mjs';
 import { eachQuestion, fault, percent } from './faults.mjs';
 import { baseFormOf, isBritish, isCommon, isProfane } from './lexicon.mjs';
-import { shownWordsOf } from './questions.mjs';
+import { answerOf } from './questions.mjs';
 
-const vocabularyOf = ({ questions }) => [...new Set(questions.flatMap(({ words }) => words))];
+const distinctWordsOf = ({ questions }) => [...new Set(questions.flatMap(({ words }) => words))];
 
-export const countBaseForms = (bank) => new Set(vocabularyOf(bank).map(baseFormOf)).size;
+export const countBaseForms = (bank) => new Set(distinctWordsOf(bank).map(baseFormOf)).size;
 
 export function commonShare(bank) {
-  const vocabulary = vocabularyOf(bank);
+  const vocabulary = distinctWordsOf(bank);
   return vocabulary.filter(isCommon).length / vocabulary.length;
 }
 
@@ -19,7 +20,7 @@ export const checkDictionary = eachQuestion(({ words }) =>
 
 // A misspelling is shown but not listed in `words`, so both are searched.
 export const checkProfanity = eachQuestion((question) =>
-  [...new Set([...question.words, ...shownWordsOf(question)])]
+  [...new Set([...question.words, ...wordsIn(answerOf(question))])]
     .filter(isProfane)
     .map((word) => `"${word}" is on a profanity list`),
 );

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { testAccepts, testFinds } from './faultTests.mjs';
-import { bankOf, bankSwapping, SAMPLE_BANK } from './sampleBank.mjs';
+import { bankSwapping, SAMPLE_BANK } from './sampleBank.mjs';
 import { countBaseForms } from './vocabulary.mjs';
 
 test('counts the forms of a word once, across questions', () => {
-  const bank = bankOf([
+  const questions = [
     { words: ['mouse', 'walk', 'happy'] },
     { words: ['mice', 'walked', 'happier', 'walk'] },
-  ]);
-  assert.equal(countBaseForms(bank), 3);
+  ];
+  assert.equal(countBaseForms({ questions }), 3);
 });
 
 testAccepts('one base form more than the figure to exceed', SAMPLE_BANK, { baseFormsToExceed: 57 });
