@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -12,7 +13,11 @@ import { launch } from './stores/launch';
 import { interrupt, useQuizStore } from './stores/quizStore';
 import { hideToast, useToastStore } from './stores/toastStore';
 import { watchPurchases } from './stores/unlockStore';
+import { loadFonts } from './theme/fonts';
 import { ThemeProvider } from './theme/theme';
+
+// Left alone, the splash would hide at the first frame, which is blank until storage has loaded.
+SplashScreen.preventAutoHideAsync();
 
 function AppGate() {
   const { gate, request, hasPassed } = useGateStore();
@@ -36,6 +41,7 @@ function AppToast() {
 }
 
 function LaunchedApp() {
+  useEffect(() => SplashScreen.hide(), []);
   useEffect(() => watchPurchases(), []);
   useEffect(() => {
     const listener = AppState.addEventListener('change', retryFailedSave);
@@ -53,7 +59,7 @@ function LaunchedApp() {
 export default function App() {
   const [isLaunched, setLaunched] = useState(false);
   useEffect(() => {
-    launch().then(() => setLaunched(true));
+    Promise.all([loadFonts(), launch()]).then(() => setLaunched(true));
   }, []);
   return (
     <ThemeProvider>

@@ -6,7 +6,6 @@ import { themedStyles } from '../theme/theme';
 import { Announced } from './Announced';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
-import { useSettled } from './useSettled';
 
 const COMPLAINTS = {
   'not-digits': 'Type the answer in digits',
@@ -34,12 +33,11 @@ export function AdultGate({ gate, confirmation, onAnswer, onConfirm, onCancel })
   const [typed, setTyped] = useState('');
   const [verdict, setVerdict] = useState(null);
   const [wait, checkClock] = useSecondsToWait(gate);
-  const canConfirm = useSettled(Boolean(confirmation));
   const cancel = { label: 'Cancel', onPress: onCancel };
 
   if (confirmation) {
     const { label, ...words } = confirmation;
-    const confirm = { label, kind: 'danger', disabled: !canConfirm, onPress: onConfirm };
+    const confirm = { label, kind: 'danger', onPress: onConfirm };
     return <Dialog {...words} cancel={cancel} confirm={confirm} />;
   }
 
@@ -92,6 +90,7 @@ export function AdultGate({ gate, confirmation, onAnswer, onConfirm, onCancel })
 
 const useStyles = themedStyles((colors) => ({
   input: {
+    fontFamily: TYPE.prompt.fontFamily,
     fontSize: TYPE.prompt.fontSize,
     minHeight: TOUCH_TARGET + 4,
     paddingHorizontal: SPACE.edge,

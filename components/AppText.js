@@ -1,16 +1,18 @@
+import { createContext, useContext } from 'react';
 import { Text } from 'react-native';
-import { TYPE } from '../theme/metrics';
+import { LARGE_TYPE, LARGEST_SCALE, TYPE } from '../theme/metrics';
 import { stylesByTone, themedStyles } from '../theme/theme';
 
-// These start large, and would break a long word in two if they doubled.
-const LARGEST_SCALE = { display: 1.3, score: 1.3 };
+/** True inside a part that has little room to grow, such as a header or a footer. */
+export const IsConfined = createContext(false);
 
 /** `variant` names a size in TYPE; `tone` is 'secondary', 'onFill' or a tone of the palette. */
 export function AppText({ variant = 'body', tone = 'text', centred, style, ...props }) {
   const styles = useStyles();
+  const isConfined = useContext(IsConfined) || LARGE_TYPE.includes(variant);
   return (
     <Text
-      maxFontSizeMultiplier={LARGEST_SCALE[variant]}
+      maxFontSizeMultiplier={isConfined ? LARGEST_SCALE.confined : LARGEST_SCALE.reading}
       style={[styles[variant], styles[tone], centred && styles.centred, style]}
       {...props}
     />
@@ -21,16 +23,21 @@ export function Heading({ level = 2, variant = 'eyebrow', tone = 'secondary', ..
   return <AppText role="heading" aria-level={level} variant={variant} tone={tone} {...props} />;
 }
 
-const useStyles = themedStyles((colors) => ({
+const scaled = (type, scale) => ({
+  ...type,
+  fontSize: Math.round(type.fontSize * scale),
+  lineHeight: Math.round(type.lineHeight * scale),
+  flexShrink: 1,
+  maxWidth: '100%',
+});
+
+const useStyles = themedStyles((theme) => ({
   ...Object.fromEntries(
-    Object.entries(TYPE).map(([name, type]) => [
-      name,
-      { ...type, flexShrink: 1, maxWidth: '100%' },
-    ]),
+    Object.entries(TYPE).map(([name, type]) => [name, scaled(type, theme.fit.scale)]),
   ),
-  ...stylesByTone(colors, ({ text }) => ({ color: text })),
-  text: { color: colors.text },
-  secondary: { color: colors.secondary },
-  onFill: { color: colors.onFill },
+  ...stylesByTone(theme, ({ text }) => ({ color: text })),
+  text: { color: theme.text },
+  secondary: { color: theme.secondary },
+  onFill: { color: theme.onFill },
   centred: { textAlign: 'center' },
 }));

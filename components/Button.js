@@ -21,19 +21,18 @@ export function ButtonRow({ children }) {
   return <View style={useStyles().row}>{children}</View>;
 }
 
-const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+const useStyles = themedStyles(({ fit, ...colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: fit.spacing },
   button: {
     flexGrow: 1,
     minWidth: '45%',
     maxWidth: '100%',
-    minHeight: TOUCH_TARGET + 4,
+    minHeight: fit.isShort ? TOUCH_TARGET : (TOUCH_TARGET + 4) * fit.scale,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.tight,
-    paddingVertical: SPACE.tight,
+    padding: SPACE.tight,
     borderRadius: RADIUS.control,
   },
   primary: { backgroundColor: colors.accent.fill },
   danger: { backgroundColor: colors.danger },
-  outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.unattempted.fill },
+  outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
 }));

@@ -11,47 +11,79 @@ export function Card({ tone, style, ...props }) {
   return <View style={[styles.card, styles[tone], style]} {...props} />;
 }
 
-/** A card that opens something: a picture, a title over a detail, then any badge and an arrow. */
-export function LinkCard({ tone, picture, title, detail, badge, endIcon, ...props }) {
+/** A card that is one button. */
+export function TappableCard({ tone, style, ...props }) {
   const styles = useStyles();
-  return (
-    <Tappable style={[styles.card, styles[tone], styles.link]} {...props}>
-      {picture}
-      <View style={styles.words}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" tone="secondary">
-          {detail}
-        </AppText>
-      </View>
-      {badge}
-      <Icon name={endIcon ?? 'chevron-forward'} size={20} />
-    </Tappable>
-  );
+  return <Tappable style={[styles.card, styles[tone], style]} {...props} />;
+}
+
+/** Gives the style of the row at `index`, so that `length` rows together look like one card. */
+export function useRowStyle() {
+  const styles = useStyles();
+  return (index, length) => [
+    styles.row,
+    index === 0 && styles.firstRow,
+    index === length - 1 && styles.lastRow,
+  ];
 }
 
 /** A card of rows with a rule between them. `renderRow` gets each item, its row style and index. */
 export function ListCard({ items, renderRow }) {
-  const styles = useStyles();
+  const rowStyle = useRowStyle();
   return (
-    <Card style={styles.list}>
-      {items.map((item, index) => renderRow(item, [styles.row, index > 0 && styles.ruled], index))}
-    </Card>
+    <View>{items.map((item, index) => renderRow(item, rowStyle(index, items.length), index))}</View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  card: {
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-    padding: SPACE.edge,
-    gap: SPACE.gap,
-  },
-  ...stylesByTone(colors, ({ tint, edge }) => ({ backgroundColor: tint, borderColor: edge })),
-  link: { ...ROW, paddingVertical: SPACE.gap },
-  words: { flex: 1 },
-  list: { paddingVertical: 4, gap: 0 },
-  row: { ...ROW, gap: 10, minHeight: TOUCH_TARGET + 4, paddingVertical: 6 },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
-}));
+/** A title over a detail, taking the spare width of a row. */
+export function RowWords({ title, detail }) {
+  return (
+    <View style={useStyles().words}>
+      <AppText variant="label">{title}</AppText>
+      {detail && (
+        <AppText variant="caption" tone="secondary">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A row that opens something: a picture, its words, anything for the `end`, then an arrow. */
+export function LinkRow({ picture, title, detail, end, tone, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Tappable style={[style, styles[tone]]} {...props}>
+      {picture}
+      <RowWords title={title} detail={detail} />
+      {end}
+      <Icon name="chevron-forward" size="small" />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((theme) => {
+  const surface = { backgroundColor: theme.card, borderColor: theme.border, borderWidth: 1 };
+  const inset = SPACE.gap * theme.fit.scale;
+  return {
+    card: { ...surface, borderRadius: RADIUS.card, padding: inset, gap: theme.fit.spacing },
+    ...stylesByTone(theme, ({ tint, edge }) => ({ backgroundColor: tint, borderColor: edge })),
+    row: {
+      ...surface,
+      ...ROW,
+      gap: 10,
+      minHeight: (TOUCH_TARGET + 4) * theme.fit.scale,
+      paddingVertical: 6,
+      paddingHorizontal: inset,
+      borderTopWidth: 0,
+      outlineOffset: -2,
+    },
+    firstRow: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+    },
+    lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+    words: { flexGrow: 1, flexShrink: 1 },
+  };
+});

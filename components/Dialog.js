@@ -4,11 +4,23 @@ import { RADIUS, SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { AppText, Heading } from './AppText';
 import { Button, ButtonRow } from './Button';
+import { useViewChange } from './tapGuard';
+import { useBrowserBack } from './useBrowserBack';
 
 /** `cancel` and `confirm` are Button props. Back and Escape cancel, unless `onEscape` is given. */
-export function Dialog({ title, message, cancel, confirm, onEscape = cancel.onPress, children }) {
+export function Dialog({
+  title,
+  message,
+  cancel,
+  confirm,
+  onEscape = cancel.onPress,
+  onShow,
+  children,
+}) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useViewChange(title);
+  useBrowserBack(onEscape);
   return (
     <Modal
       transparent
@@ -16,6 +28,7 @@ export function Dialog({ title, message, cancel, confirm, onEscape = cancel.onPr
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onEscape}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -53,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.gap,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
 }));

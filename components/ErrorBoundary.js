@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { HeaderBar } from './HeaderBar';
 import { Icon } from './Icon';
-import { Page, PageScroll } from './Page';
+import { Page } from './Page';
 
 /** Replaces a screen that failed to draw. Going Home mounts the children afresh. */
 export class ErrorBoundary extends Component {
@@ -26,13 +26,11 @@ export class ErrorBoundary extends Component {
         header={<HeaderBar title="Oops" subtitle="Something went wrong" />}
         footer={<Button label="Go Home" onPress={this.goHome} />}
       >
-        <PageScroll tabIndex={0}>
-          <Card>
-            <Icon name="construct-outline" size={40} tone="accent" />
-            <AppText variant="prompt">That was our mistake, not yours.</AppText>
-            <AppText>If you were in a test, you can pick it up again from Home.</AppText>
-          </Card>
-        </PageScroll>
+        <Card>
+          <Icon name="construct-outline" size="huge" tone="accent" />
+          <AppText variant="prompt">That was our mistake, not yours.</AppText>
+          <AppText>If you were in a test, you can pick it up again from Home.</AppText>
+        </Card>
       </Page>
     );
   }

@@ -1,36 +1,41 @@
 import { View } from 'react-native';
-import { COLUMN, ROW, SPACE, TOUCH_TARGET } from '../theme/metrics';
+import { CENTRE, ROW, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { AppText, Heading } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { TopicMark } from './TopicMark';
 
-const TILE = 36;
+const TILE = 38;
 
-function TileButton({ icon, label, onPress }) {
+export function HeaderButton({ icon, label, onPress }) {
   const styles = useStyles();
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.slot}>
-      <View style={[styles.tile, styles.buttonTile]}>
+      <View style={styles.tile}>
         <Icon name={icon} tone="text" />
       </View>
     </Tappable>
   );
 }
 
-/** Shows Back when given `onBack`, and the app's mark otherwise. `action` is a button at the end. */
-export function HeaderBar({ title, subtitle, onBack, action }) {
+export function HeaderMark({ topicId }) {
+  return (
+    <View style={useStyles().slot}>
+      <TopicMark topicId={topicId} />
+    </View>
+  );
+}
+
+/** Starts with Back when given `onBack`, and otherwise with the topic's mark or the app's. */
+export function HeaderBar({ title, subtitle, topicId, onBack, end }) {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
       {onBack ? (
-        <TileButton icon="chevron-back" label="Back" onPress={onBack} />
+        <HeaderButton icon="chevron-back" label="Back" onPress={onBack} />
       ) : (
-        <View style={styles.slot}>
-          <View style={[styles.tile, styles.mark]}>
-            <Icon name="book" size={20} tone="onFill" />
-          </View>
-        </View>
+        <HeaderMark topicId={topicId} />
       )}
       <View style={styles.words}>
         <Heading level={1} variant="title" tone="text">
@@ -40,24 +45,27 @@ export function HeaderBar({ title, subtitle, onBack, action }) {
           {subtitle}
         </AppText>
       </View>
-      {action && <TileButton {...action} />}
+      {end}
     </View>
   );
 }
 
-const CENTRE = { alignItems: 'center', justifyContent: 'center' };
+const square = (side) => ({ ...CENTRE, width: side, height: side });
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles(({ fit, ...colors }) => ({
   bar: {
-    ...COLUMN,
     ...ROW,
     gap: 6,
-    paddingVertical: SPACE.tight,
-    paddingHorizontal: SPACE.edge - (TOUCH_TARGET - TILE) / 2,
+    paddingVertical: fit.isShort ? 2 : 6,
+    paddingHorizontal: fit.gutter - (TOUCH_TARGET - TILE) / 2,
   },
-  slot: { ...CENTRE, width: TOUCH_TARGET, height: TOUCH_TARGET },
-  tile: { ...CENTRE, width: TILE, height: TILE, borderRadius: 10 },
-  mark: { backgroundColor: colors.accent.fill },
-  buttonTile: { backgroundColor: colors.inset, borderWidth: 1, borderColor: colors.border },
+  slot: square(TOUCH_TARGET * fit.scale),
+  tile: {
+    ...square(TILE * fit.scale),
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
   words: { flex: 1 },
 }));

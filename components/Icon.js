@@ -1,6 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
-import { useTheme } from '../theme/theme';
+import { Text } from 'react-native';
+import { stylesByTone, themedStyles } from '../theme/theme';
+
+const SIZES = { small: 16, medium: 22, large: 28, huge: 48 };
 
 const STATUS_ICONS = {
   correct: 'checkmark-circle',
@@ -16,16 +18,38 @@ export const STATUS_WORDS = {
   unattempted: 'Unattempted',
 };
 
-/** Always decoration: the words beside an icon carry its meaning. The box holds its place. */
-export function Icon({ name, size = 22, tone = 'secondary' }) {
-  const colors = useTheme();
+/**
+ * Always decoration: the words beside an icon carry its meaning. The font is loaded before the
+ * first screen, so one Text does the work of the library's slower component.
+ */
+export function Icon({ name, size = 'medium', tone = 'secondary', style }) {
+  const styles = useStyles();
   return (
-    <View aria-hidden style={{ width: size, alignItems: 'center' }}>
-      <Ionicons name={name} size={size} color={colors[tone].fill ?? colors[tone]} />
-    </View>
+    <Text aria-hidden allowFontScaling={false} style={[styles[size], styles[tone], style]}>
+      {String.fromCodePoint(Ionicons.glyphMap[name])}
+    </Text>
   );
 }
 
 export function StatusIcon({ status }) {
   return <Icon name={STATUS_ICONS[status]} tone={status} />;
 }
+
+const glyph = (size) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize: size,
+  lineHeight: size,
+  width: size,
+  userSelect: 'none',
+});
+
+const useStyles = themedStyles((theme) => ({
+  ...Object.fromEntries(
+    Object.entries(SIZES).map(([name, size]) => [name, glyph(Math.round(size * theme.fit.scale))]),
+  ),
+  ...stylesByTone(theme, ({ fill, text }) => ({ color: theme.isDark ? text : fill })),
+  unattempted: { color: theme.secondary },
+  text: { color: theme.text },
+  secondary: { color: theme.secondary },
+  onFill: { color: theme.onFill },
+}));

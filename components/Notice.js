@@ -4,13 +4,11 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 
-export function Notice({ tone, icon, message }) {
+export function Notice({ tone, icon, message, testID }) {
   return (
-    <Card tone={tone} style={styles.row}>
+    <Card testID={testID} tone={tone} style={styles.row}>
       <Icon name={icon} tone={tone} />
-      <AppText variant="label" tone={tone}>
-        {message}
-      </AppText>
+      <AppText variant="label">{message}</AppText>
     </Card>
   );
 }

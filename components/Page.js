@@ -1,39 +1,92 @@
-import { ScrollView, View } from 'react-native';
+import { useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, PAGE_CONTENT, SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/theme';
+import { IsConfined } from './AppText';
+import { Scroller } from './Scroller';
 
-/** A screen's frame: a header, the content, and buttons that stay at the foot. */
-export function Page({ header, footer, children }) {
+const WIDEST_COLUMN = 900;
+
+/**
+ * Every screen's frame: a header, content that scrolls, and a footer that stays put. The content is
+ * `lead`, then the children, then any `list` (a FlatList's props). On a turned phone or a tablet,
+ * `lead` has a pane of its own, and the footer sits under the pane that `footerUnder` names.
+ */
+export function Page({ ref, header, lead, list, footer, footerUnder = 'body', children }) {
   const styles = useStyles();
+  const isSplit = useTheme().fit.hasTwoPanes && Boolean(lead);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
+  const leadScroller = useRef(null);
+  const bodyScroller = useRef(null);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => [leadScroller, bodyScroller].forEach((each) => each.current?.scrollToTop()),
+  }));
+
+  const padding = isSplit ? styles.paneContent : styles.content;
+  const foot = footer && (
+    <View testID="page-footer" style={[padding, styles.stack, isSplit && styles.paneFooter]}>
+      <IsConfined value>{footer}</IsConfined>
+    </View>
+  );
+  const body = (
+    <Scroller
+      ref={bodyScroller}
+      list={list && { ListHeaderComponentStyle: styles.stack, ...list }}
+      style={[padding, !list && styles.stack]}
+    >
+      {!isSplit && lead}
+      {children}
+    </Scroller>
+  );
+
   return (
     <View role="main" style={styles.page}>
-      <View style={[styles.header, sides, { paddingTop: top }]}>{header}</View>
-      <View style={[styles.fill, sides]}>{children}</View>
-      <View style={[footer && styles.footer, sides, { paddingBottom: bottom }]}>
-        {footer && <View style={styles.buttons}>{footer}</View>}
+      <View testID="page-header" style={[styles.header, sides, { paddingTop: top }]}>
+        <IsConfined value>{header}</IsConfined>
       </View>
+      {isSplit ? (
+        <View
+          style={[styles.panes, { marginLeft: left, marginRight: right, marginBottom: bottom }]}
+        >
+          <View style={styles.fill}>
+            <Scroller ref={leadScroller} style={[padding, styles.stack]}>
+              {lead}
+            </Scroller>
+            {footerUnder === 'lead' && foot}
+          </View>
+          <View style={styles.fill}>
+            {body}
+            {footerUnder === 'body' && foot}
+          </View>
+        </View>
+      ) : (
+        <>
+          <View style={[styles.fill, sides]}>{body}</View>
+          <View style={[footer && styles.footer, sides, { paddingBottom: bottom }]}>{foot}</View>
+        </>
+      )}
     </View>
   );
 }
 
-/** Content with no button in it needs `tabIndex={0}`, or a keyboard cannot scroll it. */
-export function PageScroll(props) {
-  return <ScrollView contentContainerStyle={useStyles().content} {...props} />;
-}
-
-const useStyles = themedStyles((colors) => ({
-  page: { flex: 1, backgroundColor: colors.background },
-  fill: { flex: 1 },
-  header: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
-  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
-  buttons: {
-    ...COLUMN,
-    paddingHorizontal: SPACE.edge,
-    paddingVertical: SPACE.gap,
-    gap: SPACE.tight,
-  },
-  content: PAGE_CONTENT,
-}));
+const useStyles = themedStyles(({ fit, ...colors }) => {
+  const paddingVertical = fit.isShort ? fit.spacing : fit.gutter - 4;
+  return {
+    page: { flex: 1, backgroundColor: colors.background },
+    fill: { flex: 1 },
+    stack: { gap: fit.spacing },
+    header: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
+    footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+    content: {
+      width: '100%',
+      maxWidth: WIDEST_COLUMN,
+      alignSelf: 'center',
+      paddingHorizontal: fit.gutter,
+      paddingVertical,
+    },
+    panes: { flex: 1, flexDirection: 'row', paddingHorizontal: fit.gutter / 2 },
+    paneContent: { paddingHorizontal: fit.gutter / 2, paddingVertical },
+    paneFooter: { paddingTop: 2 },
+  };
+});

@@ -1,25 +1,21 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Announced } from './Announced';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { useSettled } from './useSettled';
 
-/** Starts a test, under a line that gives the rules or the `obstacle` that stops it. */
-export function StartButton({ label, obstacle, onPress }) {
-  // Done, on Results, lies over this button.
-  const isSettled = useSettled(useIsFocused(), { atFirst: true });
+/** Starts a test, under a line that says what it `starts` or gives the `obstacle` that stops it. */
+export function StartButton({ label, starts, obstacle, onPress }) {
   return (
     <>
       <Announced message={obstacle}>
         <AppText
-          variant={obstacle ? 'label' : 'caption'}
+          variant={obstacle ? 'tag' : 'caption'}
           tone={obstacle ? 'text' : 'secondary'}
           centred
         >
-          {obstacle || "Answers can't be changed and are shown at the end."}
+          {obstacle || `${starts}. Timed, and each tap is final.`}
         </AppText>
       </Announced>
-      <Button label={label} disabled={Boolean(obstacle) || !isSettled} onPress={onPress} />
+      <Button label={label} disabled={Boolean(obstacle)} onPress={onPress} />
     </>
   );
 }

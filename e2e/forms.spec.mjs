@@ -41,7 +41,7 @@ test("each topic's longest questions read well at 320 px, and Review shows why a
   }
   expect(await layoutFaults(page)).toEqual([]);
 
-  await app.onResults('Review all');
+  await app.press('Review all');
   for (const { id } of LONGEST) {
     await app.id(`question-${id}`).waitFor();
     await page.setViewportSize({ width: 320, height: 568 });

@@ -46,7 +46,7 @@ test('checks 3, 5 and 4: a short practice, its review, and the red slice', async
   await expect(app.id(/^total-/)).toHaveText(['3Correct', '1Incorrect', '1Skipped']);
   await expect(app.id(/^result-/)).toContainText(Array(5).fill(/\d\.\d s/));
 
-  await app.onResults('Review mistakes');
+  await app.press('Review mistakes');
   await expect(app.id(`option-${wrongIndex(missed)}`)).toHaveCSS(
     'border-color',
     'rgb(220, 38, 38)',
@@ -57,7 +57,7 @@ test('checks 3, 5 and 4: a short practice, its review, and the red slice', async
   );
   await expect(app.id('explanation')).toContainText(missed.explanation);
   await app.button('Back').click();
-  await app.onResults('Done');
+  await app.press('Done');
   await expectLegend(app, 3, 1, 36);
 
   await page.reload();
@@ -99,7 +99,7 @@ test('check 12: after a kill, Resume continues at the next question', async ({ a
   await expect(app.text('Question 3 of 5')).toBeVisible();
   expect(await app.question()).toEqual(next);
   await app.play('rrw');
-  await app.onResults('Done');
+  await app.press('Done');
   await expectLegend(app, 3, 1, 36);
 });
 

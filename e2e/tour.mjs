@@ -38,7 +38,7 @@ export async function tour(app, look) {
   await app.button('Resume').click();
   await app.play('rsrr');
   await at('Results', app.id('score'));
-  await app.onResults('Review all');
+  await app.press('Review all');
   await at('Review', app.id('explanation'));
   await app.button('Next').click();
   await at('Review of a right answer', app.text('Correct'));

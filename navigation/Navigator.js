@@ -1,14 +1,12 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { noteViewChange } from '../components/tapGuard';
+import { useBrowserBack } from '../components/useBrowserBack';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { closeGate } from '../stores/gateStore';
 import { useTheme } from '../theme/theme';
 import { useReducedMotion } from '../theme/useReducedMotion';
-import { useBrowserNavigation } from './useBrowserNavigation';
+import { focusTitle } from './focusTitle';
 
 const Stack = createNativeStackNavigator();
 
@@ -18,29 +16,50 @@ const LATER_SCREENS = {
   Quiz: () => require('../screens/Quiz/QuizScreen').QuizScreen,
   Results: () => require('../screens/Results/ResultsScreen').ResultsScreen,
   Review: () => require('../screens/Review/ReviewScreen').ReviewScreen,
+  Example: () => require('../screens/Review/ExampleScreen').ExampleScreen,
+  Words: () => require('../screens/Words/WordsScreen').WordsScreen,
   Mock: () => require('../screens/Mock/MockScreen').MockScreen,
   Unlock: () => require('../screens/Unlock/UnlockScreen').UnlockScreen,
   Settings: () => require('../screens/Settings/SettingsScreen').SettingsScreen,
 };
 
+function WithBrowserBack({ navigation, children }) {
+  useBrowserBack(navigation.goBack);
+  return children;
+}
+
+const withBrowserBack = (props) => <WithBrowserBack {...props} />;
+
+function onFocus() {
+  noteViewChange();
+  focusTitle();
+}
+
 /** There is no `linking` on purpose: no URL can name a screen, so none can get round the gate. */
 export function Navigator() {
   const { isDark, background } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
-  const navigation = useNavigationContainerRef();
-  useBrowserNavigation(navigation);
 
   return (
     <NavigationContainer
-      ref={navigation}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
       onStateChange={closeGate}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        // From iOS 26, a swipe anywhere on the screen means Back unless that is turned off.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}
+        screenListeners={{ focus: onFocus }}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         {Object.entries(LATER_SCREENS).map(([name, load]) => (
-          <Stack.Screen key={name} name={name} getComponent={load} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={load}
+            layout={withBrowserBack}
+            options={{ gestureEnabled: name !== 'Quiz' }}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

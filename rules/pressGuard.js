@@ -1,4 +1,4 @@
-export const GUARD_MS = 400;
+const GUARD_MS = 400;
 
 // Phones and browsers report the release before the press that it completes.
 const RELEASE_TO_PRESS_MS = 200;

@@ -1,4 +1,4 @@
-import { statusOf } from './progress';
+import { statusOf, totalOf } from './progress';
 
 export const MOCK_LENGTH = 50;
 export const COUNT_CHOICES = [5, 10, 20, 'all'];
@@ -15,6 +15,12 @@ export function shuffle(items, random) {
 
 export function filterPool(questions, progress, filter) {
   return questions.filter(({ id }) => filter === 'all' || statusOf(progress, id) === filter);
+}
+
+/** The slice to offer first, so that Start meets every question and then clears the mistakes. */
+export function mostUsefulFilter(counts) {
+  if (counts.unattempted === totalOf(counts)) return 'all';
+  return ['unattempted', 'incorrect'].find((status) => counts[status] > 0) ?? 'all';
 }
 
 export function countFits(count, poolSize) {

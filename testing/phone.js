@@ -26,9 +26,15 @@ export async function openApp() {
 }
 
 /** Presses a button, by its name or its testID, as a screen reader does: with no touch. */
-export async function press(nameOrId) {
+export async function pressAtOnce(nameOrId) {
   fireEvent.press(screen.queryByTestId(nameOrId) ?? button(nameOrId));
   await wait();
+}
+
+/** Presses a button once the tap guard allows it. */
+export async function press(nameOrId) {
+  await wait(400);
+  await pressAtOnce(nameOrId);
 }
 
 export async function startPractice(topicId, count) {
@@ -39,7 +45,7 @@ export async function startPractice(topicId, count) {
 export async function play(moves) {
   for (const move of moves) {
     await wait(1000);
-    await press(move === 's' ? 'Skip' : `option-${indexFor(move)}`);
+    await pressAtOnce(move === 's' ? 'Skip' : `option-${indexFor(move)}`);
   }
 }
 

@@ -6,6 +6,7 @@ import { seededRandom } from './seededRandom.cjs';
 NativeModules.RNCAsyncStorage = nativeStorage;
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.json').expo }));
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },

@@ -1,11 +1,8 @@
 export const SPACE = { tight: 8, gap: 12, edge: 16 };
 export const RADIUS = { control: 12, card: 16, sheet: 20, pill: 999 };
 export const TOUCH_TARGET = 48;
-export const TABLET_WIDTH = 768;
 
-/** Fills a phone; centred on a tablet. */
-export const COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' };
-export const PAGE_CONTENT = { ...COLUMN, padding: SPACE.edge, gap: SPACE.gap };
+export const CENTRE = { alignItems: 'center', justifyContent: 'center' };
 export const ROW = { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap };
 
 /** A row whose end drops to a second line when large text leaves no room for it. */
@@ -17,21 +14,29 @@ export const WRAPPING_ROW = {
   columnGap: SPACE.tight,
 };
 
+// Each weight is a font file of its own. `fontWeight` on top would make Android fake the bold.
+export const REGULAR = { fontFamily: 'Nunito_500Medium' };
+export const BOLD = { fontFamily: 'Nunito_800ExtraBold' };
+
+/**
+ * How far the phone's text-size setting, which reaches 3.57× on iOS, may enlarge text. Headers,
+ * footers and words that start large get less, or a small phone would have no room left.
+ */
+export const LARGEST_SCALE = { reading: 2, confined: 1.3 };
+
 export const TYPE = {
-  score: { fontSize: 60, lineHeight: 68, fontWeight: '900', letterSpacing: -1.5 },
-  display: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
-  prompt: { fontSize: 20, lineHeight: 27, fontWeight: '800' },
-  title: { fontSize: 18, lineHeight: 23, fontWeight: '800' },
-  option: { fontSize: 18, lineHeight: 24, fontWeight: '500' },
-  label: { fontSize: 16, lineHeight: 21, fontWeight: '700' },
-  body: { fontSize: 16, lineHeight: 23 },
-  caption: { fontSize: 14, lineHeight: 19 },
-  tag: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
-  eyebrow: {
-    fontSize: 12,
-    lineHeight: 17,
-    fontWeight: '700',
-    letterSpacing: 1,
-    textTransform: 'uppercase',
-  },
+  score: { ...BOLD, fontSize: 54, lineHeight: 60 },
+  display: { ...BOLD, fontSize: 32, lineHeight: 40 },
+  figure: { ...BOLD, fontSize: 24, lineHeight: 30 },
+  prompt: { ...BOLD, fontSize: 20, lineHeight: 26 },
+  option: { ...REGULAR, fontSize: 19, lineHeight: 25 },
+  title: { ...BOLD, fontSize: 18, lineHeight: 23 },
+  label: { ...BOLD, fontSize: 16, lineHeight: 21 },
+  body: { ...REGULAR, fontSize: 16, lineHeight: 22 },
+  caption: { ...REGULAR, fontSize: 14, lineHeight: 18 },
+  tag: { ...BOLD, fontSize: 13, lineHeight: 17 },
+  note: { ...REGULAR, fontSize: 12, lineHeight: 16 },
+  eyebrow: { ...BOLD, fontSize: 12, lineHeight: 16, letterSpacing: 1, textTransform: 'uppercase' },
 };
+
+export const LARGE_TYPE = ['score', 'display', 'figure', 'prompt'];

@@ -1,4 +1,8 @@
-const tone = (fill, text) => ({ fill, text, tint: `${fill}1C`, edge: `${fill}66` });
+/**
+ * `fill` is the solid colour and `onFill` the text on it; `text` is readable on a card or on
+ * `tint`; `edge` outlines `tint`.
+ */
+const tone = (fill, text, tint, edge, onFill = '#FFFFFF') => ({ fill, text, tint, edge, onFill });
 
 const shared = { onFill: '#FFFFFF', danger: '#DC2626', scrim: '#000000A6' };
 
@@ -9,29 +13,33 @@ export const LIGHT = {
   card: '#FFFFFF',
   inset: '#F7F8FC',
   border: '#E2E6F0',
+  outline: '#BFC6D6',
   text: '#111827',
   secondary: '#4B5563',
-  accent: tone('#3B6FE8', '#2F5BCB'),
-  correct: tone('#16A34A', '#166534'),
-  incorrect: tone('#DC2626', '#B91C1C'),
-  skipped: tone('#D97706', '#92400E'),
-  unattempted: tone('#8B93A3', '#4B5563'),
+  highlight: '#FDE68A',
+  accent: tone('#3B6FE8', '#2A54C0', '#E1E9FC', '#A9C0F5'),
+  correct: tone('#15803D', '#166534', '#E0F3E6', '#15803D'),
+  incorrect: tone('#DC2626', '#B91C1C', '#FCE8E8', '#DC2626'),
+  skipped: tone('#D97706', '#92400E', '#FDF0DA', '#D97706'),
+  unattempted: tone('#BFC6D6', '#4B5563', '#E8EBF2', '#BFC6D6', '#111827'),
 };
 
 export const DARK = {
   ...shared,
   isDark: true,
   background: '#0F1117',
-  card: '#13161E',
-  inset: '#1A1D2B',
-  border: '#1E2130',
+  card: '#1E2233',
+  inset: '#282D42',
+  border: '#333A52',
+  outline: '#525B78',
   text: '#E8ECF4',
-  secondary: '#9CA3AF',
-  accent: tone('#3B6FE8', '#7FA4F7'),
-  correct: tone('#22C55E', '#22C55E'),
-  incorrect: tone('#EF4444', '#F87171'),
-  skipped: tone('#F59E0B', '#F59E0B'),
-  unattempted: tone('#6B7280', '#9CA3AF'),
+  secondary: '#AEB6C6',
+  highlight: '#6B5410',
+  accent: tone('#3B6FE8', '#9DB9FA', '#1C2A4F', '#3A5498'),
+  correct: tone('#15803D', '#4ADE80', '#12301F', '#22A354'),
+  incorrect: tone('#DC2626', '#FC9494', '#3A191D', '#EF4444'),
+  skipped: tone('#F59E0B', '#FBBF24', '#382A10', '#D97706'),
+  unattempted: tone('#525B78', '#AEB6C6', '#282D42', '#525B78'),
 };
 
 export const TONES = ['accent', 'correct', 'incorrect', 'skipped', 'unattempted'];

@@ -1,31 +1,41 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { fitFor } from './fit';
 import { DARK, LIGHT, TONES } from './palettes';
 
-const PaletteContext = createContext(LIGHT);
+const themes = new Map();
+
+// One object for each look, so that resizing a window redraws nothing until the layout changes.
+function themeFor(palette, window) {
+  const fit = fitFor(window);
+  const key = JSON.stringify([palette.isDark, fit]);
+  if (!themes.has(key)) themes.set(key, { ...palette, fit });
+  return themes.get(key);
+}
+
+const ThemeContext = createContext(themeFor(LIGHT, { width: 390, height: 800 }));
 
 export function ThemeProvider({ children }) {
-  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
-  return <PaletteContext value={palette}>{children}</PaletteContext>;
+  const theme = themeFor(useColorScheme() === 'dark' ? DARK : LIGHT, useWindowDimensions());
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
+/** The palette's colours, and under `fit` what the window has room for. */
 export function useTheme() {
-  return useContext(PaletteContext);
+  return useContext(ThemeContext);
 }
 
-/** Returns a hook that gives the style sheet for the current palette, built once. */
+/** Returns a hook that gives the style sheet for the current theme, built once. */
 export function themedStyles(describe) {
   const sheets = new Map();
-  const sheetFor = (palette) => {
-    if (!sheets.has(palette)) sheets.set(palette, StyleSheet.create(describe(palette)));
-    return sheets.get(palette);
-  };
   return function useStyles() {
-    return sheetFor(useTheme());
+    const theme = useTheme();
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
+    return sheets.get(theme);
   };
 }
 
 /** One style for each tone, named after it. */
-export function stylesByTone(palette, describe) {
-  return Object.fromEntries(TONES.map((name) => [name, describe(palette[name])]));
+export function stylesByTone(theme, describe) {
+  return Object.fromEntries(TONES.map((name) => [name, describe(theme[name])]));
 }

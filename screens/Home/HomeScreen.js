@@ -1,33 +1,78 @@
-import { HeaderBar } from '../../components/HeaderBar';
-import { Heading } from '../../components/AppText';
-import { LinkCard } from '../../components/Card';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { RowWords, TappableCard } from '../../components/Card';
+import { HeaderBar, HeaderButton } from '../../components/HeaderBar';
 import { Icon } from '../../components/Icon';
-import { Page, PageScroll } from '../../components/Page';
-import { lockedTopics } from '../../rules/locks';
-
+import { NotSavedNotice } from '../../components/NotSavedNotice';
+import { Page } from '../../components/Page';
+import { lockedTopics, playableTopics } from '../../rules/locks';
+import { countStatuses } from '../../rules/progress';
 import { formatMockScore } from '../../rules/wording';
+import { wordsToLearn } from '../../rules/wordsToLearn';
 import { useBankStore } from '../../stores/bankStore';
 import { askAdult } from '../../stores/gateStore';
 import { useHistoryStore } from '../../stores/historyStore';
 import { useUnlockStore } from '../../stores/unlockStore';
+import { useProgress } from '../../stores/useProgress';
+import { ROW, TOUCH_TARGET, WRAPPING_ROW } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
 import { ResumePrompt } from './ResumePrompt';
 import { TopicCard } from './TopicCard';
 
-export function HomeScreen({ navigation }) {
-  const { topics } = useBankStore();
+function Shortcut({ icon, title, detail, ...props }) {
+  const styles = useStyles();
+  return (
+    <TappableCard style={styles.shortcut} {...props}>
+      <Icon name={icon} tone="accent" />
+      <RowWords title={title} detail={detail} />
+    </TappableCard>
+  );
+}
 
+function MockShortcut({ onPress }) {
   const lastScore = useHistoryStore((state) => state.lastMock?.score);
+  const detail =
+    lastScore === undefined ? 'No mock tests yet' : `Last score ${formatMockScore(lastScore)}`;
+  return (
+    <Shortcut
+      testID="mock-card"
+      icon="bar-chart"
+      title="Mock Test"
+      detail={detail}
+      onPress={onPress}
+    />
+  );
+}
+
+function UnlockBanner({ lockedCount, onPress }) {
+  const styles = useStyles();
+  return (
+    <TappableCard testID="unlock-banner" tone="accent" style={styles.banner} onPress={onPress}>
+      <Icon name="lock-open" tone="accent" />
+      <View style={styles.bannerWords}>
+        <AppText variant="label">Unlock all</AppText>
+        <AppText variant="caption" tone="secondary">{`${lockedCount} more topics`}</AppText>
+      </View>
+      <Icon name="chevron-forward" size="small" />
+    </TappableCard>
+  );
+}
+
+export function HomeScreen({ navigation }) {
+  const styles = useStyles();
+  const { topics } = useBankStore();
+  const progress = useProgress();
+  const isUnsaved = useHistoryStore((state) => state.isUnsaved);
   const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
   const locked = lockedTopics(topics, fullUnlocked);
+  const words = playableTopics(topics, fullUnlocked).flatMap((each) =>
+    wordsToLearn(each, progress),
+  );
 
   const openUnlock = () => askAdult(() => navigation.navigate('Unlock'));
   const openTopic = (topic) =>
     locked.includes(topic) ? openUnlock() : navigation.navigate('Topic', { topicId: topic.id });
-  const settings = {
-    icon: 'settings-outline',
-    label: 'Settings',
-    onPress: () => navigation.navigate('Settings'),
-  };
+  const openSettings = () => navigation.navigate('Settings');
 
   return (
     <Page
@@ -35,44 +80,48 @@ export function HomeScreen({ navigation }) {
         <HeaderBar
           title="Vocabulary Quiz Study"
           subtitle="11+ verbal reasoning"
-          action={settings}
+          end={<HeaderButton icon="settings-outline" label="Settings" onPress={openSettings} />}
         />
       }
     >
-      <PageScroll>
-        {locked.length > 0 && (
-          <LinkCard
-            testID="unlock-banner"
-            tone="accent"
-            picture={<Icon name="lock-open" size={24} tone="accent" />}
-            title="Unlock all"
-            detail={`${locked.length} more topics, one payment`}
-            onPress={openUnlock}
-          />
-        )}
-        <LinkCard
-          testID="mock-card"
-          picture={<Icon name="bar-chart" size={24} tone="accent" />}
-          title="Mock Test"
-          detail={
-            lastScore === undefined
-              ? 'No mock tests yet'
-              : `Last score ${formatMockScore(lastScore)}`
-          }
-          onPress={() => navigation.navigate('Mock')}
+      {isUnsaved && <NotSavedNotice />}
+      <View style={styles.grid}>
+        <Shortcut
+          testID="words-card"
+          icon="bookmarks"
+          title="Words to learn"
+          detail={words.length > 0 ? `${words.length} waiting` : 'None waiting'}
+          onPress={() => navigation.navigate('Words')}
         />
-        <Heading>Topics</Heading>
+        <MockShortcut onPress={() => navigation.navigate('Mock')} />
+      </View>
+      {locked.length > 0 && <UnlockBanner lockedCount={locked.length} onPress={openUnlock} />}
+      <View style={[styles.grid, styles.topics]}>
         {topics.map((topic) => (
           <TopicCard
             key={topic.id}
             topic={topic}
-
+            counts={countStatuses(topic.questions, progress)}
             isLocked={locked.includes(topic)}
             onPress={() => openTopic(topic)}
           />
         ))}
-      </PageScroll>
+      </View>
       <ResumePrompt navigation={navigation} />
     </Page>
   );
 }
+
+const useStyles = themedStyles(({ fit }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: fit.spacing },
+  topics: { flexGrow: 1, alignContent: 'stretch' },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    paddingVertical: 10,
+    ...(fit.hasTwoPanes ? ROW : { gap: 4 }),
+  },
+  banner: { ...ROW, minHeight: TOUCH_TARGET * fit.scale, paddingVertical: 4 },
+  bannerWords: { ...WRAPPING_ROW, flex: 1, justifyContent: 'flex-start' },
+}));

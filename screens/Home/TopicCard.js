@@ -1,46 +1,50 @@
-import { useShallow } from 'zustand/react/shallow';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { LinkCard } from '../../components/Card';
+import { RowWords, TappableCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Pie } from '../../components/Pie';
-import { countStatuses, isMastered } from '../../rules/progress';
+import { TopicMark } from '../../components/TopicMark';
+import { isMastered } from '../../rules/progress';
 import { formatCorrect } from '../../rules/wording';
-import { useHistoryStore } from '../../stores/historyStore';
-import { RADIUS } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
+import { ROW } from '../../theme/metrics';
+import { themedStyles, useTheme } from '../../theme/theme';
 
-export function TopicCard({ topic, isLocked, onPress }) {
+export function TopicCard({ topic, counts, isLocked, onPress }) {
   const styles = useStyles();
-  const counts = useHistoryStore(
-    useShallow(({ progress }) => countStatuses(topic.questions, progress)),
-  );
-  const detail = formatCorrect(counts);
+  const { scale } = useTheme().fit;
+  const tally = formatCorrect(counts);
   const mastered = isMastered(counts);
-  const spoken = [topic.title, detail, mastered && '100%', isLocked && 'locked'];
+  const spoken = [topic.title, topic.summary, tally, mastered && '100%', isLocked && 'locked'];
   return (
-    <LinkCard
+    <TappableCard
       testID={`topic-${topic.id}`}
       aria-label={spoken.filter(Boolean).join(', ')}
-      picture={<Pie counts={counts} size={40} />}
-      title={topic.title}
-      detail={detail}
-      badge={
-        mastered && (
-          <AppText variant="tag" tone="correct" style={styles.badge}>
-            100%
-          </AppText>
-        )
-      }
-      endIcon={isLocked ? 'lock-closed' : undefined}
+      style={[styles.card, isLocked && styles.quiet]}
       onPress={onPress}
-    />
+    >
+      <TopicMark topicId={topic.id} isQuiet={isLocked} />
+      <RowWords title={topic.title} detail={topic.summary} />
+      <View style={styles.progress}>
+        {(isLocked || mastered) && (
+          <Icon
+            name={isLocked ? 'lock-closed' : 'trophy'}
+            tone={isLocked ? 'secondary' : 'correct'}
+            size="small"
+            style={styles.sign}
+          />
+        )}
+        <Pie counts={counts} size={30 * scale} />
+        <AppText variant="note" tone="secondary" centred>
+          {tally}
+        </AppText>
+      </View>
+    </TappableCard>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  badge: {
-    paddingHorizontal: 10,
-    paddingVertical: 3,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.correct.tint,
-  },
+const useStyles = themedStyles(({ fit, ...colors }) => ({
+  card: { ...ROW, gap: 10, paddingVertical: 5, flexGrow: 1, width: fit.isTurned ? '45%' : '100%' },
+  quiet: { backgroundColor: colors.background },
+  progress: { alignItems: 'center', width: 80 * fit.scale },
+  sign: { position: 'absolute', left: 2, top: 7 * fit.scale },
 }));

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
-import { Card, LinkCard } from '../../components/Card';
+import { Card, LinkRow, useRowStyle } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
 import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
@@ -12,7 +12,7 @@ import { useBankStore } from '../../stores/bankStore';
 import { readMockAnswers, readMocks, useHistoryStore } from '../../stores/historyStore';
 import { startMock } from '../../stores/quizStore';
 import { useUnlockStore } from '../../stores/unlockStore';
-import { PAGE_CONTENT, SPACE } from '../../theme/metrics';
+import { SPACE } from '../../theme/metrics';
 import { dateOf } from './mockWording';
 import { ScoreChart } from './ScoreChart';
 
@@ -50,6 +50,7 @@ export function MockScreen({ navigation }) {
     useUnlockStore((state) => state.fullUnlocked),
   );
   const mocks = useMocks();
+  const rowStyle = useRowStyle();
   const newestFirst = useMemo(() => [...(mocks ?? [])].reverse(), [mocks]);
   const sources =
     playable.length === topics.length
@@ -65,11 +66,12 @@ export function MockScreen({ navigation }) {
   function renderRow({ item, index }) {
     const number = mocks.length - index;
     return (
-      <LinkCard
+      <LinkRow
+        style={rowStyle(index, mocks.length)}
         testID={`mock-row-${number}`}
         title={`Mock ${number}`}
         detail={dateOf(item)}
-        badge={
+        end={
           <AppText variant="title" tone="accent">
             {formatMockScore(item.score)}
           </AppText>
@@ -91,28 +93,21 @@ export function MockScreen({ navigation }) {
       footer={
         <StartButton
           label="Start Mock"
+          starts={`${MOCK_LENGTH} questions`}
           obstacle={
             !canDrawMock(playable) && `Unlock all topics to take a ${MOCK_LENGTH}-question mock`
           }
-          onPress={() => startMock() && navigation.navigate('Quiz')}
+          onPress={async () => (await startMock()) && navigation.navigate('Quiz')}
         />
       }
+      list={{ data: newestFirst, renderItem: renderRow, initialNumToRender: 6, windowSize: 3 }}
     >
-      <FlatList
-        tabIndex={0}
-        data={newestFirst}
-        renderItem={renderRow}
-        initialNumToRender={6}
-        windowSize={3}
-        ListHeaderComponent={<Overview mocks={mocks} sources={sources} />}
-        contentContainerStyle={styles.content}
-      />
+      <Overview mocks={mocks} sources={sources} />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  content: PAGE_CONTENT,
   overview: { gap: SPACE.gap },
   chartCard: {
     minHeight: 224,

@@ -1,36 +1,68 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { useOptionStyles } from '../../components/optionStyles';
 import { Tappable } from '../../components/Tappable';
-import { useCurrentQuestion } from './useCurrentQuestion';
+import { FORMS } from '../../rules/forms.mjs';
+import { spellOut } from '../../rules/marks';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { useShown } from './useShown';
 
 function OptionWords({ index }) {
-  const words = useCurrentQuestion(({ question }) => question.options[index]);
-  return <AppText variant="option">{words}</AppText>;
+  const styles = useStyles();
+  const words = useShown(({ options }) => options[index]);
+  const areLettersCompared = useShown(({ form }) => Boolean(FORMS[form].read));
+  return (
+    <AppText variant="option" style={areLettersCompared ? styles.linedUp : styles.centred}>
+      {words}
+    </AppText>
+  );
+}
+
+function OptionButton({ index, onChoose }) {
+  const styles = useStyles();
+  // A screen reader says a misspelt word just as it says the right one.
+  const letters = useShown(({ form, options }) =>
+    form === 'spelling' ? spellOut(options[index]) : undefined,
+  );
+  return (
+    <Tappable
+      testID={`option-${index}`}
+      accessibilityHint={letters}
+      style={styles.option}
+      onPress={() => onChoose(index)}
+    >
+      <OptionWords index={index} />
+    </Tappable>
+  );
 }
 
 /** The buttons stay from one question to the next and only their words change. */
-export const Options = memo(function Options({ shownAtRef, onChoose }) {
-  const option = useOptionStyles();
-  const length = useCurrentQuestion(({ question }) => question.options.length);
+export const Options = memo(function Options({ onChoose }) {
+  const styles = useStyles();
+  const length = useShown(({ options }) => options.length);
   return (
-    <Card style={option.list}>
+    <View style={styles.list}>
       {Array.from({ length }, (_, index) => (
-        <Tappable
-          key={index}
-          testID={`option-${index}`}
-          shownAtRef={shownAtRef}
-          style={[option.row, styles.roomy]}
-          onPress={() => onChoose(index)}
-        >
-          <View style={option.ring} />
-          <OptionWords index={index} />
-        </Tappable>
+        <OptionButton key={index} index={index} onChoose={onChoose} />
       ))}
-    </Card>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ roomy: { minHeight: 54 } });
+const useStyles = themedStyles(({ fit, ...colors }) => ({
+  list: { flexGrow: fit.hasTwoPanes ? 1 : 0, gap: fit.spacing },
+  option: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: fit.isShort ? TOUCH_TARGET : 58,
+    paddingHorizontal: SPACE.tight,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderBottomWidth: 3,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  centred: { textAlign: 'center' },
+  linedUp: { paddingLeft: '12%', letterSpacing: 1 },
+}));

@@ -1,37 +1,39 @@
-import { View } from 'react-native';
-import { HeaderBar } from '../../components/HeaderBar';
+import { Text, View } from 'react-native';
+import { HeaderBar, HeaderButton } from '../../components/HeaderBar';
+import { formatPlace } from '../../rules/wording';
+import { useBankStore } from '../../stores/bankStore';
+import { shownPosition, useQuizStore } from '../../stores/quizStore';
 import { themedStyles } from '../../theme/theme';
-import { useCurrentQuestion } from './useCurrentQuestion';
+import { useShown } from './useShown';
 
-function ProgressBar() {
-  const styles = useStyles();
-  const done = useCurrentQuestion(
-    ({ session }) => session.answers.length / session.questionIds.length,
+function Place() {
+  const place = useQuizStore((state) =>
+    formatPlace(shownPosition(state), state.session.questionIds.length),
   );
-  return <View style={[styles.bar, { width: `${done * 100}%` }]} />;
+  return <Text aria-live="polite">{place}</Text>;
 }
 
-function TitleBar({ onQuit }) {
-  const title = useCurrentQuestion(({ topic }) => topic.title);
-  const kind = useCurrentQuestion(({ session }) => session.kind);
-  return (
-    <HeaderBar
-      title={title}
-      subtitle={kind === 'mock' ? 'Mock Test' : 'Practice'}
-      action={{ icon: 'close', label: 'Quit', onPress: onQuit }}
-    />
-  );
+function DoneSoFar() {
+  const styles = useStyles();
+  const done = useQuizStore(({ session }) => session.answers.length / session.questionIds.length);
+  return <View style={[styles.done, { width: `${done * 100}%` }]} />;
 }
 
 export function QuizHeader({ onQuit }) {
+  const topicId = useShown((question) => question.topicId);
   return (
     <>
-      <TitleBar onQuit={onQuit} />
-      <ProgressBar />
+      <HeaderBar
+        title={useBankStore.getState().topicsById.get(topicId).title}
+        subtitle={<Place />}
+        topicId={topicId}
+        end={<HeaderButton icon="close" label="Quit" onPress={onQuit} />}
+      />
+      <DoneSoFar />
     </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { height: 3, marginBottom: -1, backgroundColor: colors.accent.fill },
+  done: { position: 'absolute', bottom: -1, height: 3, backgroundColor: colors.accent.fill },
 }));

@@ -1,19 +1,31 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Page, PageScroll } from '../../components/Page';
+import { Page } from '../../components/Page';
 import { abandon, answer, titleOf, useQuizStore } from '../../stores/quizStore';
 import { Options } from './Options';
-import { QuestionPage } from './QuestionPage';
+import { QuestionWords } from './QuestionWords';
 import { QuizHeader } from './QuizHeader';
 import { useQuestionClock } from './useQuestionClock';
+import { useShown } from './useShown';
+
+/** Hides the question while the clock is stopped, so that the pause is no thinking time. */
+function QuestionPage({ isCovered, children }) {
+  const id = useShown((question) => question.id);
+  return (
+    <View testID={`question-${id}`} style={isCovered ? styles.covered : styles.page}>
+      {children}
+    </View>
+  );
+}
 
 export function QuizScreen({ navigation }) {
   const [isQuitting, setQuitting] = useState(false);
   const clock = useQuestionClock(isQuitting);
-  const scroller = useRef(null);
+  const page = useRef(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   usePreventRemove(true, ({ data }) => {
@@ -21,16 +33,21 @@ export function QuizScreen({ navigation }) {
     else navigation.dispatch(data.action);
   });
 
-  const beginQuestion = useCallback(() => {
-    clock.restart();
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [clock]);
+  const beginQuestion = useCallback(
+    (question) => {
+      clock.time(question);
+      page.current?.scrollToTop();
+    },
+    [clock],
+  );
 
   const choose = useCallback(
     (chosenIndex) => {
-      const finished = answer(chosenIndex, clock.take());
-      if (finished)
-        navigation.replace('Results', { title: titleOf(finished), answers: finished.answers });
+      const finished = answer(chosenIndex, clock.read());
+      if (!finished) return;
+      const { session, progressBefore } = finished;
+      const { answers, topicId } = session;
+      navigation.replace('Results', { title: titleOf(session), answers, topicId, progressBefore });
     },
     [clock, navigation],
   );
@@ -42,22 +59,18 @@ export function QuizScreen({ navigation }) {
   }
 
   return (
-    <Page
-      header={<QuizHeader onQuit={() => setQuitting(true)} />}
-      footer={
-        <Button
-          label="Skip"
-          kind="outline"
-          shownAtRef={clock.shownAtRef}
-          onPress={() => choose(null)}
-        />
-      }
-    >
-      <PageScroll ref={scroller}>
-        <QuestionPage isCovered={isQuitting} onShown={beginQuestion}>
-          <Options shownAtRef={clock.shownAtRef} onChoose={choose} />
-        </QuestionPage>
-      </PageScroll>
+    <>
+      <QuestionPage isCovered={isQuitting}>
+        <Page
+          ref={page}
+          header={<QuizHeader onQuit={() => setQuitting(true)} />}
+          lead={<QuestionWords onShown={beginQuestion} />}
+          footer={<Button label="Skip" kind="outline" onPress={() => choose(null)} />}
+          footerUnder="lead"
+        >
+          <Options onChoose={choose} />
+        </Page>
+      </QuestionPage>
       {isQuitting && (
         <Dialog
           title="Quit this test?"
@@ -66,6 +79,8 @@ export function QuizScreen({ navigation }) {
           confirm={{ label: 'Yes, quit', kind: 'danger', onPress: quit }}
         />
       )}
-    </Page>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1 }, covered: { flex: 1, opacity: 0 } });

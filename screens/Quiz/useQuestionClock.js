@@ -1,39 +1,27 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { elapsedMs, NEW_TIMER, setRunning } from '../../rules/timer';
 
-const isInFront = (appState) => appState !== 'background' && appState !== 'inactive';
+const isAway = (appState) => appState === 'background' || appState === 'inactive';
 
 function createClock() {
   let timer = NEW_TIMER;
-  let isCovered = false;
-  let inFront = isInFront(AppState.currentState);
-  const shownAtRef = { current: Infinity };
-  const update = () => {
-    timer = setRunning(timer, inFront && !isCovered, performance.now());
-  };
+  let timedQuestion = null;
+  const pauses = { isAway: isAway(AppState.currentState), isShaded: false, isCovered: false };
+  function pause(change) {
+    const isPaused = Object.values(Object.assign(pauses, change)).includes(true);
+    timer = setRunning(timer, !isPaused, performance.now());
+  }
 
   return {
-    /** When the question last came into view, for the press guard. */
-    shownAtRef,
-    /** The question's time. No press counts again until the next question is in view. */
-    take() {
-      shownAtRef.current = Infinity;
-      return elapsedMs(timer, performance.now());
-    },
-    restart() {
+    pause,
+    read: () => elapsedMs(timer, performance.now()),
+    /** Turning the phone draws the same question again, which must not restart its time. */
+    time(question) {
+      if (question === timedQuestion) return;
+      timedQuestion = question;
       timer = NEW_TIMER;
-      shownAtRef.current = performance.now();
-      update();
-    },
-    setCovered(value) {
-      isCovered = value;
-      shownAtRef.current = isCovered ? Infinity : performance.now();
-      update();
-    },
-    setAppState(appState) {
-      inFront = isInFront(appState);
-      update();
+      pause({});
     },
   };
 }
@@ -41,10 +29,18 @@ function createClock() {
 /** The invisible timer. It stands still while the app is away or the question is covered. */
 export function useQuestionClock(isCovered) {
   const [clock] = useState(createClock);
-  useLayoutEffect(() => clock.setCovered(isCovered), [clock, isCovered]);
+  useLayoutEffect(() => clock.pause({ isCovered }), [clock, isCovered]);
   useEffect(() => {
-    const listener = AppState.addEventListener('change', clock.setAppState);
-    return () => listener.remove();
+    const handlers = {
+      change: (appState) => clock.pause({ isAway: isAway(appState) }),
+      // Android's notification shade takes the focus and leaves the app's state as it was.
+      ...(Platform.OS === 'android' && {
+        blur: () => clock.pause({ isShaded: true }),
+        focus: () => clock.pause({ isShaded: false }),
+      }),
+    };
+    const listeners = Object.entries(handlers).map((entry) => AppState.addEventListener(...entry));
+    return () => listeners.forEach((listener) => listener.remove());
   }, [clock]);
   return clock;
 }

@@ -1,62 +1,121 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
-import { ListCard } from '../../components/Card';
+import { Card, RowWords, useRowStyle } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
-import { Page, PageScroll } from '../../components/Page';
+import { Icon } from '../../components/Icon';
+import { NotSavedNotice } from '../../components/NotSavedNotice';
+import { Page } from '../../components/Page';
+import { GUIDE_MS, isSlow } from '../../rules/pace';
+import { countStatuses } from '../../rules/progress';
+import { topicScores } from '../../rules/results';
 import { summarise } from '../../rules/scoring';
-import { useBankStore } from '../../stores/bankStore';
-import { ResultRow } from './ResultRow';
+import { formatDuration, formatRoughDuration } from '../../rules/wording';
+import { findQuestion, useBankStore } from '../../stores/bankStore';
+import { useHistoryStore } from '../../stores/historyStore';
+import { ROW } from '../../theme/metrics';
+import { AnswerRow } from './AnswerRow';
 import { ScoreCard } from './ScoreCard';
+import { TopicScores } from './TopicScores';
 
+function PaceCard({ summary: { timeMs, total } }) {
+  const guide = formatRoughDuration(GUIDE_MS);
+  const advice = isSlow(timeMs / total)
+    ? `Aim for under ${guide} each.`
+    : `The guide is ${guide} each.`;
+  return (
+    <Card testID="pace" style={styles.pace}>
+      <Icon name="speedometer-outline" tone="accent" />
+      <RowWords
+        title={`${formatRoughDuration(timeMs / total)} a question`}
+        detail={`${formatDuration(timeMs)} in all. ${advice}`}
+      />
+    </Card>
+  );
+}
+
+function AnswerList({ answers, onOpen }) {
+  const rowStyle = useRowStyle();
+  // The score is drawn first, and up to fifty rows follow it.
+  const drawn = useDeferredValue(answers, []);
+  return (
+    <View>
+      {drawn.map((answer, position) => (
+        <AnswerRow
+          key={position}
+          number={position + 1}
+          answer={answer}
+          style={rowStyle(position, answers.length)}
+          onPress={() => onOpen(position)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function NextSteps({ mistakes, onReviewAll, onReviewMistakes, onDone }) {
+  const reviewMistakes = {
+    label: 'Review mistakes',
+    disabled: !mistakes,
+    onPress: onReviewMistakes,
+  };
+  const done = { label: 'Done', onPress: onDone };
+  const [main, other] = mistakes ? [reviewMistakes, done] : [done, reviewMistakes];
+  return (
+    <>
+      <Button {...main} />
+      <ButtonRow>
+        <Button label="Review all" kind="outline" onPress={onReviewAll} />
+        <Button kind="outline" {...other} />
+      </ButtonRow>
+    </>
+  );
+}
+
+/** A practice in one topic comes with that `topicId` and with `progressBefore`, for its pie. */
 export function ResultsScreen({ navigation, route }) {
-  const { title, answers } = route.params;
-  const { questionsById } = useBankStore();
+  const { title, answers, topicId, progressBefore } = route.params;
+  const { topics, topicsById } = useBankStore();
+  const progress = useHistoryStore((state) => state.progress);
+  const isUnsaved = useHistoryStore((state) => state.isUnsaved);
   const summary = summarise(answers);
+  const scores = topicScores(
+    answers,
+    topics,
+    ({ questionId }) => findQuestion(questionId)?.topicId,
+  );
+  const countsIn = (each) => countStatuses(topicsById.get(topicId).questions, each);
+  const pie = topicId && { before: countsIn(progressBefore), after: countsIn(progress) };
+  const mistakes = answers.filter(({ isCorrect }) => !isCorrect);
 
-  // Review's Finish sits where Done does, and renews the params to renew the guard.
-  const shownAtRef = useRef(Infinity);
-  useLayoutEffect(() => {
-    shownAtRef.current = performance.now();
-  }, [route.params]);
-
-  const review = (how) => navigation.navigate('Review', { title, answers, ...how });
+  const reviewAll = (firstPage) =>
+    navigation.navigate('Review', { answers, unit: 'question', firstPage });
 
   return (
     <Page
-      header={<HeaderBar title="Results" subtitle={title} />}
-      footer={
+      header={<HeaderBar title="Results" subtitle={title} topicId={topicId} />}
+      lead={
         <>
-          <ButtonRow>
-            <Button label="Review all" kind="outline" shownAtRef={shownAtRef} onPress={review} />
-            <Button
-              label="Review mistakes"
-              kind="outline"
-              disabled={summary.correct === summary.total}
-              shownAtRef={shownAtRef}
-              onPress={() => review({ onlyMistakes: true })}
-            />
-          </ButtonRow>
-          <Button label="Done" shownAtRef={shownAtRef} onPress={navigation.goBack} />
+          {isUnsaved && <NotSavedNotice />}
+          <ScoreCard summary={summary} pie={pie} />
+          <PaceCard summary={summary} />
+          {scores.length > 1 && <TopicScores scores={scores} />}
         </>
       }
-    >
-      <PageScroll>
-        <ScoreCard summary={summary} />
-        <ListCard
-          items={answers}
-          renderRow={(answer, style, position) => (
-            <ResultRow
-              key={position}
-              number={position + 1}
-              answer={answer}
-              question={questionsById.get(answer.questionId)}
-              style={style}
-              shownAtRef={shownAtRef}
-              onPress={() => review({ firstPage: position })}
-            />
-          )}
+      footer={
+        <NextSteps
+          mistakes={mistakes.length}
+          onReviewAll={() => reviewAll(0)}
+          onReviewMistakes={() =>
+            navigation.navigate('Review', { answers: mistakes, unit: 'mistake', firstPage: 0 })
+          }
+          onDone={navigation.goBack}
         />
-      </PageScroll>
+      }
+    >
+      <AnswerList answers={answers} onOpen={reviewAll} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ pace: { ...ROW, paddingVertical: 8 } });

@@ -1,33 +1,45 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { StatusIcon } from '../../components/Icon';
-import { useOptionStyles } from '../../components/optionStyles';
-import { WRAPPING_ROW } from '../../theme/metrics';
+import { MarkedText } from '../../components/MarkedText';
+import { marked } from '../../rules/marks';
+import { lookUp } from '../../stores/bankStore';
+import { RADIUS, WRAPPING_ROW } from '../../theme/metrics';
 
-export function MarkedOption({ testID, words, isChosen, isCorrect }) {
-  const option = useOptionStyles();
-  const status = (isCorrect && 'correct') || (isChosen && 'incorrect') || undefined;
-  const marks = [isChosen && 'Your answer', isCorrect && 'Correct answer'].filter(Boolean);
+/** A lone word's meaning needs no name in front of it; each of a pair has a line of its own. */
+function meaningsOf({ words, note }) {
+  const known = words.filter(lookUp);
+  if (words.length > 1) {
+    return known.flatMap((word, index) => [
+      marked('stressed', `${index > 0 ? '\n' : ''}${word} `),
+      lookUp(word).meaning,
+    ]);
+  }
+  const meaning = known.map((word) => lookUp(word).meaning);
+  return note ? [note + meaning.map((text) => ` It means: ${text}`).join('')] : meaning;
+}
+
+/** An option in its status's colour, with `labels` that say the same in words. */
+export function MarkedOption({ option, status, labels }) {
+  const meanings = meaningsOf(option);
   return (
-    <View testID={testID} accessible style={[option.row, option[status]]}>
-      {status ? <StatusIcon status={status} /> : <View style={option.ring} />}
-      <View style={styles.words}>
-        <AppText variant="option" tone={status} style={status && styles.marked}>
-          {words}
+    <Card testID={`option-${option.index}`} accessible tone={status} style={styles.card}>
+      <View style={styles.top}>
+        <StatusIcon status={status} />
+        <MarkedText variant="title" tone={status} pieces={option.text} style={styles.text} />
+        <AppText variant="tag" tone={status} style={styles.labels}>
+          {labels.join('\n')}
         </AppText>
-        <View>
-          {marks.map((mark) => (
-            <AppText key={mark} variant="tag" tone={status}>
-              {mark}
-            </AppText>
-          ))}
-        </View>
       </View>
-    </View>
+      {meanings.length > 0 && <MarkedText variant="caption" tone="secondary" pieces={meanings} />}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { ...WRAPPING_ROW, flex: 1 },
-  marked: { fontWeight: '700' },
+  card: { gap: 2, paddingVertical: 7, borderRadius: RADIUS.control },
+  top: { ...WRAPPING_ROW, justifyContent: 'flex-start', columnGap: 6 },
+  text: { flexGrow: 1 },
+  labels: { textAlign: 'right' },
 });

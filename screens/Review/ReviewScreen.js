@@ -1,53 +1,73 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Announced } from '../../components/Announced';
+import { AppText } from '../../components/AppText';
 import { Button, ButtonRow } from '../../components/Button';
 import { HeaderBar } from '../../components/HeaderBar';
-import { Page, PageScroll } from '../../components/Page';
-import { mistakePositions } from '../../rules/scoring';
-import { formatPlace } from '../../rules/wording';
-import { ReviewPage } from './ReviewPage';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { useViewChange } from '../../components/tapGuard';
+import { formatDuration, MISSING_QUESTION } from '../../rules/wording';
+import { findQuestion, useBankStore } from '../../stores/bankStore';
+import { LessonPage } from './LessonPage';
 
+/** Pages through `answers`. `unit` names a page: 'question', 'mistake' or 'word'. */
 export function ReviewScreen({ navigation, route }) {
-  const { title, answers, onlyMistakes, firstPage = 0 } = route.params;
-  const positions = onlyMistakes ? mistakePositions(answers) : [...answers.keys()];
-  const [page, setPage] = useState(firstPage);
-  const scroller = useRef(null);
-  const shownAtRef = useRef(-Infinity);
-  const position = positions[page];
+  const { answers, unit, firstPage } = route.params;
+  const [pageIndex, setPageIndex] = useState(firstPage);
+  const page = useRef(null);
+  useViewChange(pageIndex);
+  const answer = answers[pageIndex];
+  const question = findQuestion(answer.questionId);
+  const topic = useBankStore((bank) => bank.topicsById.get(question?.topicId));
+  const place = [topic?.title, `${unit} ${pageIndex + 1} of ${answers.length}`]
+    .filter(Boolean)
+    .join(' · ');
 
-  function turnTo(next) {
-    setPage(next);
-    shownAtRef.current = performance.now();
-    scroller.current.scrollTo({ y: 0, animated: false });
+  function turnTo(index) {
+    setPageIndex(index);
+    page.current.scrollToTop();
   }
 
-  const subtitle = onlyMistakes ? `${title} · mistake ${page + 1} of ${positions.length}` : title;
   const forward =
-    page < positions.length - 1
-      ? { label: 'Next', onPress: () => turnTo(page + 1) }
-      : {
-          label: 'Finish',
-          shownAtRef,
-          onPress: () => navigation.popTo('Results', { title, answers }),
-        };
+    pageIndex < answers.length - 1
+      ? { label: 'Next', onPress: () => turnTo(pageIndex + 1) }
+      : { label: 'Finish', onPress: navigation.goBack };
+  const frame = {
+    ref: page,
+    header: (
+      <Announced message={place}>
+        <HeaderBar
+          title="Review"
+          subtitle={place}
+          onBack={navigation.goBack}
+          end={
+            <AppText variant="caption" tone="secondary" style={styles.time}>
+              {formatDuration(answer.timeMs)}
+            </AppText>
+          }
+        />
+      </Announced>
+    ),
+    footer: (
+      <ButtonRow>
+        <Button
+          label="Previous"
+          kind="outline"
+          disabled={pageIndex === 0}
+          onPress={() => turnTo(pageIndex - 1)}
+        />
+        <Button {...forward} />
+      </ButtonRow>
+    ),
+  };
 
+  if (question) return <LessonPage question={question} answer={answer} {...frame} />;
   return (
-    <Page
-      header={<HeaderBar title="Review" subtitle={subtitle} onBack={navigation.goBack} />}
-      footer={
-        <ButtonRow>
-          <Button
-            label="Previous"
-            kind="outline"
-            disabled={page === 0}
-            onPress={() => turnTo(page - 1)}
-          />
-          <Button {...forward} />
-        </ButtonRow>
-      }
-    >
-      <PageScroll ref={scroller} tabIndex={0}>
-        <ReviewPage place={formatPlace(position, answers.length)} answer={answers[position]} />
-      </PageScroll>
+    <Page {...frame}>
+      <Notice tone="unattempted" icon="archive-outline" message={MISSING_QUESTION} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ time: { paddingHorizontal: 6 } });

@@ -4,7 +4,7 @@ import { AppText, Heading } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
-import { Page, PageScroll } from '../../components/Page';
+import { Page } from '../../components/Page';
 import { PurchaseNotice } from '../../components/PurchaseNotice';
 import { RestoreButton } from '../../components/RestoreButton';
 import { askAdult } from '../../stores/gateStore';
@@ -27,37 +27,35 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Page header={<HeaderBar title="Settings" subtitle="For parents" onBack={navigation.goBack} />}>
-      <PageScroll>
-        <Heading>Purchase</Heading>
-        <Card>
-          <AppText>
-            {fullUnlocked
-              ? 'Every topic is open on this device.'
-              : 'Already paid on this or another device? Get your topics back at no cost.'}
-          </AppText>
-          <RestoreButton busy={busy} onPress={restore} />
-          <PurchaseNotice notice={notice} />
-        </Card>
-        <Heading>Progress</Heading>
-        <Card>
-          <AppText>Start again with empty pies and no mock scores.</AppText>
-          <Button
-            label="Reset progress"
-            kind="outline"
-            onPress={() => askAdult(resetHistory, RESET_CONFIRMATION)}
-          />
-        </Card>
-        <Heading>Privacy</Heading>
-        <Card>
-          <AppText>
-            This app collects nothing. There are no accounts, adverts or analytics, and progress
-            stays on this device. It goes online only to ask your app store about the one purchase.
-          </AppText>
-        </Card>
-        <AppText variant="caption" tone="secondary" centred>
-          {`Version ${Constants.expoConfig.version}`}
+      <Heading>Purchase</Heading>
+      <Card>
+        <AppText>
+          {fullUnlocked
+            ? 'Every topic is open on this device.'
+            : 'Already paid on this or another device? Get your topics back at no cost.'}
         </AppText>
-      </PageScroll>
+        <RestoreButton busy={busy} onPress={restore} />
+        <PurchaseNotice notice={notice} />
+      </Card>
+      <Heading>Progress</Heading>
+      <Card>
+        <AppText>Start again with empty pies and no mock scores.</AppText>
+        <Button
+          label="Reset progress"
+          kind="outline"
+          onPress={() => askAdult(resetHistory, RESET_CONFIRMATION)}
+        />
+      </Card>
+      <Heading>Privacy</Heading>
+      <Card>
+        <AppText>
+          This app collects nothing. There are no accounts, adverts or analytics, and progress stays
+          on this device. It goes online only to ask your app store about the one purchase.
+        </AppText>
+      </Card>
+      <AppText variant="caption" tone="secondary" centred>
+        {`Version ${Constants.expoConfig.version}`}
+      </AppText>
     </Page>
   );
 }

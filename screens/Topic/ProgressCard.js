@@ -1,74 +1,114 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { STATUS_WORDS, StatusIcon } from '../../components/Icon';
-import { useOptionStyles } from '../../components/optionStyles';
+import { Pie } from '../../components/Pie';
 import { Tappable } from '../../components/Tappable';
+import { statusAt } from '../../rules/pie';
 import { STATUSES, totalOf } from '../../rules/progress';
 import { formatPercent } from '../../rules/wording';
-import { ROW, SPACE, TABLET_WIDTH, WRAPPING_ROW } from '../../theme/metrics';
-import { Chip } from './Chip';
-import { TappablePie } from './TappablePie';
+import { CENTRE, RADIUS, ROW } from '../../theme/metrics';
+import { themedStyles, useTheme } from '../../theme/theme';
+import { Choice } from './Choice';
+import { TapSurface } from './TapSurface';
 
-function LegendRow({ status, counts, selected, onPress }) {
-  const option = useOptionStyles();
-  const percent = formatPercent(counts[status], totalOf(counts));
+const SliceButton = memo(function SliceButton({ status, count, percent, selected, onFilter }) {
+  const styles = useStyles();
   return (
     <Tappable
       testID={`filter-${status}`}
-      aria-label={`${STATUS_WORDS[status]}, ${counts[status]}, ${percent}`}
+      aria-label={`${STATUS_WORDS[status]}, ${count}, ${percent}`}
       selected={selected}
-      style={[option.row, selected && option.accent]}
-      onPress={onPress}
+      style={[styles.slice, selected && styles.selected]}
+      onPress={() => onFilter(status)}
     >
-      <StatusIcon status={status} />
-      <View style={styles.legendWords}>
-        <AppText variant="label" tone={selected ? 'accent' : 'text'}>
-          {STATUS_WORDS[status]}
-        </AppText>
-        <View style={styles.figures}>
-          <AppText variant="label">{counts[status]}</AppText>
-          <AppText variant="caption" tone="secondary" style={styles.percent}>
-            {percent}
-          </AppText>
-        </View>
+      <View style={styles.count}>
+        <StatusIcon status={status} />
+        <AppText variant="title">{count}</AppText>
       </View>
+      <AppText variant="caption" tone="secondary" centred>
+        {`${STATUS_WORDS[status]}\n${percent}`}
+      </AppText>
     </Tappable>
+  );
+});
+
+/** Finds the slice from the touch's angle, since on some Android phones paths ignore presses. */
+function TappablePie({ counts, filter, onFilter }) {
+  const styles = useStyles();
+  const { isTablet, isShort } = useTheme().fit;
+  const radius = (isTablet && 165) || (isShort && 80) || 105;
+  function onTap({ x, y }) {
+    const status = statusAt(counts, { x: x - radius, y: y - radius }, radius);
+    if (status) onFilter(status);
+  }
+  const label = STATUSES.map((status) => `${counts[status]} ${status}`).join(', ');
+  return (
+    <TapSurface
+      testID="pie"
+      accessible
+      role="img"
+      aria-label={`Progress: ${label}`}
+      style={styles.pie}
+      onTap={onTap}
+    >
+      <Pie counts={counts} size={2 * radius} chosen={filter} />
+    </TapSurface>
   );
 }
 
 export function ProgressCard({ counts, filter, onFilter }) {
-  const { width, height } = useWindowDimensions();
-  const pieSize = width >= TABLET_WIDTH ? 300 : Math.min(Math.max(height / 4, 160), 220);
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
         <Heading>Tap a slice to practise it</Heading>
-        <Chip
+        <Choice
           testID="filter-all"
           label="All"
           selected={filter === 'all'}
           onPress={() => onFilter('all')}
         />
       </View>
-      <TappablePie counts={counts} size={pieSize} filter={filter} onFilter={onFilter} />
-      {STATUSES.map((status) => (
-        <LegendRow
-          key={status}
-          status={status}
-          counts={counts}
-          selected={filter === status}
-          onPress={() => onFilter(status)}
-        />
-      ))}
+      <TappablePie counts={counts} filter={filter} onFilter={onFilter} />
+      <View style={styles.slices}>
+        {STATUSES.map((status) => (
+          <SliceButton
+            key={status}
+            status={status}
+            count={counts[status]}
+            percent={formatPercent(counts[status], totalOf(counts))}
+            selected={filter === status}
+            onFilter={onFilter}
+          />
+        ))}
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACE.tight, paddingTop: SPACE.gap },
+const useStyles = themedStyles(({ fit, ...colors }) => ({
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 4, padding: fit.spacing + 2 },
   top: { ...ROW, justifyContent: 'space-between' },
-  legendWords: { ...WRAPPING_ROW, flex: 1 },
-  figures: ROW,
-  percent: { minWidth: 44, textAlign: 'right' },
-});
+  pie: { alignSelf: 'center', marginTop: -10 },
+  slices: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  slice: {
+    ...CENTRE,
+    flexGrow: 1,
+    minWidth: '28%',
+    maxWidth: '100%',
+    padding: 4,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+  selected: {
+    padding: 2,
+    borderWidth: 3,
+    borderColor: colors.accent.fill,
+    backgroundColor: colors.accent.tint,
+  },
+  count: { ...ROW, gap: 4 },
+}));

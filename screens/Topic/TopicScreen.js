@@ -1,19 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { HeaderBar } from '../../components/HeaderBar';
+import { HeaderBar, HeaderMark } from '../../components/HeaderBar';
 import { Notice } from '../../components/Notice';
-import { Page, PageScroll } from '../../components/Page';
+import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
 import { isPlayable } from '../../rules/locks';
-import { countStatuses, isMastered } from '../../rules/progress';
-import { countFits, DEFAULT_COUNT, filterPool } from '../../rules/selection';
-import { formatCorrect } from '../../rules/wording';
+import { usualTimeMs } from '../../rules/pace';
+import { countStatuses, isMastered, totalOf } from '../../rules/progress';
+import { countFits, DEFAULT_COUNT, mostUsefulFilter } from '../../rules/selection';
+import { formatCorrect, formatPractice, formatRoughDuration } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { useHistoryStore } from '../../stores/historyStore';
-import { startPractice } from '../../stores/quizStore';
+import { startPractice, useQuizStore } from '../../stores/quizStore';
 import { useUnlockStore } from '../../stores/unlockStore';
+import { useProgress } from '../../stores/useProgress';
 import { CountPicker } from './CountPicker';
 import { ProgressCard } from './ProgressCard';
+import { TopicLinks } from './TopicLinks';
 
 /** A refund can lock the topic while it is open. A test under way is left to finish. */
 function LeaveWhenInView({ navigation }) {
@@ -24,55 +26,73 @@ function LeaveWhenInView({ navigation }) {
   return null;
 }
 
+/** The slice that the child tapped, forgotten when she comes back from a test. */
+function useTappedFilter(navigation) {
+  const [tapped, setTapped] = useState(null);
+  useEffect(() => {
+    const latestTest = () => useQuizStore.getState().session?.id;
+    const testBefore = latestTest();
+    return navigation.addListener('focus', () => latestTest() !== testBefore && setTapped(null));
+  }, [navigation, tapped]);
+  return [tapped, setTapped];
+}
+
 export function TopicScreen({ navigation, route }) {
   const topic = useBankStore((bank) => bank.topicsById.get(route.params.topicId));
-  const progress = useHistoryStore((state) => state.progress);
+  const progress = useProgress();
   const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
-  const [filter, setFilter] = useState('all');
+  const [tappedFilter, setTappedFilter] = useTappedFilter(navigation);
   const [wantedCount, setWantedCount] = useState(DEFAULT_COUNT);
-  const counts = countStatuses(topic.questions, progress);
-  const mastered = isMastered(counts);
-
-  // The last mistake put right should be met by the whole green pie, not by an empty red slice.
-  const [wasMastered, setWasMastered] = useState(mastered);
-  if (mastered !== wasMastered) {
-    setWasMastered(mastered);
-    setFilter('all');
-  }
-
   if (!isPlayable(topic, fullUnlocked)) return <LeaveWhenInView navigation={navigation} />;
 
-  const poolSize = filterPool(topic.questions, progress, filter).length;
+  const counts = countStatuses(topic.questions, progress);
+  const filter = tappedFilter ?? mostUsefulFilter(counts);
+  const poolSize = filter === 'all' ? totalOf(counts) : counts[filter];
   const count = countFits(wantedCount, poolSize) ? wantedCount : 'all';
+  const usualMs = usualTimeMs(topic.questions, progress);
+  const aside =
+    usualMs === null ? topic.summary : `usually ${formatRoughDuration(usualMs)} a question`;
+
+  async function start() {
+    if (await startPractice(topic, filter, count)) navigation.navigate('Quiz');
+  }
 
   return (
     <Page
       header={
         <HeaderBar
           title={topic.title}
-          subtitle={formatCorrect(counts)}
+          subtitle={`${formatCorrect(counts)} · ${aside}`}
           onBack={navigation.goBack}
+          end={<HeaderMark topicId={topic.id} />}
         />
       }
+      lead={<ProgressCard counts={counts} filter={filter} onFilter={setTappedFilter} />}
       footer={
-        <StartButton
-          label="Start"
-          obstacle={poolSize === 0 && 'No questions in this group'}
-          onPress={() => startPractice(topic, filter, count) && navigation.navigate('Quiz')}
-        />
+        <>
+          <CountPicker count={count} poolSize={poolSize} onCount={setWantedCount} />
+          <StartButton
+            label="Start"
+            starts={formatPractice(filter, count === 'all' ? poolSize : count)}
+            obstacle={poolSize === 0 && 'No questions in this group'}
+            onPress={start}
+          />
+        </>
       }
     >
-      <PageScroll>
-        {mastered && (
-          <Notice
-            tone="correct"
-            icon="trophy"
-            message={`Well done! You know all ${counts.correct}.`}
-          />
-        )}
-        <ProgressCard counts={counts} filter={filter} onFilter={setFilter} />
-        <CountPicker count={count} poolSize={poolSize} onCount={setWantedCount} />
-      </PageScroll>
+      {isMastered(counts) && (
+        <Notice
+          tone="correct"
+          icon="trophy"
+          message={`Well done! All ${counts.correct} are green.`}
+        />
+      )}
+      <TopicLinks
+        topic={topic}
+        progress={progress}
+        isNew={counts.unattempted === totalOf(counts)}
+        navigation={navigation}
+      />
     </Page>
   );
 }

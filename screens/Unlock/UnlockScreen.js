@@ -5,10 +5,9 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
 import { Icon } from '../../components/Icon';
-import { Page, PageScroll } from '../../components/Page';
+import { Page } from '../../components/Page';
 import { PurchaseNotice } from '../../components/PurchaseNotice';
 import { RestoreButton } from '../../components/RestoreButton';
-import { useSettled } from '../../components/useSettled';
 import { lockedTopics } from '../../rules/locks';
 import { useBankStore } from '../../stores/bankStore';
 import { buy, loadPrice, restore, useUnlockStore } from '../../stores/unlockStore';
@@ -18,7 +17,7 @@ import { PriceCard } from './PriceCard';
 function renderTopic(topic, style) {
   return (
     <View key={topic.id} accessible style={style}>
-      <Icon name="lock-closed" size={18} />
+      <Icon name="lock-closed" size="small" />
       <View style={styles.words}>
         <AppText variant="label">{topic.title}</AppText>
         <AppText
@@ -34,13 +33,13 @@ export function UnlockScreen({ navigation }) {
   const { topics } = useBankStore();
   const { fullUnlocked, price, priceStatus, storeNote, busy, notice } = useUnlockStore();
   const shownNotice = notice ?? (priceStatus === 'unavailable' ? 'unavailable' : null);
-  const canBuy = useSettled(true) && !busy && priceStatus !== 'loading';
+  const canBuy = !busy && priceStatus !== 'loading';
   const scroller = useRef(null);
   useEffect(() => {
     loadPrice();
   }, []);
   useEffect(() => {
-    scroller.current.scrollTo({ y: 0, animated: false });
+    scroller.current.scrollToTop();
   }, [shownNotice]);
   useEffect(() => {
     if (fullUnlocked) navigation.popToTop();
@@ -48,6 +47,7 @@ export function UnlockScreen({ navigation }) {
 
   return (
     <Page
+      ref={scroller}
       header={
         <HeaderBar title="Unlock all topics" subtitle="For parents" onBack={navigation.goBack} />
       }
@@ -58,16 +58,14 @@ export function UnlockScreen({ navigation }) {
         </>
       }
     >
-      <PageScroll ref={scroller} tabIndex={0}>
-        <PurchaseNotice notice={shownNotice} />
-        <PriceCard
-          price={price}
-          priceStatus={priceStatus}
-          storeNote={storeNote}
-          onRetry={loadPrice}
-        />
-        <ListCard items={lockedTopics(topics, false)} renderRow={renderTopic} />
-      </PageScroll>
+      <PurchaseNotice notice={shownNotice} />
+      <PriceCard
+        price={price}
+        priceStatus={priceStatus}
+        storeNote={storeNote}
+        onRetry={loadPrice}
+      />
+      <ListCard items={lockedTopics(topics, false)} renderRow={renderTopic} />
     </Page>
   );
 }

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { CENTRE } from '../theme/metrics';
+import { themedStyles } from '../theme/theme';
+import { APP_LOOK, TOPIC_LOOKS } from '../theme/topicLooks';
+import { Icon } from './Icon';
+
+/** A topic's icon on its colour, or the app's own without a topic. `size` is an Icon's. */
+export function TopicMark({ topicId, size = 'medium', isQuiet }) {
+  const styles = useStyles();
+  const { icon, fill } = TOPIC_LOOKS[topicId] ?? APP_LOOK;
+  return (
+    <View style={[styles[size], isQuiet && styles.quiet, { backgroundColor: fill }]}>
+      <Icon name={icon} size={size} tone="onFill" />
+    </View>
+  );
+}
+
+const square = (side) => ({ ...CENTRE, width: side, height: side, borderRadius: side * 0.28 });
+
+const useStyles = themedStyles(({ fit }) => ({
+  small: square(26 * fit.scale),
+  medium: square(38 * fit.scale),
+  quiet: { opacity: 0.55 },
+}));

@@ -1,0 +1,50 @@
+import { memo, useEffect, useLayoutEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { MarkedText } from '../../components/MarkedText';
+import { QuestionCard } from '../../components/QuestionCard';
+import { useViewChange } from '../../components/tapGuard';
+import { markInstructions } from '../../rules/marks';
+import { formatPlace } from '../../rules/wording';
+import { useBankStore } from '../../stores/bankStore';
+import { shownPosition, shownQuestion, useQuizStore } from '../../stores/quizStore';
+import { useTheme } from '../../theme/theme';
+import { Prompt } from './Prompt';
+
+const Instructions = memo(function Instructions({ text }) {
+  const variant = useTheme().fit.isShort ? 'caption' : 'body';
+  return <MarkedText variant={variant} tone="secondary" centred pieces={markInstructions(text)} />;
+});
+
+/** What to do, and the words to do it with. Calls `onShown` as each question appears. */
+export function QuestionWords({ onShown }) {
+  const question = useQuizStore(shownQuestion);
+  const place = useQuizStore((state) =>
+    formatPlace(shownPosition(state), state.session.questionIds.length),
+  );
+  const { instructions } = useBankStore.getState().topicsById.get(question.topicId);
+  const card = useRef(null);
+  useViewChange(question);
+  useLayoutEffect(() => onShown(question), [onShown, question]);
+  useEffect(() => {
+    // A phone's screen reader would stay on the option just pressed. A browser's follows aria-live.
+    if (Platform.OS !== 'web') AccessibilityInfo.sendAccessibilityEvent(card.current, 'focus');
+  }, [question]);
+
+  return (
+    <QuestionCard
+      ref={card}
+      testID="prompt"
+      topicId={question.topicId}
+      accessible
+      role="group"
+      aria-live="polite"
+      aria-label={`${place}. ${instructions} ${question.prompt}`}
+      style={styles.card}
+    >
+      <Instructions text={instructions} />
+      <Prompt form={question.form} prompt={question.prompt} />
+    </QuestionCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { AppText, Heading } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { TopicMark } from '../../components/TopicMark';
+import { ROW } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+
+export function TopicScores({ scores }) {
+  const styles = useStyles();
+  return (
+    <Card>
+      <Heading>By topic, weakest first</Heading>
+      {scores.map(({ topic, correct, total }) => (
+        <View key={topic.id} testID={`score-${topic.id}`} accessible style={styles.row}>
+          <TopicMark topicId={topic.id} size="small" />
+          <AppText style={styles.title}>{topic.title}</AppText>
+          <AppText variant="label" style={styles.score}>{`${correct}/${total}`}</AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(() => ({ row: ROW, title: { flex: 1 }, score: { flexShrink: 0 } }));

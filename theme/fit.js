@@ -1,0 +1,19 @@
+const TABLET_SIDE = 600;
+const TURNED_PHONE_WIDTH = 560;
+const ROOMY_HEIGHT = 700;
+
+/** What a window of this size has room for. `scale` enlarges type and pictures on a tablet. */
+export function fitFor({ width, height }) {
+  const isTablet = Math.min(width, height) >= TABLET_SIDE;
+  const isTurned = width > height && width >= TURNED_PHONE_WIDTH;
+  const isShort = !isTablet && height < ROOMY_HEIGHT;
+  return {
+    isTablet,
+    isTurned,
+    isShort,
+    hasTwoPanes: isTablet || isTurned,
+    scale: isTablet ? 1.3 : 1,
+    gutter: (isTablet && 20) || (isShort && 10) || 16,
+    spacing: (isTablet && 14) || (isShort && 6) || 8,
+  };
+}
