@@ -9,12 +9,23 @@ const WIDEST_COLUMN = 900;
 
 /**
  * Every screen's frame: a header, content that scrolls, and a footer that stays put. The content is
- * `lead`, then the children, then any `list` (a FlatList's props). On a turned phone or a tablet,
- * `lead` has a pane of its own, and the footer sits under the pane that `footerUnder` names.
+ * `lead`, then the children, then any `list` (a FlatList's props). On a turned phone or tablet,
+ * and on an upright tablet too with `splitsUpright`, `lead` has a pane of its own. The footer then
+ * sits under the pane that `footerUnder` names.
  */
-export function Page({ ref, header, lead, list, footer, footerUnder = 'body', children }) {
+export function Page({
+  ref,
+  header,
+  lead,
+  list,
+  footer,
+  footerUnder = 'body',
+  splitsUpright,
+  children,
+}) {
   const styles = useStyles();
-  const isSplit = useTheme().fit.hasTwoPanes && Boolean(lead);
+  const { isTurned, isWide } = useTheme().fit;
+  const isSplit = Boolean(lead) && (splitsUpright ? isWide : isTurned);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   const leadScroller = useRef(null);

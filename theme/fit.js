@@ -11,7 +11,7 @@ export function fitFor({ width, height }) {
     isTablet,
     isTurned,
     isShort,
-    hasTwoPanes: isTablet || isTurned,
+    isWide: isTablet || isTurned,
     scale: isTablet ? 1.3 : 1,
     gutter: (isTablet && 20) || (isShort && 10) || 16,
     spacing: (isTablet && 14) || (isShort && 6) || 8,

@@ -120,7 +120,7 @@ const useStyles = themedStyles(({ fit }) => ({
     minWidth: '45%',
     maxWidth: '100%',
     paddingVertical: 10,
-    ...(fit.hasTwoPanes ? ROW : { gap: 4 }),
+    ...(fit.isWide ? ROW : { gap: 4 }),
   },
   banner: { ...ROW, minHeight: TOUCH_TARGET * fit.scale, paddingVertical: 4 },
   bannerWords: { ...WRAPPING_ROW, flex: 1, justifyContent: 'flex-start' },

@@ -43,7 +43,14 @@ export function TopicCard({ topic, counts, isLocked, onPress }) {
 }
 
 const useStyles = themedStyles(({ fit, ...colors }) => ({
-  card: { ...ROW, gap: 10, paddingVertical: 5, flexGrow: 1, width: fit.isTurned ? '45%' : '100%' },
+  card: {
+    ...ROW,
+    gap: fit.spacing + 1,
+    paddingHorizontal: fit.spacing + 2,
+    paddingVertical: 5,
+    flexGrow: 1,
+    width: fit.isTurned ? '45%' : '100%',
+  },
   quiet: { backgroundColor: colors.background },
   progress: { alignItems: 'center', width: 80 * fit.scale },
   sign: { position: 'absolute', left: 2, top: 7 * fit.scale },

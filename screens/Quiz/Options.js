@@ -51,7 +51,7 @@ export const Options = memo(function Options({ onChoose }) {
 });
 
 const useStyles = themedStyles(({ fit, ...colors }) => ({
-  list: { flexGrow: fit.hasTwoPanes ? 1 : 0, gap: fit.spacing },
+  list: { flexGrow: fit.isWide ? 1 : 0, gap: fit.spacing },
   option: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -25,9 +25,9 @@ export function LessonCard({ topic, question, lesson }) {
   const { groups, headword, rows, misspelling, tiles, defines } = lesson;
   const isFixedQuestion = FORMS[question.form].groups.length === 0;
   const example = lookUp(question.keyWord)?.example;
-  const { hasTwoPanes } = useTheme().fit;
+  const { isWide } = useTheme().fit;
   return (
-    <QuestionCard testID="lesson" topicId={topic.id} style={hasTwoPanes && styles.filling}>
+    <QuestionCard testID="lesson" topicId={topic.id} style={isWide && styles.filling}>
       <MarkedText
         role="heading"
         aria-level={2}

@@ -34,11 +34,15 @@ const SliceButton = memo(function SliceButton({ status, count, percent, selected
   );
 });
 
+function radiusFor({ isTablet, isTurned, isShort }) {
+  if (isTablet) return isTurned ? 160 : 210;
+  return isShort ? 80 : 105;
+}
+
 /** Finds the slice from the touch's angle, since on some Android phones paths ignore presses. */
 function TappablePie({ counts, filter, onFilter }) {
   const styles = useStyles();
-  const { isTablet, isShort } = useTheme().fit;
-  const radius = (isTablet && 165) || (isShort && 80) || 105;
+  const radius = radiusFor(useTheme().fit);
   function onTap({ x, y }) {
     const status = statusAt(counts, { x: x - radius, y: y - radius }, radius);
     if (status) onFilter(status);
