@@ -108,9 +108,11 @@ test('accepts a file saved with a byte-order mark', () => {
   assert.equal(run(draftFile).passed, true);
 });
 
-test('shows the line of a slip in the JSON', () => {
-  writeFileSync(draftFile, '{\n"topics": []\n"questions": []\n}');
-  assertFails(run(draftFile), /draft.json cannot be read: .* 3 \|.*questions/s);
+test('gives the line of a missing comma, a spare comma and a curly quote', () => {
+  for (const slip of ['{\n"a": 1\n"b": 2}', '{\n"a": [1,\n]}', '{\n"a":\n“b”}']) {
+    writeFileSync(draftFile, slip);
+    assertFails(run(draftFile), /draft.json cannot be read: .*\(3:1\)/);
+  }
 });
 
 test('explains a file that is missing or has the wrong shape', () => {

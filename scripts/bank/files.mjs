@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import parseJson from 'parse-json';
+import { evaluate, parse } from '@humanwhocodes/momoa';
 import stripBom from 'strip-bom';
 import { z } from 'zod/v3';
 import { glossaryEntryShape, questionShape, topicShape } from '../../rules/bankShape.mjs';
@@ -9,7 +9,7 @@ const bankShape = z.object({ topics: z.array(topicShape), questions: z.array(que
 
 function readJson(file) {
   try {
-    return parseJson(stripBom(readFileSync(file, 'utf8')));
+    return evaluate(parse(stripBom(readFileSync(file, 'utf8'))));
   } catch (error) {
     throw new InputError(`${file} cannot be read: ${error.message}`);
   }
