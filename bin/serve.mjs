@@ -1,10 +1,14 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { serveBuild } from './staticServer.mjs';
+import { addressOf, serveBuild } from './staticServer.mjs';
 
 // A browser keeps progress for each address, so the port is fixed and never picked for you.
 const DEFAULT_PORT = '8411';
 const USAGE = `Usage: vocabulary-quiz-study [--port <number>]   (default ${DEFAULT_PORT})`;
+
+const portInUse = (port) =>
+  `Vocabulary Quiz Study may already be running: open ${addressOf(port)}\n` +
+  'If that is another program, close it and try again. Progress is kept for this address only.';
 
 try {
   const { port, help } = parseArgs({
@@ -20,6 +24,6 @@ try {
     console.log(`Vocabulary Quiz Study is at ${url}`);
   }
 } catch (error) {
-  console.error(`${error.message}\n${USAGE}`);
+  console.error(error.code === 'EADDRINUSE' ? portInUse(error.port) : `${error.message}\n${USAGE}`);
   process.exitCode = 1;
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -18,15 +18,38 @@ const command = join(folder, 'package/bin/serve.mjs');
 
 const run = (...args) => spawnSync(process.execPath, [command, ...args], { encoding: 'utf8' });
 
-test('the packed command serves the release on loopback, and names a port in use', async (t) => {
+async function serve(t) {
   const server = spawn(process.execPath, [command, '--port', ' 00 '], { cwd: folder });
   t.after(() => server.kill());
   const [url, port] = String(await once(server.stdout, 'data')).match(
     /http:\/\/127\.0\.0\.1:(\d+)\//,
   );
+  return { url, port };
+}
+
+test('the packed command serves the release on loopback', async (t) => {
+  const { url } = await serve(t);
   const [script] = (await (await fetch(url)).text()).match(/_expo\/[^"]+\.js/);
   assert.match(await (await fetch(url + script)).text(), /Review mistakes/);
-  assert.match(run('--port', port).stderr, /address already in use/);
+});
+
+test('run twice, it gives the address of the first and offers no other port', async (t) => {
+  const { url, port } = await serve(t);
+  const { stderr, status } = run('--port', port);
+  assert.ok(stderr.includes(`may already be running: open ${url}`), stderr);
+  assert.doesNotMatch(stderr, /EADDRINUSE|--port/);
+  assert.equal(status, 1);
+});
+
+test('a build replaced under the running server is what a browser gets next', async (t) => {
+  const { url } = await serve(t);
+  const { headers } = await fetch(url);
+  assert.equal(headers.get('cache-control'), 'no-cache');
+  writeFileSync(join(folder, 'package/dist/index.html'), '<script src="new.js"></script>');
+  writeFileSync(join(folder, 'package/dist/new.js'), 'newBuild();');
+  const page = await fetch(url, { headers: { 'if-none-match': headers.get('etag') } });
+  assert.match(await page.text(), /new\.js/);
+  assert.equal(await (await fetch(`${url}new.js`)).text(), 'newBuild();');
 });
 
 test('a bad port or option is refused with its cause', () => {
