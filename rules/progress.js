@@ -2,10 +2,9 @@ import { outcomeOf } from './scoring';
 
 export const STATUSES = ['correct', 'incorrect', 'unattempted'];
 
-// Enough to recognise a session that a relaunch or a second browser tab hands in again.
-const REMEMBERED_SESSIONS = 20;
+export const NO_PROGRESS = { questions: {} };
 
-export const NO_PROGRESS = { counted: [], questions: {} };
+const UNATTEMPTED = { status: 'unattempted', lastAnsweredAt: null, attempts: 0 };
 
 export function statusOf(progress, questionId) {
   return progress.questions[questionId]?.status ?? 'unattempted';
@@ -25,15 +24,15 @@ export function isMastered(counts) {
   return counts.correct > 0 && counts.correct === totalOf(counts);
 }
 
-/** Adds a finished session to the progress. Adding it again changes nothing. */
-export function countSession(progress, { id, finishedAt, answers }) {
-  if (progress.counted.includes(id)) return progress;
+/** Adds a finished session. A skip becomes a question's latest answer, and changes nothing else. */
+export function countSession(progress, { finishedAt, answers }) {
   const questions = { ...progress.questions };
-  for (const answer of answers) {
+  for (const { questionId, ...answer } of answers) {
+    const before = questions[questionId] ?? UNATTEMPTED;
     const status = outcomeOf(answer);
-    if (status === 'skipped') continue;
-    const attempts = (questions[answer.questionId]?.attempts ?? 0) + 1;
-    questions[answer.questionId] = { status, lastAnsweredAt: finishedAt, attempts };
+    const attempt = { status, lastAnsweredAt: finishedAt, attempts: before.attempts + 1 };
+    const latest = { ...answer, at: finishedAt };
+    questions[questionId] = { ...(status === 'skipped' ? before : attempt), latest };
   }
-  return { counted: [...progress.counted, id].slice(-REMEMBERED_SESSIONS), questions };
+  return { questions };
 }

@@ -17,6 +17,7 @@ export function mistakePositions(answers) {
   return answers.flatMap((answer, position) => (answer.isCorrect ? [] : [position]));
 }
 
-export function mockResultOf({ id, finishedAt, answers }) {
-  return { id, takenAt: finishedAt, score: summarise(answers).correct };
+/** A session has a `score` of its own only if its answers have been lost. */
+export function mockResultOf({ id, finishedAt, answers, score }) {
+  return { id, takenAt: finishedAt, score: score ?? summarise(answers).correct };
 }

@@ -1,9 +1,5 @@
 import { shuffle } from './selection';
 
-export function currentQuestionId(session) {
-  return session.questionIds[session.answers.length];
-}
-
 export function isComplete(session) {
   return session.answers.length === session.questionIds.length;
 }
@@ -16,19 +12,14 @@ export function addAnswer(session, question, chosenIndex, timeMs) {
 }
 
 /**
- * Readies a saved session for the questions that can be played today. Its answers stay; an
- * unanswered question that has gone, or been locked, gives way to another. Null if none can.
+ * Readies a saved session for today's bank. Its answers stay; an unanswered question that is not
+ * `isInBank` gives way to one of the `spareIds`. Null if that leaves nothing to answer.
  */
-export function makeResumable(session, playableQuestions, random) {
-  const pool = playableQuestions
-    .filter(({ topicId }) => session.kind === 'mock' || topicId === session.topicId)
-    .map(({ id }) => id);
-  const unused = pool.filter((id) => !session.questionIds.includes(id));
+export function makeResumable(session, isInBank, spareIds, random) {
+  const unused = spareIds.filter((id) => !session.questionIds.includes(id));
   const spares = shuffle(unused, random);
   const questionIds = session.questionIds
-    .map((id, position) =>
-      position < session.answers.length || pool.includes(id) ? id : spares.pop(),
-    )
+    .map((id, position) => (position < session.answers.length || isInBank(id) ? id : spares.pop()))
     .filter(Boolean);
   const resumable = { ...session, questionIds };
   return isComplete(resumable) ? null : resumable;

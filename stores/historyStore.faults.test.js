@@ -1,24 +1,26 @@
 import { Platform } from 'react-native';
 import {
   attempts,
+  history,
   mockMoves,
   pie,
   play,
   practise,
+  progress,
   quiz,
   relaunch,
+  scores,
   takeMock,
   toast,
   topic,
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
-import { readMockAnswers, readMocks, retryFailedSave, useHistoryStore } from './historyStore';
-import { abandon, resume, startMock, startPractice } from './quizStore';
+import formatOne from '../testing/storedFormats/1.json';
+import { readMockAnswers, readMocks, retryFailedSave } from './historyStore';
+import { abandon, resume, retryFailedReads, startMock, startPractice } from './quizStore';
 import { hideToast } from './toastStore';
 
-const scores = async () => (await readMocks()).map(({ score }) => score);
-const setAside = () =>
-  [...disk.values].filter(([key]) => key.startsWith('corrupt:')).map(([, text]) => text);
+const firstMock = async () => (await readMocks()).mocks[0];
 
 async function relaunchHealthy() {
   disk.heal();
@@ -28,13 +30,13 @@ async function relaunchHealthy() {
 beforeEach(relaunch);
 
 describe('a kill while finishing', () => {
-  const CHANGES_IN_A_FINISH = 7;
+  const CHANGES_IN_A_FINISH = 5;
   const steps = Array.from({ length: CHANGES_IN_A_FINISH }, (_, step) => step);
 
   test.each(steps)(
     'after %i writes, and at each step of the recovery, counts once',
     async (allowed) => {
-      startMock();
+      await startMock();
       await play(mockMoves(30).slice(0, 49));
       disk.breakAfterChanges(allowed, 'kill');
       await play('w');
@@ -51,35 +53,66 @@ describe('a kill while finishing', () => {
         resume();
         await play('w');
       }
-      expect(attempts()).toBe(50);
-      expect([...disk.values.keys()].sort()).toEqual(['answers', 'mocks', 'progress', 'sessions']);
+      expect([attempts(), await scores()]).toEqual([50, [30]]);
       for (const list of ['answers', 'mocks', 'sessions'])
         expect(disk.json(list).records).toHaveLength(1);
-      expect(await scores()).toEqual([30]);
     },
   );
+
+  test('and then a failed read offers the test again, but it still counts once', async () => {
+    for (let turn = 0; turn < 9; turn += 1) await practise('synonyms', 'r');
+    await startMock();
+    await play('r'.repeat(49));
+    disk.breakAfterChanges(1, 'kill');
+    await play('r');
+    disk.failOnce('read', 'progress');
+    await relaunch();
+    resume();
+    await play('r');
+    await relaunch();
+    expect([attempts(), await scores()]).toEqual([59, [50]]);
+  });
 });
 
 describe('a failed read', () => {
-  test.each(['progress', 'sessions', 'answers', 'mocks', 'activeSession'])(
-    'of %s writes nothing to it, and keeps finished tests for later',
+  test.each(['progress', 'sessions', 'mocks', 'activeSession'])(
+    'of %s loses no test, old or new',
     async (key) => {
       await takeMock(10);
       disk.fail('read', key);
       await relaunch();
-      disk.log = [];
       await takeMock(20);
       disk.heal();
-      const wasForgotten = !disk.values.has(key);
-      if (wasForgotten) await takeMock(30);
-      expect(disk.changedKeys()).not.toContain(key);
-      if (!wasForgotten) await takeMock(30);
-
+      await takeMock(30);
       await relaunch();
-      expect(attempts()).toBe(150);
-      expect(await scores()).toEqual([10, 20, 30]);
+      expect([attempts(), await scores()]).toEqual([150, [10, 20, 30]]);
     },
   );
+
+  test('of the log starts a new page, and leaves the old one alone', async () => {
+    await takeMock(10);
+    await takeMock(20);
+    disk.fail('read', 'answers');
+    await relaunch();
+    expect([attempts(), history().isUnreadable]).toEqual([100, true]);
+    disk.log = [];
+    await takeMock(30);
+    expect(disk.changedKeys()).not.toContain('answers');
+    await relaunchHealthy();
+    expect([attempts(), await scores()]).toEqual([150, [10, 20, 30]]);
+    const review = await readMockAnswers(await firstMock());
+    expect(review?.length).toBe(Platform.OS === 'ios' ? undefined : 50);
+  });
+
+  test('is not followed by more of the log, each page of which iOS would forget', async () => {
+    for (let turn = 0; turn < 25; turn += 1) await takeMock(turn);
+    disk.values.delete('progress');
+    await relaunch();
+    disk.fail('read');
+    await relaunch();
+    for (let turn = 0; turn < 3; turn += 1) await retryFailedReads();
+    expect([disk.values.has('answers:2'), disk.values.has('answers:3')]).toEqual([true, true]);
+  });
 
   test('shows empty pies and a message, then counts new work on top', async () => {
     await practise('antonyms', 'rrrrr');
@@ -89,116 +122,92 @@ describe('a failed read', () => {
     expect(pie('antonyms').correct).toBe(0);
     await practise('synonyms', 'rr');
     expect(pie('synonyms').correct).toBe(2);
-    await relaunchHealthy();
+    disk.heal();
+    await retryFailedReads();
     expect([pie('antonyms').correct, pie('synonyms').correct]).toEqual([5, 2]);
+    expect(history().isUnreadable).toBe(false);
   });
 
-  test('of large progress costs nothing, even on iOS, which then forgets the key', async () => {
-    await takeMock(40);
-    const before = useHistoryStore.getState().progress;
-    disk.fail('read', 'progress');
-    await relaunch();
-    expect(disk.values.has('progress')).toBe(Platform.OS === 'android');
-    await relaunchHealthy();
-    expect(useHistoryStore.getState().progress).toEqual(before);
-  });
-
-  test('of the mock list, however long, costs no score', async () => {
+  test('of the mock list is told apart from having no mocks, and costs no score', async () => {
     const taken = Array.from({ length: 29 }, (_, score) => score);
     for (const score of taken) await takeMock(score);
-    disk.fail('read');
-    await scores();
-    await relaunchHealthy();
+    await relaunch();
+    disk.fail('read', 'mocks');
+    expect(await readMocks()).toEqual({ mocks: [], isWhole: false });
+    disk.heal();
     expect(await scores()).toEqual(taken);
   });
 
-  test('while quitting does not stop the next test from being kept', async () => {
-    startMock();
-    await play('r'.repeat(20));
-    disk.fail('read');
-    abandon();
-    await disk.idle();
-    disk.heal();
-    startMock();
-    await play('rr');
+  test.each([
+    ['practice', () => startPractice(topic('odd-word-out'), 'all', 10)],
+    ['mock', startMock],
+  ])('of the purchase leaves a paid %s as it was', async (_, start) => {
+    disk.values.set('entitlement', formatOne.entitlement);
     await relaunch();
-    expect(quiz().session.answers).toHaveLength(2);
+    await start();
+    await play('rws');
+    const { session } = quiz();
+    disk.failOnce('read', 'entitlement');
+    await relaunch();
+    expect(quiz()).toMatchObject({ phase: 'interrupted', session });
+  });
+
+  test('of a saved mock has it offered in place of the next test', async () => {
+    await practise('synonyms', 'r');
+    await startMock();
+    await play('r'.repeat(30));
+    const { session } = quiz();
+    disk.failOnce('read', 'activeSession');
+    await relaunch();
+    expect(quiz().phase).toBe('idle');
+    expect(await startPractice(topic('synonyms'), 'all', 5)).toBe(false);
+    expect(quiz()).toMatchObject({ phase: 'interrupted', session });
+    abandon();
+    expect(await startPractice(topic('synonyms'), 'all', 5)).toBe(true);
+  });
+
+  test('on a new device does not stop the first test from being kept', async () => {
+    disk.fail('read');
+    await relaunch();
+    disk.heal();
+    await takeMock(5);
+    expect(history()).toMatchObject({ isUnsaved: false, isUnreadable: false });
+    await relaunch();
+    expect(await scores()).toEqual([5]);
   });
 
   test('of a past mock says so', async () => {
     await takeMock(40);
-    const [mock] = await readMocks();
+    await relaunch();
+    const mock = await firstMock();
     disk.fail('read');
     expect(await readMockAnswers(mock)).toBeNull();
     expect(toast()).toBe('The answers to this mock test could not be read');
   });
 
   test('is how a value from a newer release is treated', async () => {
-    disk.values.set('progress', '{"v":2,"new":"shape"}');
+    disk.values.set('progress', '{"v":3,"new":"shape"}');
     await relaunch();
     await practise('synonyms', 'rr');
-    expect(disk.values.get('progress')).toBe('{"v":2,"new":"shape"}');
+    expect(disk.values.get('progress')).toBe('{"v":3,"new":"shape"}');
     expect(pie('synonyms').correct).toBe(2);
-  });
-});
-
-describe('corrupt data', () => {
-  const KEYS = ['progress', 'sessions', 'answers', 'mocks', 'activeSession', 'entitlement'];
-
-  test.each(['{"v":1,"que', 'null', '[]', '7', '{"v":1}', '{"records":[]}'])(
-    '%s is moved aside',
-    async (text) => {
-      KEYS.forEach((key) => disk.values.set(key, text));
-      await relaunch();
-      expect(attempts()).toBe(0);
-      await takeMock(12);
-      await relaunch();
-      expect(await scores()).toEqual([12]);
-      expect(setAside()).toEqual(KEYS.map(() => text));
-    },
-  );
-
-  test('in progress does not stop a later loss of the key from being made good', async () => {
-    disk.values.set('progress', 'rotten');
-    await relaunch();
-    await takeMock(12);
-    disk.values.delete('progress');
-    await relaunch();
-    expect(attempts()).toBe(50);
-  });
-
-  test('in one record costs only that record', async () => {
-    for (const score of [10, 20, 30]) await takeMock(score);
-    const [mocks, progress] = [disk.json('mocks'), disk.json('progress')];
-    const [spoiltId] = Object.keys(progress.questions);
-    const expected = attempts() - progress.questions[spoiltId].attempts;
-    mocks.records[2] = null;
-    progress.questions[spoiltId] = { status: 'nearly' };
-    disk.values.set('mocks', JSON.stringify(mocks)).set('progress', JSON.stringify(progress));
-
-    await relaunch();
-    expect(attempts()).toBe(expected);
-    expect(useHistoryStore.getState().lastMock.score).toBe(20);
-    await takeMock(40);
-    expect(await scores()).toEqual([10, 20, 40]);
   });
 });
 
 describe('a failed write', () => {
   test('shows one error, the quiz goes on, and the next write saves what was missed', async () => {
     disk.fail('write');
-    startMock();
+    await startMock();
     await disk.idle();
     expect(toast()).toMatch(/^Could not save/);
     hideToast();
     const finished = await play(mockMoves(44));
     expect(toast()).toBeUndefined();
-    const [mock] = await readMocks();
+    const mock = await firstMock();
     expect(mock.score).toBe(44);
-    expect(await readMockAnswers(mock)).toEqual(finished.answers);
 
     disk.heal();
-    startPractice(topic('synonyms'), 'all', 5);
+    await startPractice(topic('synonyms'), 'all', 5);
     await play('r');
     expect(await readMockAnswers(mock)).toEqual(finished.answers);
     await relaunch();
@@ -206,13 +215,46 @@ describe('a failed write', () => {
     expect(quiz().session.answers).toHaveLength(1);
   });
 
-  test('is tried again as the app leaves the screen', async () => {
-    disk.fail('write');
+  test('on a full disk marks each result as unsaved, until there is room', async () => {
+    disk.capacity = 0;
     await practise('synonyms', 'rrr');
-    disk.heal();
+    expect(history().isUnsaved).toBe(true);
+    await takeMock(30);
+    expect(history().isUnsaved).toBe(true);
+    disk.capacity = Infinity;
+    retryFailedSave();
+    await disk.idle();
+    expect(history().isUnsaved).toBe(false);
+    await relaunch();
+    expect([attempts(), await scores()]).toEqual([53, [30]]);
+  });
+
+  test('of the log is made again, though iOS reads the failed value back', async () => {
+    await takeMock(10);
+    disk.failOnce('write', 'answers');
+    const { answers } = await takeMock(20);
+    expect(await scores()).toEqual([10, 20]);
     retryFailedSave();
     await disk.idle();
     await relaunch();
-    expect(pie('synonyms').correct).toBe(3);
+    expect(await readMockAnswers((await readMocks()).mocks[1])).toEqual(answers);
+  });
+
+  test('of the log leaves the test wholly uncounted, to be resumed', async () => {
+    disk.fail('write', 'answers');
+    await takeMock(20);
+    await readMocks();
+    await relaunchHealthy();
+    expect([attempts(), await scores(), quiz().phase]).toEqual([0, [], 'interrupted']);
+  });
+
+  test.each(['progress', 'mocks', 'sessions'])('of %s costs nothing', async (key) => {
+    await takeMock(10);
+    disk.fail('write', key);
+    await takeMock(20);
+    const shown = progress();
+    expect([toast(), history().isUnsaved]).toEqual([undefined, false]);
+    await relaunchHealthy();
+    expect([progress(), await scores()]).toEqual([shown, [10, 20]]);
   });
 });

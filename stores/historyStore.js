@@ -1,6 +1,6 @@
-import { create } from 'zustand';
-import { shallow } from 'zustand/shallow';
-import { NO_PROGRESS } from '../rules/progress';
+import { create, createStore } from 'zustand';
+import { countSession, NO_PROGRESS } from '../rules/progress';
+import { mockResultOf } from '../rules/scoring';
 import { openHistory } from '../services/storage/history';
 import { announce } from './toastStore';
 
@@ -9,80 +9,156 @@ const PROBLEMS = {
   write: 'Could not save just now. Keep going, and we will try again.',
   reset: 'The reset did not finish. Please try again.',
   answers: 'The answers to this mock test could not be read',
+  lostTests: 'Some past answers were damaged and could not be read',
+  lostActive: 'The test you had started was damaged and could not be read',
 };
 
-export const useHistoryStore = create(() => ({ progress: NO_PROGRESS, lastMock: null }));
+/**
+ * - `progress.questions[id]` is `{ status, lastAnsweredAt, attempts, latest }`, once met. `latest`
+ *   is `{ chosenIndex, isCorrect, timeMs, at }`, or null if an earlier release lost that answer.
+ * - `lastMock` is `{ id, takenAt, score }` or null.
+ * - `isUnsaved`: something is held only in memory.
+ * - `isUnreadable`: the two above may leave out tests, because a read has failed.
+ * - `hasLostTests`: damage was found since launch. While this or `isUnreadable` is set, a null
+ *   `lastMock` does not mean that no mock was taken.
+ */
+export const useHistoryStore = create(() => ({
+  progress: NO_PROGRESS,
+  lastMock: null,
+  isUnsaved: false,
+  isUnreadable: false,
+  hasLostTests: false,
+  storage: null,
+}));
+const { getState, setState, getInitialState } = useHistoryStore;
 
-let history;
-let isSaveFailing;
+/**
+ * What only memory holds so far. `active` is the session to keep for resume, null to erase it, and
+ * undefined if the disk is up to date. It is apart so that an answer redraws no screen.
+ */
+const outbox = createStore(() => ({ finished: [], active: undefined }));
+const unsavedSessions = () => outbox.getState().finished;
 
-// Every answer ends in a save, and must not make Home count its nine pies again.
-function publish() {
-  const overview = history.overview();
-  if (!shallow(overview, useHistoryStore.getState())) useHistoryStore.setState(overview);
+/** Damage to a summary is mended from the log, so is not worth a word. */
+function reportDamage(key) {
+  if (key === 'activeSession') announce('error', PROBLEMS.lostActive);
+  if (/^(answers|finished)/.test(key) && !getState().hasLostTests) {
+    setState({ hasLostTests: true });
+    announce('error', PROBLEMS.lostTests);
+  }
+}
+
+/** Disk work runs one job at a time. */
+function inTurn(job) {
+  const { storage } = getState();
+  return storage.enqueue(() => job(storage));
+}
+const works = (job) =>
+  inTurn(job).then(
+    () => true,
+    () => false,
+  );
+const updateSummaries = (storage) => storage.updateSummaries();
+
+async function writeChanges(storage) {
+  while (unsavedSessions().length > 0) {
+    await storage.append(unsavedSessions()[0]);
+    outbox.setState(({ finished }) => ({ finished: finished.slice(1) }));
+  }
+  const { active } = outbox.getState();
+  if (active !== undefined) await storage.writeActive(active);
+  if (active === outbox.getState().active) outbox.setState({ active: undefined });
 }
 
 async function save() {
-  try {
-    await history.save();
-    isSaveFailing = false;
-  } catch {
-    if (!isSaveFailing) announce('error', PROBLEMS.write);
-    isSaveFailing = true;
-  }
-  publish();
+  const isUnsaved = !(await works(writeChanges));
+  if (isUnsaved === getState().isUnsaved) return;
+  setState({ isUnsaved });
+  if (isUnsaved) announce('error', PROBLEMS.write);
 }
 
-/** Resolves to the session that a kill interrupted, if there is one. */
+const withTest = ({ progress, lastMock }, session) => ({
+  progress: countSession(progress, session),
+  lastMock: session.kind === 'mock' ? mockResultOf(session) : lastMock,
+});
+
+function showStored({ questions, lastMock }) {
+  setState(unsavedSessions().reduce(withTest, { progress: { questions }, lastMock }));
+}
+
 export async function loadHistory() {
-  history = openHistory();
-  isSaveFailing = false;
-  const { interrupted, problem } = await history.load();
-  publish();
-  if (problem) announce('error', PROBLEMS[problem]);
-  else save();
-  return interrupted;
+  closeHistory();
+  const storage = openHistory(reportDamage);
+  setState({ ...getInitialState(), storage });
+  outbox.setState(outbox.getInitialState());
+  const isWhole = await works(updateSummaries);
+  // A launch that was given up on may still answer.
+  if (storage !== getState().storage) return;
+  showStored(storage.overview());
+  if (isWhole) return;
+  setState({ isUnreadable: true });
+  announce('error', storage.reset.isUnfinished() ? PROBLEMS.reset : PROBLEMS.read);
 }
 
+/** Nothing more is read or written until the next `loadHistory`. */
+export const closeHistory = () => getState().storage?.close();
+
+export async function retryFailedRead() {
+  if (!getState().isUnreadable) return;
+  await works(async (storage) => {
+    await storage.updateSummaries();
+    showStored(storage.overview());
+    setState({ isUnreadable: false });
+  });
+}
+
+export function retryFailedSave() {
+  if (getState().isUnsaved) save();
+}
+
+/** Resolves to the session that was left unfinished, or null. Rejects if it cannot be read. */
+export const readActive = () => inTurn((storage) => storage.readActive());
+
+/** A null session leaves nothing to resume. */
 export function keepActive(session) {
-  history.keepActive(session);
+  outbox.setState({ active: session });
   save();
 }
 
 export function keepFinished(session) {
-  history.finish(session);
-  publish();
+  outbox.setState(({ finished }) => ({ finished: [...finished, session], active: null }));
+  setState(withTest(getState(), session));
   save();
+  // The screens are right already, and a summary that falls behind catches up at the next launch.
+  works(updateSummaries);
 }
 
-export function discard(session) {
-  history.discard(session);
-  save();
-}
-
-export function retryFailedSave() {
-  if (isSaveFailing) save();
-}
-
+/** Resolves to `{ mocks, isWhole }`, oldest first. */
 export async function readMocks() {
-  const { mocks, isWhole } = await history.readMocks();
-  if (!isWhole) announce('error', PROBLEMS.read);
-  return mocks;
+  const byId = new Map();
+  const add = (mock) => byId.set(mock.id, mock);
+  const isWhole = await works((storage) => storage.readMocks(add));
+  for (const session of unsavedSessions()) {
+    if (session.kind === 'mock') add({ ...mockResultOf(session), session });
+  }
+  return { mocks: [...byId.values()], isWhole };
 }
 
 /** Resolves to null, with a toast, when they cannot be read. */
 export async function readMockAnswers(mock) {
-  const answers = await history.readMockAnswers(mock).catch(() => null);
-  if (!answers) announce('error', PROBLEMS.answers);
-  return answers ?? null;
+  const session = mock.session ?? (await inTurn((storage) => storage.find(mock)).catch(() => null));
+  if (session?.answers.length > 0) return session.answers;
+  announce('error', PROBLEMS.answers);
+  return null;
 }
 
 export async function resetHistory() {
-  try {
-    await history.reset();
-    announce('success', 'Progress reset');
-  } catch {
-    announce('error', PROBLEMS.reset);
-  }
-  publish();
+  const isDone = await works(async (storage) => {
+    await storage.reset.begin();
+    outbox.setState(outbox.getInitialState());
+    setState({ ...getInitialState(), storage });
+    await storage.reset.settle();
+  });
+  if (isDone) announce('success', 'Progress reset');
+  else announce('error', PROBLEMS.reset);
 }

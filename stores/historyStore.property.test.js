@@ -1,133 +1,146 @@
-import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { Platform } from 'react-native';
-import { play, progress, quiz, relaunch, topic } from '../testing/child';
+import { history, play, practise, progress, quiz, relaunch, topic } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { seededRandom } from '../testing/seededRandom.cjs';
-import { readMocks, resetHistory, retryFailedSave } from './historyStore';
-import { abandon, resume, startMock, startPractice } from './quizStore';
+import formatOne from '../testing/storedFormats/1.json';
+import { readMockAnswers, readMocks, resetHistory, retryFailedSave } from './historyStore';
+import { abandon, resume, retryFailedReads, startMock, startPractice } from './quizStore';
 
+const SUMMARIES = ['progress', 'sessions', 'mocks'];
+const LOG_PAGES = ['answers', 'answers:2'];
 const isIos = Platform.OS === 'ios';
-const KEYS = ['progress', 'sessions', 'answers', 'mocks', 'activeSession'];
-// iOS destroys a large value that fails to read. Only progress can be made again, from answers.
-const READ_FAULTS = isIos ? ['progress', 'mocks', 'activeSession'] : [...KEYS, undefined];
 
-const anyStep = fc.record({
-  action: fc.constantFrom('finish', 'finish', 'finish', 'answer', 'quit', 'reset', 'relaunch'),
-  isMock: fc.boolean(),
-  moves: fc.string({ unit: fc.constantFrom(...'rws'), minLength: 1, maxLength: 5 }),
-  fault: fc.oneof(
-    fc.constant({ kind: 'none' }),
-    fc.record({ kind: fc.constantFrom('kill', 'fail'), allowed: fc.nat(7) }),
-    fc.record({ kind: fc.constant('read'), key: fc.constantFrom(...READ_FAULTS) }),
-    fc.record({ kind: fc.constantFrom('write', 'remove', 'list') }),
-  ),
-});
-const anyEpisode = fc.record({
-  steps: fc.array(anyStep, { minLength: 1, maxLength: 4 }),
-  corruptKey: fc.option(fc.constantFrom(...KEYS), { freq: 2 }),
-});
+const anyStep = (readFaults) =>
+  fc.record({
+    action: fc.constantFrom('finish', 'finish', 'finish', 'answer', 'quit', 'reset', 'relaunch'),
+    isMock: fc.boolean(),
+    moves: fc.string({ unit: fc.constantFrom(...'rws'), minLength: 1, maxLength: 5 }),
+    fault: fc.oneof(
+      fc.constant({ kind: 'none' }),
+      fc.record({ kind: fc.constantFrom('kill', 'fail'), allowed: fc.nat(5) }),
+      fc.record({ kind: fc.constant('read'), key: fc.constantFrom(...readFaults) }),
+      fc.record({ kind: fc.constantFrom('write', 'remove', 'list') }),
+    ),
+  });
 
-/** The reference: the tests that count towards the pies, and those that count as mocks. */
-const EMPTY = { pies: [], mocks: [] };
-const withTest = ({ pies, mocks }, session) => ({
-  pies: [...pies, session],
-  mocks: session.kind === 'mock' ? [...mocks, session] : mocks,
-});
-
-function expectedOf({ pies, mocks }) {
-  const questions = {};
-  for (const { answers, finishedAt } of pies) {
-    for (const { questionId, isCorrect } of answers.filter((each) => each.chosenIndex !== null)) {
-      const attempts = (questions[questionId]?.attempts ?? 0) + 1;
-      questions[questionId] = {
-        status: isCorrect ? 'correct' : 'incorrect',
-        lastAnsweredAt: finishedAt,
-        attempts,
-      };
-    }
-  }
-  return {
-    questions,
-    mocks: mocks.map(({ id, answers }) => [id, answers.filter((each) => each.isCorrect).length]),
-  };
+/**
+ * A test is lost only if its page of the log and a summary are both destroyed, so a life damages
+ * one or the other. On iOS a failed read is damage too: the value is forgotten.
+ */
+function anyLife(fragileKeys) {
+  const readFaults = ['activeSession', ...(isIos ? [] : [...SUMMARIES, ...LOG_PAGES, undefined])];
+  const isLog = fragileKeys === LOG_PAGES;
+  const episode = fc.record({
+    // The log is struck only while the summaries are up to date, as they are after each episode.
+    first: anyStep([...readFaults, ...fragileKeys]),
+    rest: fc.array(anyStep(isLog ? readFaults : [...readFaults, ...fragileKeys]), { maxLength: 3 }),
+    rottenKey: fc.option(fc.constantFrom(...fragileKeys), { freq: 2 }),
+  });
+  return fc.array(episode, { minLength: 1, maxLength: 4 });
 }
 
-function arm({ kind, allowed, key }) {
-  if (kind === 'kill' || kind === 'fail') disk.breakAfterChanges(allowed, kind);
-  else disk.fail(kind, key);
+/** The reference: what a list of finished tests should show. */
+function expectedOf(tests) {
+  const questions = {};
+  for (const { answers, finishedAt: at } of tests) {
+    for (const { questionId, chosenIndex, isCorrect, timeMs } of answers) {
+      const entry = (questions[questionId] ??= {
+        status: 'unattempted',
+        lastAnsweredAt: null,
+        attempts: 0,
+      });
+      entry.latest = { chosenIndex, isCorrect, timeMs, at };
+      if (chosenIndex === null) continue;
+      entry.status = isCorrect ? 'correct' : 'incorrect';
+      entry.lastAnsweredAt = at;
+      entry.attempts += 1;
+    }
+  }
+  const mocks = tests
+    .filter(({ kind }) => kind === 'mock')
+    .map(({ id, answers }) => [id, answers.filter((each) => each.isCorrect).length]);
+  return { questions, mocks, lastMockId: mocks.at(-1)?.[0] };
+}
+
+async function shown() {
+  const mocks = (await readMocks()).mocks.map(({ id, score }) => [id, score]);
+  return { questions: progress().questions, mocks, lastMockId: history().lastMock?.id };
 }
 
 async function reachLastQuestion({ isMock, moves }) {
+  if (quiz().phase === 'idle')
+    await (isMock ? startMock() : startPractice(topic('synonyms'), 'all', 5));
   if (quiz().phase === 'interrupted') resume();
-  else if (isMock) startMock();
-  else startPractice(topic('synonyms'), 'all', 5);
   await disk.idle();
   const { questionIds, answers } = quiz().session;
   await play(moves.repeat(50).slice(0, questionIds.length - answers.length - 1));
 }
 
-/** Takes one step under its fault, and returns every history that the disk may now hold. */
-async function take(step, histories) {
+/** Takes one step under its fault, and returns the tests that should now count. */
+async function take(step, tests) {
   const { action, fault, moves } = step;
   if (['finish', 'answer', 'quit'].includes(action)) await reachLastQuestion(step);
-  arm(fault);
-  let after = histories;
-  if (action === 'finish') {
-    const session = await play(moves[0]);
-    const counted = histories.map((history) => withTest(history, session));
-    const isKilledFirst = fault.kind === 'kill' && fault.allowed === 0;
-    after = isKilledFirst ? [...histories, ...counted] : counted;
-  } else if (action === 'reset') {
-    resetHistory();
-    const cannotBegin = fault.kind === 'write' || (fault.kind === 'kill' && fault.allowed === 0);
-    after = cannotBegin ? histories : [EMPTY];
-  } else if (action === 'quit') abandon();
-  else if (action === 'relaunch') await relaunch();
+  if ('allowed' in fault) disk.breakAfterChanges(fault.allowed, fault.kind);
+  else disk.fail(fault.kind, fault.key);
+  const isKilledFirst = fault.kind === 'kill' && fault.allowed === 0;
+
+  let session;
+  if (action === 'finish') session = await play(moves[0]);
+  if (action === 'reset') resetHistory();
+  if (action === 'quit') abandon();
+  if (action === 'relaunch') await relaunch();
   await disk.idle();
+  if (action === 'finish' && fault.kind === 'write') expect(history().isUnsaved).toBe(true);
 
   const { wasKilled } = disk;
   disk.heal();
   if (wasKilled) await relaunch();
-  else retryFailedSave();
+  retryFailedSave();
+  await retryFailedReads();
   await disk.idle();
-  return after;
+  expect(history().isUnsaved).toBe(false);
+
+  if (action === 'reset') return fault.kind === 'write' || isKilledFirst ? tests : [];
+  if (!session || tests.some(({ id }) => id === session.id)) return tests;
+  if (!isKilledFirst) return [...tests, session];
+  expect(quiz()).toMatchObject({ phase: 'interrupted', session: { id: session.id } });
+  return tests;
 }
 
-test('whatever is killed, fails or rots, every finished test counts exactly once', async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.array(anyEpisode, { minLength: 1, maxLength: 4 }), async (episodes) => {
-      Math.random = seededRandom(1);
-      disk.wipe();
-      await relaunch();
-      let history = EMPTY;
-      let canRecount = true;
-      for (const { steps, corruptKey } of episodes) {
-        let histories = [history];
-        for (const step of steps) {
-          const destroysProgress = isIos && step.fault.key === 'progress' && !canRecount;
-          if (!destroysProgress) histories = await take(step, histories);
+test.each([
+  ['summaries', SUMMARIES],
+  ['log', LOG_PAGES],
+])(
+  'whatever is killed or fails, and as the %s rot, each test counts once',
+  async (_, fragileKeys) => {
+    await fc.assert(
+      fc.asyncProperty(anyLife(fragileKeys), async (episodes) => {
+        Math.random = seededRandom(1);
+        disk.wipe();
+        disk.values.set('entitlement', formatOne.entitlement);
+        await relaunch();
+        // Nearly a page, so that a life crosses into the next.
+        let tests = [];
+        for (let turn = 0; turn < 8; turn += 1) tests.push(await practise('antonyms', 'rwsrr'));
+
+        for (const { first, rest, rottenKey } of episodes) {
+          for (const step of [first, ...rest]) tests = await take(step, tests);
+          await relaunch();
+          expect(await shown()).toEqual(expectedOf(tests));
+          if (disk.values.has(rottenKey)) disk.values.set(rottenKey, '{"v":2,"rotten');
+          await relaunch();
+          expect(await shown()).toEqual(expectedOf(tests));
         }
-        await relaunch();
 
-        const found = {
-          questions: progress().questions,
-          mocks: (await readMocks()).map(({ id, score }) => [id, score]),
-        };
-        expect(histories.map(expectedOf)).toContainEqual(found);
-        history = histories.findLast((each) => isDeepStrictEqual(expectedOf(each), found));
-        expect([...disk.values.keys()].filter((key) => /^(finished|resetting)/.test(key))).toEqual(
-          [],
-        );
-
-        if (!corruptKey) continue;
-        disk.values.set(corruptKey, '{"v":1,"rotten');
-        await relaunch();
-        if (corruptKey === 'progress' || corruptKey === 'answers') canRecount = false;
-        if (corruptKey === 'progress') history = { ...history, pies: [] };
-        if (corruptKey === 'mocks') history = { ...history, mocks: [] };
-      }
-    }),
-    { numRuns: 150 },
-  );
-});
+        expect(disk.values.get('entitlement')).toBe(formatOne.entitlement);
+        for (const mock of fragileKeys === SUMMARIES ? (await readMocks()).mocks : []) {
+          expect(await readMockAnswers(mock)).toEqual(
+            tests.find(({ id }) => id === mock.id).answers,
+          );
+        }
+      }),
+      { numRuns: 60 },
+    );
+  },
+);

@@ -1,52 +1,55 @@
 import {
   attempts,
+  history,
   indexFor,
   pie,
   practise,
   relaunch,
+  scores,
   takeMock,
   toast,
   topic,
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
-import { readMocks, resetHistory } from './historyStore';
+import formatOne from '../testing/storedFormats/1.json';
+import { resetHistory } from './historyStore';
 import { answer, startPractice } from './quizStore';
-import { buy, loadPrice, useUnlockStore } from './unlockStore';
+import { useUnlockStore } from './unlockStore';
 
 const storedKeys = () => [...disk.values.keys()];
 
 beforeEach(async () => {
+  disk.values.set('entitlement', formatOne.entitlement);
   await relaunch();
-  await loadPrice();
-  await buy();
   await takeMock(25);
-  disk.values.set('answers:2', '{"v":1,"records":[]}').set('corrupt:progress:1', 'text');
+  disk.values.set('answers:2', '{"v":2,"records":[]}').set('corrupt:progress:1', 'text');
+  disk.values.set('gate', '{"v":1,"misses":1,"waitUntil":0}');
 });
 
 test('leaves only the purchase, and keys that are not ours', async () => {
   disk.values.set('another-app', 'kept');
   await resetHistory();
-  expect(attempts()).toBe(0);
+  expect([attempts(), history().lastMock, await scores()]).toEqual([0, null, []]);
   await relaunch();
   expect(storedKeys()).toEqual(['entitlement', 'another-app']);
   expect(useUnlockStore.getState().fullUnlocked).toBe(true);
-  expect(await readMocks()).toEqual([]);
 });
 
 test.each(['queued', 'failed'])('is not undone by a %s write', async (kind) => {
   if (kind === 'failed') disk.fail('write');
-  startPractice(topic('synonyms'), 'all', 1);
+  await startPractice(topic('synonyms'), 'all', 1);
   answer(indexFor('r'), 1);
   if (kind === 'failed') await disk.idle();
   disk.heal();
   await resetHistory();
+  expect(history().isUnsaved).toBe(false);
   await practise('antonyms', 'w');
   await relaunch();
   expect(attempts()).toBe(1);
   expect(pie('antonyms').incorrect).toBe(1);
 });
 
-test.each([1, 2, 3, 4, 5, 6, 7])(
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   'killed after %i changes, is completed at launch',
   async (allowed) => {
     disk.breakAfterChanges(allowed, 'kill');
@@ -60,18 +63,20 @@ test.each([1, 2, 3, 4, 5, 6, 7])(
 );
 
 test('frees a disk too full for its marker', async () => {
-  const full = disk.size();
-  disk.fault = ({ type }) => (type === 'write' && disk.size() >= full ? 'fail' : undefined);
+  disk.capacity = disk.size();
   await resetHistory();
   expect(storedKeys()).toEqual(['entitlement']);
 });
 
-test('that cannot begin says so and keeps the progress', async () => {
+test('that cannot begin says so, and has deleted nothing that is not rebuilt', async () => {
+  const before = new Map(disk.values);
   disk.fail('write');
   await resetHistory();
   expect(toast()).toMatch(/^The reset did not finish/);
-  expect(attempts()).toBe(50);
-  expect(disk.values.has('progress')).toBe(true);
+  disk.heal();
+  expect([attempts(), await scores()]).toEqual([50, [25]]);
+  await relaunch();
+  expect(disk.values).toEqual(before);
 });
 
 test('that cannot finish says so, and finishing it later spares newer work', async () => {
@@ -86,4 +91,14 @@ test('that cannot finish says so, and finishing it later spares newer work', asy
   await practise('synonyms', 'rr');
   await relaunch();
   expect(attempts()).toBe(2);
+});
+
+test('that cannot finish is not called off by a second one that fails', async () => {
+  disk.fail('remove', 'answers');
+  await resetHistory();
+  disk.fail('write');
+  await resetHistory();
+  disk.heal();
+  await relaunch();
+  expect(storedKeys()).toEqual(['entitlement']);
 });

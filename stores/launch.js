@@ -1,9 +1,9 @@
 import { loadHistory } from './historyStore';
-import { offerResume } from './quizStore';
+import { loadSession } from './quizStore';
 import { loadUnlock } from './unlockStore';
 
 /** Fills the stores with what the first screen needs. */
 export async function launch() {
-  const [interrupted] = await Promise.all([loadHistory(), loadUnlock()]);
-  offerResume(interrupted);
+  await Promise.all([loadHistory(), loadUnlock()]);
+  await loadSession();
 }

@@ -1,90 +1,141 @@
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { isPlayable, playableTopics } from '../rules/locks';
 import { canDrawMock, drawMock, drawPractice, filterPool } from '../rules/selection';
-import { addAnswer, currentQuestionId, isComplete, makeResumable } from '../rules/session';
+import { addAnswer, isComplete, makeResumable } from '../rules/session';
 import { feelTap } from '../services/haptics';
+import { randomId } from '../services/randomId';
 import { useBankStore } from './bankStore';
-import { discard, keepActive, keepFinished, useHistoryStore } from './historyStore';
+import {
+  keepActive,
+  keepFinished,
+  readActive,
+  retryFailedRead,
+  useHistoryStore,
+} from './historyStore';
 import { useUnlockStore } from './unlockStore';
 
 /**
  * `phase` is 'running', 'interrupted' (waiting for "Resume or discard") or 'idle'. The last session
- * stays while idle, so that its page does not go blank as it slides away.
+ * stays while idle, so that its page does not go blank as it slides away. `hasUnreadSession` is
+ * set while the disk may hold a session that has not been offered.
  */
-export const useQuizStore = create(() => ({ phase: 'idle', session: null }));
+export const useQuizStore = create(() => ({
+  phase: 'idle',
+  session: null,
+  hasUnreadSession: false,
+}));
 
-const { getState, setState } = useQuizStore;
+const { getState, setState, getInitialState } = useQuizStore;
+const bank = useBankStore.getState;
+const isUnlocked = () => useUnlockStore.getState().fullUnlocked;
 
-function topicsToPlay() {
-  return playableTopics(useBankStore.getState().topics, useUnlockStore.getState().fullUnlocked);
+/** The first question not yet answered, or the last one once they all are. */
+export const shownPosition = ({ session }) =>
+  Math.min(session.answers.length, session.questionIds.length - 1);
+
+export const shownQuestion = (state) =>
+  bank().questionsById.get(state.session.questionIds[shownPosition(state)]);
+
+export function titleOf({ kind, topicId }) {
+  if (kind === 'mock') return 'Mock Test';
+  return topicId ? bank().topicsById.get(topicId).title : 'Words to learn';
 }
 
 function run(session) {
-  setState({ phase: 'running', session });
+  setState({ phase: 'running', session, hasUnreadSession: false });
   keepActive(session);
 }
 
-function start(details, questions) {
+async function start(details, questions) {
+  if (getState().hasUnreadSession) await retryFailedReads();
   if (getState().phase !== 'idle' || questions.length === 0) return false;
   const questionIds = questions.map(({ id }) => id);
-  run({ id: randomUUID(), ...details, questionIds, startedAt: Date.now(), answers: [] });
+  run({ id: randomId(), ...details, questionIds, startedAt: Date.now(), answers: [] });
   return true;
 }
 
-/** Returns whether a test began. */
-export function startPractice(topic, filter, count) {
-  if (!isPlayable(topic, useUnlockStore.getState().fullUnlocked)) return false;
+// Each of the three resolves to whether a test began.
+
+export async function startPractice(topic, filter, count) {
   const pool = filterPool(topic.questions, useHistoryStore.getState().progress, filter);
   const details = { kind: 'practice', topicId: topic.id, filter };
-  return start(details, drawPractice(pool, count, Math.random));
+  return isPlayable(topic, isUnlocked()) && start(details, drawPractice(pool, count, Math.random));
 }
 
-/** Returns whether a test began. */
-export function startMock() {
-  const topics = topicsToPlay();
+export async function startWordsPractice(questions) {
+  const topics = bank().topics.filter(({ id }) => questions.some(({ topicId }) => topicId === id));
+  if (!topics.every((topic) => isPlayable(topic, isUnlocked()))) return false;
+  const details = {
+    kind: 'practice',
+    topicId: topics.length === 1 ? topics[0].id : null,
+    filter: 'all',
+  };
+  return start(details, drawPractice(questions, 'all', Math.random));
+}
+
+export async function startMock() {
+  const topics = playableTopics(bank().topics, isUnlocked());
   const details = { kind: 'mock', topicId: null, filter: 'all' };
   return canDrawMock(topics) && start(details, drawMock(topics, Math.random));
 }
 
-/** A `chosenIndex` of null is a skip. Returns the finished session after its last answer. */
+/** A `chosenIndex` of null is a skip. After the last answer, returns `{ session, progressBefore }`. */
 export function answer(chosenIndex, timeMs) {
-  const { phase, session: before } = getState();
-  if (phase !== 'running') return null;
-  const question = useBankStore.getState().questionsById.get(currentQuestionId(before));
-  const session = addAnswer(before, question, chosenIndex, Math.round(timeMs));
+  const state = getState();
+  if (state.phase !== 'running') return null;
+  const answered = addAnswer(state.session, shownQuestion(state), chosenIndex, Math.round(timeMs));
   if (chosenIndex !== null) feelTap();
-  if (!isComplete(session)) {
-    run(session);
+  if (!isComplete(answered)) {
+    run(answered);
     return null;
   }
-  const finished = { ...session, finishedAt: Date.now() };
-  setState({ phase: 'idle' });
-  keepFinished(finished);
-  return finished;
+  const session = { ...answered, finishedAt: Date.now() };
+  const progressBefore = useHistoryStore.getState().progress;
+  setState({ phase: 'idle', session });
+  keepFinished(session);
+  return { session, progressBefore };
 }
 
 /** Quit and Discard alike: the test leaves no trace. */
 export function abandon() {
   setState({ phase: 'idle' });
-  discard(getState().session);
-}
-
-export function offerResume(saved) {
-  const questions = topicsToPlay().flatMap((topic) => topic.questions);
-  const session = saved && makeResumable(saved, questions, Math.random);
-  setState({ phase: session ? 'interrupted' : 'idle', session });
-}
-
-/** For when the screens have to start again under a running test. */
-export function interrupt() {
-  if (getState().phase === 'running') offerResume(getState().session);
+  keepActive(null);
 }
 
 export function resume() {
   run(getState().session);
 }
 
-export function titleOf({ kind, topicId }) {
-  return kind === 'mock' ? 'Mock Test' : useBankStore.getState().topicsById.get(topicId).title;
+function offer(saved) {
+  const { topics, topicsById, questionsById } = bank();
+  const sources = saved.topicId
+    ? [topicsById.get(saved.topicId)]
+    : playableTopics(topics, isUnlocked());
+  if (sources.includes(undefined)) return;
+  const spareIds = sources.flatMap((topic) => topic.questions.map(({ id }) => id));
+  const session = makeResumable(saved, (id) => questionsById.has(id), spareIds, Math.random);
+  if (session) setState({ phase: 'interrupted', session });
+}
+
+export function loadSession() {
+  setState({ ...getInitialState(), hasUnreadSession: true });
+  return readSession();
+}
+
+async function readSession() {
+  const saved = await readActive().catch(() => undefined);
+  if (saved === undefined || !getState().hasUnreadSession) return;
+  setState({ hasUnreadSession: false });
+  if (saved) offer(saved);
+}
+
+/** Tries again whatever could not be read. History goes first: it may have to be migrated. */
+export async function retryFailedReads() {
+  await retryFailedRead();
+  if (getState().hasUnreadSession) await readSession();
+}
+
+/** For when the screens have to start again under a running test. */
+export function interrupt() {
+  if (getState().phase === 'running') setState({ phase: 'interrupted' });
 }

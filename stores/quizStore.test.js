@@ -1,40 +1,104 @@
-import { pie, play, quiz, relaunch, topic } from '../testing/child';
+import {
+  currentQuestion,
+  indexFor,
+  pie,
+  play,
+  progress,
+  quiz,
+  relaunch,
+  topic,
+} from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { seededRandom } from '../testing/seededRandom.cjs';
-import { abandon, answer, resume, startMock, startPractice } from './quizStore';
+import { useBankStore } from './bankStore';
+import {
+  abandon,
+  answer,
+  resume,
+  shownPosition,
+  startMock,
+  startPractice,
+  startWordsPractice,
+  titleOf,
+} from './quizStore';
+import { useUnlockStore } from './unlockStore';
 
-beforeEach(relaunch);
+const idsOf = (questions) => questions.map(({ id }) => id);
 
-async function relaunchWithSaved(change) {
-  disk.values.set('activeSession', JSON.stringify(change(disk.json('activeSession'))));
-  await relaunch();
+function removeFromBank(ids) {
+  const { topics, questionsById } = useBankStore.getState();
+  const stays = ({ id }) => !ids.includes(id);
+  const kept = topics.map((each) => ({ ...each, questions: each.questions.filter(stays) }));
+  useBankStore.setState({
+    topics: kept,
+    topicsById: new Map(kept.map((each) => [each.id, each])),
+    questionsById: new Map([...questionsById].filter(([, question]) => stays(question))),
+  });
 }
 
-test('a locked topic, an empty slice and a second Start begin nothing', () => {
-  expect(startPractice(topic('odd-word-out'), 'all', 5)).toBe(false);
-  expect(startPractice(topic('synonyms'), 'incorrect', 'all')).toBe(false);
-  expect(startPractice(topic('synonyms'), 'all', 5)).toBe(true);
-  const { session } = quiz();
-  expect(startMock()).toBe(false);
-  expect(quiz().session).toBe(session);
+beforeEach(() => {
+  useBankStore.setState(useBankStore.getInitialState());
+  return relaunch();
 });
 
-test('an unpaid mock is 17, 17 and 16 from the free topics', () => {
-  startMock();
+test('a locked topic, an empty slice and a second Start begin nothing', async () => {
+  expect(await startPractice(topic('odd-word-out'), 'all', 5)).toBe(false);
+  expect(await startWordsPractice(topic('odd-word-out').questions)).toBe(false);
+  expect(await startPractice(topic('synonyms'), 'incorrect', 'all')).toBe(false);
+  const starts = [startPractice(topic('synonyms'), 'all', 5), startMock()];
+  expect(await Promise.all(starts)).toEqual([true, false]);
+  expect(quiz().session.kind).toBe('practice');
+});
+
+test.each([
+  ['practice', (synonyms) => startPractice(synonyms, 'all', 'all')],
+  ['practice of words', (synonyms) => startWordsPractice(synonyms.questions)],
+])('a %s has its questions in a new order each time', async (_, start) => {
+  const orders = [idsOf(topic('synonyms').questions)];
+  for (let turn = 0; turn < 2; turn += 1) {
+    await start(topic('synonyms'));
+    orders.push(quiz().session.questionIds);
+    abandon();
+  }
+  expect(new Set(orders.map(String)).size).toBe(3);
+  expect(new Set(orders.map((ids) => String([...ids].sort()))).size).toBe(1);
+});
+
+test('a practice of words is named after its topic only if they share one', async () => {
+  const [synonyms, antonyms] = ['synonyms', 'antonyms'].map((id) => topic(id).questions);
+  await startWordsPractice(synonyms.slice(0, 2));
+  expect(titleOf(quiz().session)).toBe(topic('synonyms').title);
+  abandon();
+  await startWordsPractice([synonyms[0], antonyms[0]]);
+  await play('r');
+  await relaunch();
+  expect(quiz()).toMatchObject({ phase: 'interrupted', session: { topicId: null } });
+  expect(titleOf(quiz().session)).toBe('Words to learn');
+});
+
+test('an unpaid mock is 17, 17 and 16 from the free topics, under a uuid', async () => {
+  await startMock();
+  const { id, questionIds } = quiz().session;
   const shares = ['alphabetical-order', 'antonyms', 'synonyms'].map(
-    (id) =>
-      topic(id).questions.filter((each) => quiz().session.questionIds.includes(each.id)).length,
+    (topicId) =>
+      idsOf(topic(topicId).questions).filter((each) => questionIds.includes(each)).length,
   );
   expect(shares.sort()).toEqual([16, 17, 17]);
+  expect(id).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/);
 });
 
-test('progress is written once, when the test is completed', async () => {
-  startPractice(topic('synonyms'), 'all', 5);
+test('the last answer counts the test once, and leaves its question shown', async () => {
+  await startPractice(topic('synonyms'), 'all', 5);
   await play('rrrr');
+  const [before, lastQuestion] = [progress(), currentQuestion()];
   expect(pie('synonyms').correct).toBe(0);
-  await play('r');
+  const { session, progressBefore } = answer(indexFor('r'), 1);
   expect(answer(0, 1)).toBeNull();
   expect(pie('synonyms').correct).toBe(5);
+  expect(progressBefore).toBe(before);
+  expect(session.answers).toHaveLength(5);
+  expect(quiz().session).toBe(session);
+  expect([shownPosition(quiz()), currentQuestion()]).toEqual([4, lastQuestion]);
 });
 
 test.each([
@@ -45,7 +109,7 @@ test.each([
     disk.wipe();
     await relaunch();
     Math.random = seededRandom(9);
-    start();
+    await start();
     await disk.idle();
     await play(moves.slice(0, killAfter ?? 0));
     if (killAfter !== undefined) {
@@ -63,55 +127,48 @@ test.each([
 });
 
 describe('a saved test', () => {
-  beforeEach(async () => {
-    startMock();
-    await play('rw');
-  });
-
   test('that is discarded is not offered again and counts for nothing', async () => {
+    await startMock();
+    await play('rw');
     await relaunch();
     abandon();
     await disk.idle();
     expect(disk.values.size).toBe(0);
   });
 
-  test('keeps its answers and its length when a question has gone or is locked', async () => {
-    const locked = topic('odd-word-out').questions[0].id;
-    await relaunchWithSaved((saved) => ({
-      ...saved,
-      questionIds: [
-        'gone',
-        saved.questionIds[1],
-        'gone-too',
-        locked,
-        ...saved.questionIds.slice(4),
-      ],
-      answers: [{ ...saved.answers[0], questionId: 'gone' }, saved.answers[1]],
-    }));
+  test('keeps its answers, its length and its locked questions when others have gone', async () => {
+    useUnlockStore.setState({ fullUnlocked: true });
+    await startMock();
+    await play('rw');
+    const { questionIds, answers } = quiz().session;
+    removeFromBank([questionIds[0], questionIds[2]]);
+    await relaunch();
+    expect(useUnlockStore.getState().fullUnlocked).toBe(false);
     resume();
-    const { questionIds, answers } = await play('s'.repeat(48));
-    expect(new Set(questionIds).size).toBe(50);
-    expect(questionIds).not.toContain(locked);
-    expect(answers[0]).toMatchObject({ questionId: 'gone', isCorrect: true });
+    const finished = await play('s'.repeat(48));
+    expect(finished.answers.slice(0, 2)).toEqual(answers);
+    expect(new Set([...finished.questionIds, questionIds[2]]).size).toBe(51);
+    expect(finished.questionIds.slice(3)).toEqual(questionIds.slice(3));
+  });
+
+  test('with nothing left to ask is not offered and blocks nothing', async () => {
+    await startPractice(topic('synonyms'), 'all', 5);
+    await play('r');
+    removeFromBank(idsOf(topic('synonyms').questions));
+    await relaunch();
+    expect(await startMock()).toBe(true);
   });
 
   test.each([
-    [
-      'is in a locked topic',
-      {
-        kind: 'practice',
-        topicId: 'odd-word-out',
-        answers: [],
-        questionIds: [topic('odd-word-out').questions[0].id],
-      },
-    ],
-    ['is in no topic', { kind: 'practice', topicId: 'riddles' }],
-    ['has no questions', { questionIds: [] }],
-    ['has answers to other questions', { questionIds: ['a', 'b', 'c'] }],
-    ['has a broken answer', { answers: [null] }],
+    ['is in no topic', (text) => text.replace('synonyms', 'riddles')],
+    ['asks a question twice', (text) => text.replace(/ (\w+)"/, ' $1 $1"')],
+    ['has an answer out of turn', (text) => text.replace(/"]/, ':0:1:5"]')],
+    ['has a broken answer', (text) => text.replace(':1000', ':soon')],
   ])('that %s is not offered and blocks nothing', async (_, damage) => {
-    await relaunchWithSaved((saved) => ({ ...saved, ...damage }));
-    expect(quiz().phase).toBe('idle');
-    expect(startMock()).toBe(true);
+    await startPractice(topic('synonyms'), 'all', 5);
+    await play('r');
+    disk.values.set('activeSession', damage(disk.values.get('activeSession')));
+    await relaunch();
+    expect(await startMock()).toBe(true);
   });
 });

@@ -1,27 +1,53 @@
-import { attempts, pie, quiz, relaunch, toast } from '../testing/child';
+import { attempts, history, progress, quiz, relaunch, scores, toast } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
+import formatTwo from '../testing/storedFormats/2.json';
+import { findQuestion } from './bankStore';
 import { readMockAnswers, readMocks } from './historyStore';
 import { useUnlockStore } from './unlockStore';
 
-// The fixture is what a device holds. Never edit it: every later release has to open it as it is.
-test('format 1 opens whole', async () => {
-  disk.values = new Map(Object.entries(formatOne));
+function statusCounts(topicId) {
+  const statuses = Object.entries(progress().questions)
+    .filter(([id]) => findQuestion(id).topicId === topicId)
+    .map(([, { status }]) => status);
+  return ['correct', 'incorrect'].map(
+    (status) => statuses.filter((each) => each === status).length,
+  );
+}
+
+// A fixture is what a device holds. Never edit one: every later release has to open it as it is.
+test.each([
+  [1, formatOne],
+  [2, formatTwo],
+])('format %i opens whole', async (_, fixture) => {
+  disk.values = new Map(Object.entries(fixture));
   await relaunch();
 
   expect(toast()).toBeUndefined();
-  expect([...disk.values.keys()].filter((key) => key.startsWith('corrupt'))).toEqual([]);
+  expect([...disk.values.keys()].filter((key) => /^(corrupt|finished)/.test(key))).toEqual([]);
   expect(useUnlockStore.getState().fullUnlocked).toBe(true);
+  expect(disk.values.get('entitlement')).toBe(fixture.entitlement);
   expect(attempts()).toBe(120);
-  expect(pie('synonyms')).toEqual({ correct: 14, incorrect: 5, unattempted: 21 });
-  expect(pie('antonyms')).toEqual({ correct: 9, incorrect: 3, unattempted: 28 });
+  expect([statusCounts('synonyms'), statusCounts('antonyms')]).toEqual([
+    [14, 5],
+    [9, 3],
+  ]);
+  expect(progress().questions.q2j6m.latest).toEqual({
+    chosenIndex: null,
+    isCorrect: false,
+    timeMs: 5000,
+    at: 1799217497051,
+  });
 
-  const mocks = await readMocks();
-  expect(mocks.map(({ score }) => score)).toEqual([31, 42]);
-  for (const mock of mocks) {
+  expect([history().lastMock.score, await scores()]).toEqual([42, [31, 42]]);
+  for (const mock of (await readMocks()).mocks) {
     const answers = await readMockAnswers(mock);
     expect(answers).toHaveLength(50);
-    expect(answers.filter(({ isCorrect }) => isCorrect)).toHaveLength(mock.score);
+    const rightAnswers = answers.filter(
+      (each) => each.chosenIndex === findQuestion(each.questionId).correctIndex,
+    );
+    expect(answers.filter(({ isCorrect }) => isCorrect)).toEqual(rightAnswers);
+    expect(rightAnswers).toHaveLength(mock.score);
   }
 
   expect(quiz()).toMatchObject({

@@ -1,9 +1,8 @@
 import { countStatuses } from '../rules/progress';
-import { currentQuestionId } from '../rules/session';
 import { useBankStore } from '../stores/bankStore';
-import { useHistoryStore } from '../stores/historyStore';
+import { readMocks, useHistoryStore } from '../stores/historyStore';
 import { launch } from '../stores/launch';
-import { answer, startMock, startPractice, useQuizStore } from '../stores/quizStore';
+import { answer, shownQuestion, startMock, startPractice, useQuizStore } from '../stores/quizStore';
 import { hideToast, useToastStore } from '../stores/toastStore';
 import { disk } from './fakeDisk';
 
@@ -11,10 +10,11 @@ export const topic = (id) => useBankStore.getState().topicsById.get(id);
 export const quiz = useQuizStore.getState;
 export const progress = () => useHistoryStore.getState().progress;
 export const pie = (id) => countStatuses(topic(id).questions, progress());
+export const history = useHistoryStore.getState;
+export const scores = async () => (await readMocks()).mocks.map(({ score }) => score);
 export const toast = () => useToastStore.getState().toast?.message;
 
-export const currentQuestion = () =>
-  useBankStore.getState().questionsById.get(currentQuestionId(quiz().session));
+export const currentQuestion = () => shownQuestion(quiz());
 
 /** A move is one letter: r is right, w is wrong and s skips. */
 export function indexFor(move) {
@@ -38,20 +38,20 @@ export async function play(moves) {
     finished = answer(indexFor(move), 1000 * (quiz().session.answers.length + 1));
     await disk.idle();
   }
-  return finished;
+  return finished?.session ?? null;
 }
 
-export function practise(topicId, moves) {
-  startPractice(topic(topicId), 'all', moves.length);
+export async function practise(topicId, moves) {
+  await startPractice(topic(topicId), 'all', moves.length);
   return play(moves);
 }
 
 export const mockMoves = (score) => 'r'.repeat(score).padEnd(50, 'w');
 
-export function takeMock(score) {
-  startMock();
+export async function takeMock(score) {
+  await startMock();
   return play(mockMoves(score));
 }
 
 export const attempts = () =>
-  Object.values(progress().questions).reduce((sum, each) => sum + (each?.attempts ?? 0), 0);
+  Object.values(progress().questions).reduce((sum, each) => sum + each.attempts, 0);

@@ -1,4 +1,6 @@
 import { Platform } from 'react-native';
+import { shuffle } from '../rules/selection';
+import { seededRandom } from './seededRandom.cjs';
 
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 const ANDROID_DEFAULT_CAPACITY = 6 * 1024 * 1024;
@@ -8,20 +10,25 @@ const isChange = (type) => type === 'write' || type === 'remove';
 
 let appRun = 0;
 let callsInFlight = 0;
+/** On iOS a value whose write failed reads back, as if saved, until the app is closed. */
+const failedWrites = new Map();
 
 /** What is under AsyncStorage's own JavaScript: a disk with each phone's limits and faults. */
 export const disk = {
   values: new Map(),
   /** Every operation so far, as `{ type: 'read' | 'list' | 'write' | 'remove', key }`. */
   log: [],
-  /** Asked before each operation. Returns 'fail', 'kill' or nothing. */
+  /** Asked before each operation. Returns 'fail', 'kill', 'hang' or nothing. */
   fault: () => undefined,
   wasKilled: false,
+  /** In characters. A write that would pass it fails. */
+  capacity: Infinity,
 
   wipe() {
     disk.kill();
     disk.values = new Map();
     disk.log = [];
+    disk.capacity = Platform.OS === 'android' ? ANDROID_DEFAULT_CAPACITY : Infinity;
     disk.heal();
   },
   heal() {
@@ -31,10 +38,18 @@ export const disk = {
   /** Calls under way never answer, which stops for good whatever was awaiting them. */
   kill() {
     appRun += 1;
+    failedWrites.clear();
     disk.wasKilled = true;
   },
   fail(type, key) {
     disk.fault = (op) => (op.type === type && (key ?? op.key) === op.key ? 'fail' : undefined);
+  },
+  failOnce(type, key) {
+    disk.fault = (op) => {
+      if (op.type !== type || op.key !== key) return undefined;
+      disk.heal();
+      return 'fail';
+    };
   },
   /** Lets that many more writes or removals through, then makes the next one a 'kill' or 'fail'. */
   breakAfterChanges(allowed, fault) {
@@ -63,6 +78,7 @@ async function perform(type, keys, step, answer) {
   for (const key of keys) {
     if (caller !== appRun) return;
     const fault = disk.fault({ type, key });
+    if (fault === 'hang') return;
     if (fault === 'kill') return disk.kill();
     disk.log.push({ type, key });
     if (!step(key, fault === 'fail')) errors.push({ message: `Could not ${type} ${key}`, key });
@@ -78,27 +94,35 @@ function canRead(key, fails) {
 
 export const nativeStorage = {
   multiGet(keys, callback) {
-    const pairs = () => keys.map((key) => [key, disk.values.get(key) ?? null]);
+    const pairs = () =>
+      keys.map((key) => [key, failedWrites.get(key) ?? disk.values.get(key) ?? null]);
     perform('read', keys, canRead, (errors) => callback(errors, errors ? undefined : pairs()));
   },
   multiSet(pairs, callback) {
     const texts = new Map(pairs);
     const write = (key, fails) => {
       const growth = texts.get(key).length - (disk.values.get(key)?.length ?? -key.length);
-      const isFull = Platform.OS === 'android' && disk.size() + growth > ANDROID_DEFAULT_CAPACITY;
-      return !fails && !isFull && disk.values.set(key, texts.get(key));
+      if (fails || disk.size() + growth > disk.capacity) {
+        if (Platform.OS === 'ios') failedWrites.set(key, texts.get(key));
+        return false;
+      }
+      failedWrites.delete(key);
+      return disk.values.set(key, texts.get(key));
     };
     perform('write', [...texts.keys()], write, callback);
   },
   multiRemove(keys, callback) {
     const remove = (key, fails) => {
+      failedWrites.delete(key);
       if (!fails) disk.values.delete(key);
       return !fails;
     };
     perform('remove', keys, remove, callback);
   },
   getAllKeys(callback) {
-    const answer = (errors) => callback(errors?.[0], errors ? undefined : [...disk.values.keys()]);
+    const keys = () => [...new Set([...disk.values.keys(), ...failedWrites.keys()])];
+    const answer = (errors) =>
+      callback(errors?.[0], errors ? undefined : shuffle(keys(), seededRandom(disk.log.length)));
     perform('list', [null], (_, fails) => !fails, answer);
   },
 };

@@ -4,7 +4,7 @@ import { disk, nativeStorage } from './fakeDisk';
 import { seededRandom } from './seededRandom.cjs';
 
 NativeModules.RNCAsyncStorage = nativeStorage;
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').getRandomValues }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.json').expo }));

@@ -21,7 +21,7 @@ function useMocks() {
   const lastMockId = useHistoryStore((state) => state.lastMock?.id);
   const [mocks, setMocks] = useState(null);
   useEffect(() => {
-    readMocks().then(setMocks);
+    readMocks().then((read) => setMocks(read.mocks));
   }, [lastMockId]);
   return mocks;
 }

@@ -1,96 +1,71 @@
 import { z } from 'zod/v3';
 import { STATUSES } from '../../rules/progress';
-import { mockResultOf } from '../../rules/scoring';
 import { MOCK_LENGTH } from '../../rules/selection';
 
-const id = z.string().min(1);
-const count = z.number().int().min(0);
-const LATEST_DATE_MS = 8.64e15;
-const moment = z.number().min(0).max(LATEST_DATE_MS);
+export const ACTIVE = 'activeSession';
+export const LOG = 'answers';
 
-const questionProgress = z.object({
-  status: z.enum(['correct', 'incorrect']),
-  lastAnsweredAt: moment,
-  attempts: count,
-});
+export const LATEST_DATE_MS = 8.64e15;
+export const id = z.string().min(1);
+export const count = z.number().int().min(0);
+export const moment = count.max(LATEST_DATE_MS);
 
-export const progressSchema = z.object({
-  counted: z.array(id).catch([]),
-  questions: z.record(questionProgress.optional().catch(undefined)),
-});
+// A list without a cap is kept in pages: `name`, `name:2`, `name:3` and so on.
+export const keyOf = (name, page) => (page === 1 ? name : `${name}:${page}`);
+export const familyOf = (key) => key.split(':')[0];
+export const pagesIn = (keys, name) =>
+  keys
+    .filter((key) => familyOf(key) === name)
+    .map((key) => Number(key.split(':')[1] ?? 1))
+    .filter(Number.isInteger)
+    .sort((a, b) => a - b);
 
-const answer = z.object({
-  questionId: id,
-  chosenIndex: count.nullable(),
-  isCorrect: z.boolean(),
-  timeMs: count,
-});
+/** The records are checked one by one, when they are used. */
+export const pageSchema = z.object({ records: z.custom(Array.isArray) });
 
-const session = z.object({
-  id,
-  kind: z.enum(['practice', 'mock']),
-  topicId: id.nullable(),
-  filter: z.enum(['all', ...STATUSES]),
-  questionIds: z.array(id).min(1),
-  startedAt: moment,
-  answers: z.array(answer),
-});
+// A test's questions are one text, which keeps a mock under way within the 1,024 characters
+// that iOS cannot forget. Each is `id`, or `id:option:0 or 1:milliseconds` once answered.
+const QUESTIONS = /^([^ :]+:\d?:[01]:\d+( |$))*([^ :]+( |$))*$/;
 
-function isCoherent({ kind, questionIds, answers }) {
-  return (
-    new Set(questionIds).size === questionIds.length &&
-    (kind !== 'mock' || questionIds.length <= MOCK_LENGTH) &&
-    answers.every(({ questionId }, position) => questionId === questionIds[position])
-  );
+export function packTest(test) {
+  const { id, kind, topicId, filter, startedAt, finishedAt = null, score = null } = test;
+  const questions = test.questionIds.map((questionId, position) => {
+    const answer = test.answers[position];
+    if (!answer) return questionId;
+    return [questionId, answer.chosenIndex, Number(answer.isCorrect), answer.timeMs].join(':');
+  });
+  return [id, kind, topicId, filter, startedAt, finishedAt, score, questions.join(' ')];
 }
 
-export const activeSchema = session.refine(isCoherent);
-export const finishedSchema = session.extend({ finishedAt: moment }).refine(isCoherent);
+function unpackTest([id, kind, topicId, filter, startedAt, finishedAt, score, text]) {
+  const questions = (text.match(/[^ ]+/g) ?? []).map((question) => question.split(':'));
+  const questionIds = questions.map(([questionId]) => questionId);
+  const answers = questions
+    .filter((fields) => fields.length > 1)
+    .map(([questionId, option, isCorrect, timeMs]) => ({
+      questionId,
+      chosenIndex: option === '' ? null : Number(option),
+      isCorrect: isCorrect === '1',
+      timeMs: Number(timeMs),
+    }));
+  return { id, kind, topicId, filter, startedAt, finishedAt, score, questionIds, answers };
+}
 
-export const SESSIONS = {
-  name: 'sessions',
-  perPage: 100,
-  pack: ({ id, kind, topicId, filter, startedAt, finishedAt }) => [
-    id,
-    kind,
-    topicId,
-    filter,
-    startedAt,
-    finishedAt,
-  ],
-};
+const testSchema = (finishedAt) =>
+  z
+    .tuple([
+      id,
+      z.enum(['practice', 'mock']),
+      id.nullable(),
+      z.enum(['all', ...STATUSES]),
+      moment,
+      finishedAt,
+      count.max(MOCK_LENGTH).nullable(),
+      z.string().regex(QUESTIONS),
+    ])
+    .transform(unpackTest)
+    .refine(({ questionIds }) => new Set(questionIds).size === questionIds.length)
+    .refine(({ kind, questionIds }) => kind !== 'mock' || questionIds.length <= MOCK_LENGTH);
 
-const packedAnswer = z
-  .tuple([id, count.nullable(), count.max(1), count])
-  .transform(([questionId, chosenIndex, correct, timeMs]) => ({
-    questionId,
-    chosenIndex,
-    isCorrect: correct === 1,
-    timeMs,
-  }));
-
-export const ANSWERS = {
-  name: 'answers',
-  perPage: 25,
-  pack: ({ id, finishedAt, answers }) => [
-    id,
-    finishedAt,
-    answers.map((each) => [each.questionId, each.chosenIndex, Number(each.isCorrect), each.timeMs]),
-  ],
-  recordSchema: z
-    .tuple([id, moment, z.array(packedAnswer).min(1)])
-    .transform(([id, finishedAt, answers]) => ({ id, finishedAt, answers })),
-};
-
-export const MOCKS = {
-  name: 'mocks',
-  // Keeps a page within the 1,024 characters that iOS holds inline and so can never forget.
-  perPage: 15,
-  pack(session, answersPage) {
-    const { id, takenAt, score } = mockResultOf(session);
-    return [id, takenAt, score, answersPage];
-  },
-  recordSchema: z
-    .tuple([id, moment, count.max(MOCK_LENGTH), count])
-    .transform(([id, takenAt, score, answersPage]) => ({ id, takenAt, score, answersPage })),
-};
+export const finishedSchema = testSchema(moment);
+export const activeSchema = z.object({ test: testSchema(z.null()) });

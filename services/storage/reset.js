@@ -1,37 +1,49 @@
-const RESETTING = 'resetting';
+import { ACTIVE, familyOf, LOG } from './format';
+import { SET_ASIDE } from './vault';
+
+const MARKER = 'resetting';
+const ERASED = [LOG, 'progress', 'mocks', 'sessions', ACTIVE, 'finished', 'gate', SET_ASIDE];
 
 /**
- * Erases every key in the given families, surviving a kill: a marker is written first and removed
- * last, and whoever lists the keys and finds it finishes the job. `onErase` runs before each try.
+ * Erases all but the purchase, and survives a kill: a marker is written first and removed last,
+ * and whoever lists the keys and finds it finishes the job. `onErase` runs before each try.
  */
-export function openReset(vault, families, onErase) {
+export function openReset(vault, onErase) {
   let state = 'unknown';
 
   async function listKeys() {
     const keys = await vault.keys();
-    if (!keys.includes(RESETTING)) {
-      state = 'none';
-      return keys;
-    }
-    state = 'unfinished';
+    state = keys.includes(MARKER) ? 'unfinished' : 'none';
+    if (state === 'none') return keys;
     onErase();
-    await vault.erase(keys.filter((key) => families.includes(key.split(':')[0])));
-    await vault.erase([RESETTING]);
+    await vault.erase(keys.filter((key) => ERASED.includes(familyOf(key))));
+    await vault.erase([MARKER]);
     return listKeys();
+  }
+
+  /** Must come before any write, or a reset left unfinished would later erase it. */
+  const settle = () => state === 'none' || listKeys();
+
+  // A full disk has no room even for the marker, so a list that the log can rebuild goes first.
+  async function makeRoomAndMark() {
+    await vault.erase((await vault.keys()).filter((key) => familyOf(key) === 'sessions'));
+    await vault.write(MARKER, {});
   }
 
   return {
     listKeys,
+    settle,
     isUnfinished: () => state === 'unfinished',
 
-    /** Must come before any write, or a reset left unfinished would later erase it. */
-    async settle() {
-      if (state !== 'none') await listKeys();
-    },
-
     async begin() {
-      state = 'unknown';
-      await vault.write(RESETTING, {});
+      await settle();
+      try {
+        await vault.write(MARKER, {}).catch(makeRoomAndMark);
+      } catch (error) {
+        // iOS would go on listing the marker that it failed to write.
+        await vault.erase([MARKER]);
+        throw error;
+      }
       state = 'unfinished';
     },
   };

@@ -2,7 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const SET_ASIDE = 'corrupt';
 
-export class ReadError extends Error {}
+/** The value is in an older or newer format than was asked for, and has been left alone. */
+class OtherFormatError extends Error {}
+
+export function nullIfOtherFormat(error) {
+  if (error instanceof OtherFormatError) return null;
+  throw error;
+}
 
 function parseJson(text) {
   try {
@@ -20,32 +26,46 @@ export function openVault({ version = 1, onDamage = () => {} } = {}) {
   /** The schema of each key whose last read failed. */
   const unreadable = new Map();
   let queue = Promise.resolve();
+  let storage = AsyncStorage;
 
-  async function read(key, schema) {
-    const failedBefore = unreadable.has(key);
-    unreadable.set(key, schema);
-    const text = await AsyncStorage.getItem(key).catch((cause) => {
-      throw new ReadError(`Could not read ${key}`, { cause });
-    });
-    // iOS forgets a key whose file failed to read, and from then on calls it empty.
-    if (text === null && failedBefore) throw new ReadError(`${key} is still unreadable`);
-    const body = text === null ? null : await decode(key, text, schema);
-    unreadable.delete(key);
-    return body;
-  }
-
-  async function decode(key, text, schema) {
+  async function decode(key, text, schema, format) {
     const value = parseJson(text);
-    if (value?.v > version) throw new ReadError(`${key} is from a newer release`);
-    const body = value?.v === version && schema.safeParse(value).data;
+    if (value?.v > 0 && value.v !== format)
+      throw new OtherFormatError(`${key} is format ${value.v}`);
+    const body = value?.v === format && schema.safeParse(value).data;
     if (body) return body;
-    await AsyncStorage.setItem(`${SET_ASIDE}:${key}:${Date.now()}`, text);
-    await AsyncStorage.removeItem(key);
+    await storage.setItem(`${SET_ASIDE}:${key}:${Date.now()}`, text);
+    await storage.removeItem(key);
     onDamage(key);
     return null;
   }
 
+  /** Resolves to null for an empty key, and for corrupt text once that is moved aside. */
+  async function read(key, schema, format = version) {
+    if (format === version) unreadable.set(key, schema);
+    const text = await storage.getItem(key).catch((cause) => {
+      throw new Error(`Could not read ${key}`, { cause });
+    });
+    const body = text === null ? null : await decode(key, text, schema, format);
+    unreadable.delete(key);
+    return body;
+  }
+
   return {
+    read,
+    keys: () => storage.getAllKeys(),
+
+    async write(key, body) {
+      if (unreadable.has(key)) await read(key, unreadable.get(key));
+      await storage.setItem(key, JSON.stringify({ v: version, ...body }));
+    },
+
+    /** Deletes whatever the keys hold, readable or not. */
+    async erase(keys) {
+      if (keys.length > 0) await storage.multiRemove(keys);
+      keys.forEach((key) => unreadable.delete(key));
+    },
+
     /** Runs jobs one at a time, in order. A failed job does not stop the next. */
     enqueue(job) {
       const result = queue.then(job);
@@ -53,25 +73,9 @@ export function openVault({ version = 1, onDamage = () => {} } = {}) {
       return result;
     },
 
-    /** Resolves to null for an empty key, and for corrupt text once that is moved aside. */
-    read,
-
-    async write(key, body) {
-      if (unreadable.has(key)) await read(key, unreadable.get(key));
-      await AsyncStorage.setItem(key, JSON.stringify({ v: version, ...body }));
-    },
-
-    /** Deletes whatever the keys hold, readable or not. */
-    async erase(keys) {
-      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-      keys.forEach((key) => unreadable.delete(key));
-    },
-
-    async keys() {
-      const listed = await AsyncStorage.getAllKeys().catch((cause) => {
-        throw new ReadError('Could not list the stored keys', { cause });
-      });
-      return [...new Set([...listed, ...unreadable.keys()])];
+    /** Makes every later call throw, those of a job under way too. */
+    close() {
+      storage = null;
     },
   };
 }

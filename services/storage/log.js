@@ -1,0 +1,62 @@
+import { finishedSchema, keyOf, LOG, packTest, pageSchema, pagesIn } from './format';
+
+const TESTS_PER_PAGE = 10;
+
+export const idOf = (record) => String(record?.[0]);
+
+/** Every finished test, in order: the one truth that the summaries are made from. */
+export function openLog(vault, onDamage) {
+  const unreadable = new Set();
+  // The page being added to is never read back: iOS would return a write that failed.
+  let tail = null;
+  let lowestTail = 1;
+
+  async function read(page) {
+    if (page === tail?.page) return tail.records;
+    const failedBefore = unreadable.has(page);
+    unreadable.add(page);
+    const stored = await vault.read(keyOf(LOG, page), pageSchema);
+    // iOS forgets a key whose file failed to read, and from then on calls it empty.
+    if (!stored && failedBefore) throw new Error(`Page ${page} of the log is still unreadable`);
+    unreadable.delete(page);
+    return stored?.records ?? [];
+  }
+
+  const pages = (keys) =>
+    [...new Set([...pagesIn(keys, LOG), ...unreadable])].sort((a, b) => a - b);
+
+  return {
+    read,
+    pages,
+
+    /** Keeps new tests ahead of a summary that has outlived the last pages. */
+    appendNoEarlierThan(page) {
+      lowestTail = Math.max(lowestTail, page);
+    },
+
+    /** The one write at which a test counts. After a failure it can simply be called again. */
+    async append(keys, test) {
+      if (!tail || tail.page < lowestTail) {
+        const page = Math.max(lowestTail, ...pages(keys));
+        const records = await read(page).catch(() => null);
+        tail = records ? { page, records } : { page: page + 1, records: [] };
+      }
+      if (tail.records.some((record) => idOf(record) === test.id)) return;
+      if (tail.records.length >= TESTS_PER_PAGE) tail = { page: tail.page + 1, records: [] };
+      const records = [...tail.records, packTest(test)];
+      await vault.write(keyOf(LOG, tail.page), { records });
+      tail.records = records;
+    },
+
+    async find(page, id) {
+      return finishedSchema.safeParse((await read(page)).find((each) => idOf(each) === id)).data;
+    },
+
+    /** Undefined for a bad record, which costs only itself. */
+    unpack(record) {
+      const { data } = finishedSchema.safeParse(record);
+      if (!data) onDamage(LOG);
+      return data;
+    },
+  };
+}

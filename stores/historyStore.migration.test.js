@@ -1,0 +1,117 @@
+import {
+  attempts,
+  history,
+  practise,
+  progress,
+  quiz,
+  relaunch,
+  scores,
+  takeMock,
+  toast,
+} from '../testing/child';
+import { disk } from '../testing/fakeDisk';
+import { formatOneHistory } from '../testing/formatOne';
+import formatOne from '../testing/storedFormats/1.json';
+import { readMockAnswers, readMocks } from './historyStore';
+import { retryFailedReads } from './quizStore';
+
+const BROWSER_CAPACITY = 5_000_000;
+const fixture = () => new Map(Object.entries(formatOne));
+
+async function open(values) {
+  disk.values = new Map(values);
+  await relaunch();
+}
+
+/** What the child can see, and what the disk holds. */
+async function outcome() {
+  const { mocks } = await readMocks();
+  const { questionIds, ...session } = quiz().session ?? {};
+  return { progress: progress(), mocks, session, values: new Map(disk.values) };
+}
+
+test.each([
+  [1000, 20],
+  [50, 1],
+])('%i mocks migrate within 5 MB, though killed after every %i writes', async (days, writes) => {
+  const old = formatOneHistory(days);
+  disk.values = old.values;
+  disk.capacity = BROWSER_CAPACITY;
+  let kills = -1;
+  do {
+    disk.breakAfterChanges(writes, 'kill');
+    await relaunch();
+    kills += 1;
+  } while (disk.wasKilled && kills < 100);
+
+  expect(kills).toBeGreaterThan(10);
+  expect([disk.wasKilled, toast()]).toEqual([false, undefined]);
+  expect(Math.max(...[...disk.values.values()].map((text) => text.length))).toBeLessThan(256_000);
+  disk.heal();
+  expect(progress().questions).toMatchObject(old.questions);
+  expect(await scores()).toEqual(old.scores);
+  const { mocks } = await readMocks();
+  for (const day of [0, 6, days - 1]) {
+    expect(await readMockAnswers(mocks[day])).toEqual(old.tests[4 * day + 3].answers);
+  }
+});
+
+test.each(['kill', 'fail'])(
+  'a %s at any write, with a journal and a saved test, changes nothing',
+  async (fault) => {
+    await open(fixture());
+    const writes = disk.changedKeys().length;
+    const unbroken = await outcome();
+    for (let allowed = 0; allowed < writes; allowed += 1) {
+      disk.breakAfterChanges(allowed, fault);
+      await open(fixture());
+      disk.heal();
+      await relaunch();
+      expect(await outcome()).toEqual(unbroken);
+    }
+  },
+);
+
+test('a test that was filed but is still in the journal and saved for resume counts once', async () => {
+  const { values, tests, questions, scores: taken } = formatOneHistory(3);
+  const last = tests.at(-1);
+  const entry = { v: 1, ...last, questionIds: last.answers.map((each) => each.questionId) };
+  const { finishedAt, ...active } = { ...entry, answers: last.answers.slice(0, -1) };
+  values
+    .set(`finished:1:${last.id}`, JSON.stringify(entry))
+    .set('activeSession', JSON.stringify(active));
+  await open(values);
+  expect(progress().questions).toMatchObject(questions);
+  expect([await scores(), quiz().phase]).toEqual([taken, 'idle']);
+});
+
+test('a reset under way is completed', async () => {
+  await open(fixture().set('resetting', '{"v":1}'));
+  expect([...disk.values.keys()]).toEqual(['entitlement']);
+  expect([attempts(), quiz().phase]).toEqual([0, 'idle']);
+});
+
+test.each(['answers', 'answers:2', 'progress', 'mocks', 'sessions'])(
+  'format 1 that had lost %s keeps every status and score',
+  async (key) => {
+    const old = formatOneHistory(10);
+    old.values.delete(key);
+    await open(old.values);
+    await relaunch();
+    expect(progress().questions).toMatchObject(old.questions);
+    expect([history().lastMock.score, await scores()]).toEqual([old.scores.at(-1), old.scores]);
+  },
+);
+
+test('tests taken while format 1 cannot be read are added to it later', async () => {
+  const old = formatOneHistory(10);
+  disk.fail('read', 'mocks');
+  await open(old.values);
+  expect(history().isUnreadable).toBe(true);
+  await practise('synonyms', 'rr');
+  await takeMock(9);
+  disk.heal();
+  await retryFailedReads();
+  const oldAttempts = Object.values(old.questions).reduce((sum, each) => sum + each.attempts, 0);
+  expect([attempts(), await scores()]).toEqual([oldAttempts + 52, [...old.scores, 9]]);
+});
