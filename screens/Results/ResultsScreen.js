@@ -18,6 +18,8 @@ import { AnswerRow } from './AnswerRow';
 import { ScoreCard } from './ScoreCard';
 import { TopicScores } from './TopicScores';
 
+const FIRST_ROWS = 5;
+
 function PaceCard({ summary: { timeMs, total } }) {
   const guide = formatRoughDuration(GUIDE_MS);
   const advice = isSlow(timeMs / total)
@@ -36,8 +38,8 @@ function PaceCard({ summary: { timeMs, total } }) {
 
 function AnswerList({ answers, onOpen }) {
   const rowStyle = useRowStyle();
-  // The score is drawn first, and up to fifty rows follow it.
-  const drawn = useDeferredValue(answers, []);
+  // The rows in view are drawn with the score, and the rest of a mock's fifty just after.
+  const drawn = useDeferredValue(answers, answers.slice(0, FIRST_ROWS));
   return (
     <View>
       {drawn.map((answer, position) => (
