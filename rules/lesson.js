@@ -89,6 +89,8 @@ export function lessonFor(question, chosenIndex) {
   const explained = [picture.defines, ...right.words, ...(wrong?.words ?? [])];
   return {
     ...picture,
+    // The right answer comes next on the page, with its own meaning.
+    defines: right.words.includes(picture.defines) ? undefined : picture.defines,
     groups: picture.groups.map((group) =>
       group.flatMap((word, index) => [
         index > 0 ? ', ' : '',

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MarkedText } from '../../components/MarkedText';
 import { spellOut } from '../../rules/marks';
-import { RADIUS, ROW, SPACE } from '../../theme/metrics';
+import { RADIUS, SPACE, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 
 /** A word as letter tiles, with those at the `lit` positions picked out. */
@@ -61,10 +61,7 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
   litTile: { borderColor: colors.text, backgroundColor: colors.highlight },
   rows: { minWidth: '70%', maxWidth: '100%' },
   row: {
-    ...ROW,
-    flexWrap: 'wrap',
-    gap: 0,
-    columnGap: SPACE.tight,
+    ...WRAPPING_ROW,
     paddingHorizontal: SPACE.tight,
     borderRadius: RADIUS.control,
     borderWidth: 2,

@@ -17,7 +17,7 @@ function meaningsOf({ words, note }) {
     ]);
   }
   const meaning = known.map((word) => lookUp(word).meaning);
-  return note ? [note + meaning.map((text) => ` It means: ${text}`).join('')] : meaning;
+  return note ? [[note, ...meaning.map((text) => `Meaning: ${text}`)].join(' ')] : meaning;
 }
 
 /** An option in its status's colour, with `labels` that say the same in words. */
