@@ -9,7 +9,8 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.json').expo }));
 jest.mock('expo-haptics', () => ({
-  NotificationFeedbackType: { Success: 'success', Error: 'error' },
+  ...jest.requireActual('expo-haptics/src/Haptics.types'),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
 }));
