@@ -27,3 +27,21 @@ export function tryAnswer(gate, typed, now, random) {
   const waitUntil = misses === 0 ? now + WAIT_MS : 0;
   return { verdict: 'miss', gate: askNewSum({ ...gate, misses, waitUntil }, random) };
 }
+
+/*
+ * While the app runs, the wait is timed on a steady clock that nobody can set. That clock starts
+ * again with the app, so what is stored uses the device's. `clocks` is `{ steady, device }`.
+ */
+
+/** What must outlast a restart, or null if nothing must. */
+export function missesToStore({ misses, waitUntil }, clocks) {
+  const msLeft = waitUntil - clocks.steady;
+  if (msLeft > 0) return { misses, waitUntil: clocks.device + msLeft };
+  return misses > 0 ? { misses, waitUntil: 0 } : null;
+}
+
+/** The wait is capped, so a device clock that was put back cannot lengthen it. */
+export function withStoredMisses(gate, { misses, waitUntil }, clocks) {
+  const msLeft = Math.min(waitUntil - clocks.device, WAIT_MS);
+  return { ...gate, misses, waitUntil: clocks.steady + msLeft };
+}

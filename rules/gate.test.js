@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { seededRandom } from '../testing/seededRandom.cjs';
-import { askNewSum, FRESH_GATE, tryAnswer } from './gate';
+import {
+  askNewSum,
+  FRESH_GATE,
+  missesToStore,
+  secondsToWait,
+  tryAnswer,
+  withStoredMisses,
+} from './gate';
 
 const gate = { ...FRESH_GATE, sum: { left: 17, right: 8, answer: 136 } };
 
@@ -30,4 +37,19 @@ test.each(['', '  ', 'abc', '136x', '-136', '136.0', '0x88', '1.36e2'])(
 test('only misses in a row lead to the wait', () => {
   const passed = tryAnswer({ ...gate, misses: 2 }, '136', 0, Math.random).gate;
   expect(tryAnswer(passed, '1', 0, Math.random).gate).toMatchObject({ misses: 1, waitUntil: 0 });
+});
+
+test.each([
+  ['runs on', 8000, 12],
+  ['was put back a day', -86_400_000, 30],
+  ['was put forward', 86_400_000, 0],
+])('after a restart with a clock that %s, the wait is bounded', (_, change, seconds) => {
+  const device = Date.UTC(2027, 0, 6);
+  const stored = missesToStore({ misses: 0, waitUntil: 70_000 }, { steady: 50_000, device });
+  const restarted = withStoredMisses(gate, stored, { steady: 900, device: device + change });
+  expect(secondsToWait(restarted, 900)).toBe(seconds);
+});
+
+test('with no miss and no wait there is nothing to store', () => {
+  expect(missesToStore({ misses: 0, waitUntil: 30_000 }, { steady: 30_000, device: 1 })).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { billing } from '../testing/fakeBilling';
 import { disk } from '../testing/fakeDisk';
 import { app } from '../testing/unlockApp';
-import { buy, restore } from './unlockStore';
+import { buy, restore } from './checkoutStore';
 
 const BUILDS = {
   'phone release': { hasBilling: true },
@@ -29,16 +29,16 @@ test.each([
   ['development without billing', '£2.99', 'Test store: no money is charged'],
   ['demo', '£2.99', 'Test store: no money is charged'],
   ['phone demo', '£2.99', 'Test store: no money is charged'],
-  ['release without billing', null, null],
-])('%s has the price %s', async (build, price, storeNote) => {
+  ['release without billing', null, 'Buying needs the phone app'],
+])('%s has the price %s', async (build, price, note) => {
   await launch(build);
-  expect(app.state()).toMatchObject({ price, storeNote });
+  expect(app.state()).toMatchObject({ price, note });
 });
 
 test.each([buy, restore])('a release without billing refuses %p', async (tap) => {
   await launch('release without billing');
   await tap();
-  expect(app.state()).toMatchObject({ fullUnlocked: false, notice: 'unavailable' });
+  expect(app.state()).toMatchObject({ fullUnlocked: false, notices: ['unavailable'] });
 });
 
 test.each([
@@ -71,10 +71,10 @@ describe('the test store in a browser', () => {
 
   test.each([
     ['', buy, { fullUnlocked: true }],
-    ['', restore, { fullUnlocked: false, notice: 'nothing-found' }],
-    ['?store=cancelled', buy, { fullUnlocked: false, notice: null }],
-    ['?store=error', buy, { priceStatus: 'unavailable', notice: 'unavailable' }],
-    ['?store=error', restore, { fullUnlocked: false, notice: 'unavailable' }],
+    ['', restore, { fullUnlocked: false, notices: ['nothing-found'] }],
+    ['?store=cancelled', buy, { fullUnlocked: false, notices: [] }],
+    ['?store=error', buy, { price: null, notices: ['unavailable'] }],
+    ['?store=error', restore, { fullUnlocked: false, notices: ['unavailable'] }],
     ['?store=owned', restore, { fullUnlocked: true }],
   ])('"%s" and %p', async (search, tap, expected) => {
     await visit(search);
@@ -86,9 +86,9 @@ describe('the test store in a browser', () => {
   test('"?store=pending" waits for the approval event', async () => {
     await visit('?store=pending');
     await buy();
-    expect(app.state()).toMatchObject({ fullUnlocked: false, notice: 'pending' });
+    expect(app.state()).toMatchObject({ fullUnlocked: false, notices: ['pending'] });
     events.dispatchEvent(new Event('test-store-approve'));
-    expect(app.state()).toMatchObject({ fullUnlocked: true, notice: null });
+    expect(app.state()).toMatchObject({ fullUnlocked: true, notices: ['unlocked'] });
   });
 
   test('does not turn a real purchase into a test one', async () => {

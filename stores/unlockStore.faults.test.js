@@ -1,15 +1,17 @@
-import { STORE_TIMEOUT_MS } from '../services/purchases/withTimeout';
+import { BILLING_TIMEOUT_MS } from '../services/purchases/withTimeout';
 import { billing } from '../testing/fakeBilling';
 import { disk } from '../testing/fakeDisk';
 import { app, FINISH_CALL } from '../testing/unlockApp';
-import { buy, loadPrice, restore } from './unlockStore';
+import { buy, leaveCheckout, loadPrice, restore } from './checkoutStore';
+import { loadUnlock } from './unlockStore';
 
 beforeEach(async () => {
   app.install();
   await app.launchToUnlockScreen();
 });
 
-function expectDelivered() {
+async function expectDelivered() {
+  await app.wait();
   expect(app.state().fullUnlocked).toBe(true);
   expect(disk.json('entitlement').fullUnlocked).toBe(true);
   expect(billing.transactions).toMatchObject([{ isFinished: true }]);
@@ -25,7 +27,7 @@ describe('the phone', () => {
 
     disk.heal();
     await app.launch();
-    expectDelivered();
+    await expectDelivered();
   });
 
   test('a failed save unlocks now, says so once, and is saved and finished later', async () => {
@@ -42,7 +44,7 @@ describe('the phone', () => {
     disk.heal();
     billing.faults.getAvailableItems = 'fail';
     await app.foreground();
-    expectDelivered();
+    await expectDelivered();
   });
 
   test('an owner hears nothing when only the date of the last check fails to save', async () => {
@@ -61,7 +63,37 @@ describe('the phone', () => {
 
     disk.heal();
     await app.foreground();
-    expectDelivered();
+    await expectDelivered();
+  });
+
+  test('a damaged entitlement is reported once, with the way to get it back', async () => {
+    await buy();
+    disk.values.set('entitlement', disk.values.get('entitlement').slice(0, -1));
+    billing.faults.initConnection = 'fail';
+    app.toasts = [];
+    await app.launch();
+    await app.foreground();
+    await app.launch();
+    expect(app.state().fullUnlocked).toBe(false);
+    expect(app.toasts).toEqual([
+      'error: The saved purchase was damaged. Use Restore purchase in Settings.',
+    ]);
+
+    billing.faults = {};
+    await restore();
+    await expectDelivered();
+  });
+
+  test('a failed save is not taken as done because it reads back', async () => {
+    disk.fail('write');
+    await buy();
+    await loadUnlock();
+    await app.foreground();
+    expect(billing.count(FINISH_CALL)).toBe(0);
+
+    disk.heal();
+    await app.foreground();
+    await expectDelivered();
   });
 
   test('a failed read at launch does not stop a first purchase being saved', async () => {
@@ -69,21 +101,21 @@ describe('the phone', () => {
     await app.launchToUnlockScreen();
     disk.heal();
     await buy();
-    expectDelivered();
+    await expectDelivered();
   });
 });
 
-describe('the store', () => {
+describe('billing', () => {
   test.each(['fail', 'hang'])('an acknowledgement that meets a %s is retried', async (fault) => {
     billing.faults[FINISH_CALL] = fault;
     buy();
-    await app.wait(STORE_TIMEOUT_MS);
-    expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notice: null });
+    await app.wait(BILLING_TIMEOUT_MS);
+    expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notices: ['unlocked'] });
     expect(billing.transactions).toMatchObject([{ isFinished: false }]);
 
     billing.faults = {};
     await app.foreground();
-    expectDelivered();
+    await expectDelivered();
   });
 
   test('a dropped connection is reopened by the next call', async () => {
@@ -91,34 +123,33 @@ describe('the store', () => {
     await loadPrice();
     billing.dropConnection();
     await buy();
-    expectDelivered();
+    await expectDelivered();
   });
 
   test.each([
-    ['purchases are restricted', { isRestricted: true }],
     ['the product is unknown', { price: null }],
     ['the price fetch fails', { faults: { fetchProducts: 'fail' } }],
   ])('when %s there is no price, no sale and one message', async (_, settings) => {
     Object.assign(billing, settings);
     await app.launchToUnlockScreen();
-    expect(app.state()).toMatchObject({ price: null, priceStatus: 'unavailable', notice: null });
+    expect(app.state()).toMatchObject({ price: null, notices: ['unavailable'] });
 
     await buy();
-    expect(app.state()).toMatchObject({ busy: null, notice: 'unavailable' });
+    expect(app.state()).toMatchObject({ busy: null, notices: ['unavailable'] });
     expect(billing.count('requestPurchase')).toBe(0);
     expect(app.toasts).toEqual([]);
   });
 
   test('a price that never comes times out, and trying again works', async () => {
+    leaveCheckout();
     billing.faults.fetchProducts = 'hang';
     loadPrice();
-    await app.wait(STORE_TIMEOUT_MS);
-    await buy();
-    expect(app.state()).toMatchObject({ priceStatus: 'unavailable', notice: 'unavailable' });
+    await app.wait(BILLING_TIMEOUT_MS);
+    expect(app.state()).toMatchObject({ price: null, notices: ['unavailable'] });
 
     billing.faults = {};
     await loadPrice();
-    expect(app.state()).toMatchObject({ priceStatus: 'ready', notice: null });
+    expect(app.state()).toMatchObject({ price: '£3.49', notices: [] });
   });
 
   test('an old price request that times out leaves a newer price alone', async () => {
@@ -127,23 +158,23 @@ describe('the store', () => {
     await app.wait();
     billing.faults = {};
     await loadPrice();
-    await app.wait(STORE_TIMEOUT_MS);
-    expect(app.state().priceStatus).toBe('ready');
+    await app.wait(BILLING_TIMEOUT_MS);
+    expect(app.state()).toMatchObject({ price: '£3.49', notices: [] });
   });
 
   test.each([
-    ['Buy cannot connect', buy, { initConnection: 'hang' }, 'unavailable'],
-    ['Buy never answers', buy, { requestPurchase: 'hang' }, null],
-    ['Restore never gets its list', restore, { getAvailableItems: 'hang' }, 'unavailable'],
-  ])('the buttons come back when %s', async (_, tap, faults, notice) => {
+    ['Buy cannot connect', buy, { initConnection: 'hang' }, ['unavailable']],
+    ['Buy never answers', buy, { requestPurchase: 'hang' }, []],
+    ['Restore never gets its list', restore, { getAvailableItems: 'hang' }, ['unavailable']],
+  ])('the buttons come back when %s', async (_, tap, faults, notices) => {
     billing.faults = faults;
     tap();
     expect(app.state().busy).not.toBeNull();
     await app.wait(30_000);
-    expect(app.state()).toMatchObject({ busy: null, notice });
+    expect(app.state()).toMatchObject({ busy: null, notices });
 
     billing.faults = {};
     await buy();
-    expectDelivered();
+    await expectDelivered();
   });
 });

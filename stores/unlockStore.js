@@ -1,121 +1,110 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { openOwnership } from '../services/purchases/ownership';
 import { PRODUCT_ID } from '../services/purchases/product';
 import { openPurchaseStore } from '../services/purchases/purchaseStore';
+import { openEntitlement } from '../services/storage/entitlement';
 import { announce } from './toastStore';
 
-const BUSY_LIMIT_MS = 30_000;
-
+/** What this device owns. The disk and billing feed it; nothing else says what is unlocked. */
 export const useUnlockStore = create(() => ({
   fullUnlocked: false,
-  price: null,
-  priceStatus: 'loading',
-  busy: null,
-  notice: null,
-  storeNote: null,
+  /** The rest of the entitlement: product, dates and who granted it. It outlasts a refund. */
+  purchase: null,
+  isSaved: true,
+  /** Whether a purchase is waiting for a parent's approval or a slow payment. */
+  isPending: false,
+  billing: null,
+  cache: null,
 }));
+
 const { getState, setState } = useUnlockStore;
 
-let store;
-let ownership;
-let priceRequest;
-/** The Buy or Restore whose answer the parent is waiting for. */
-let awaitedRequest;
-let hasReportedFailedSave;
+// Every return to the app checks the purchase, which repeats whatever failed.
+const retryOnReturn = () => null;
 
-/** Reads the cached entitlement only: the store is not called on the way to the first screen. */
+/** Reads the cached entitlement only: billing is not called on the way to the first screen. */
 export async function loadUnlock() {
-  store = openPurchaseStore();
-  ownership = openOwnership(store, showLock);
-  priceRequest = null;
-  awaitedRequest = null;
-  hasReportedFailedSave = false;
-  setState({ ...useUnlockStore.getInitialState(), storeNote: store.note });
-  await ownership.readCache();
+  const cache = openEntitlement(() =>
+    announce('error', 'The saved purchase was damaged. Use Restore purchase in Settings.'),
+  );
+  setState({ ...useUnlockStore.getInitialState(), billing: openPurchaseStore(), cache });
+  await readCache();
 }
 
-/** Follows the store until the returned function is called. */
+/** Follows billing until the returned function is called. */
 export function watchPurchases() {
-  const unsubscribe = store.subscribe(PRODUCT_ID, (status) => accept(status, { isNews: true }));
+  const unsubscribe = getState().billing.subscribe(PRODUCT_ID, recordStatus);
   const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active') checkSilently();
+    if (state === 'active') checkPurchase();
   });
-  checkSilently();
+  checkPurchase();
   return () => {
     unsubscribe();
     appState.remove();
   };
 }
 
-export async function loadPrice() {
-  setState({ price: null, priceStatus: 'loading' });
-  clearNotice();
-  const request = store.getPrice(PRODUCT_ID).catch(() => null);
-  priceRequest = request;
-  const price = await request;
-  if (priceRequest === request) setState({ price, priceStatus: price ? 'ready' : 'unavailable' });
+/** Brings the device, its disk and billing into step, with no sign-in. Never rejects. */
+export async function checkPurchase() {
+  if (!getState().purchase) await readCache();
+  if (!getState().isSaved) await saveAndFinish();
+
+  const before = getState();
+  const status = await before.billing.checkOwnership(PRODUCT_ID).catch(retryOnReturn);
+  // A purchase made while billing was answering is newer than the answer.
+  if (status === 'purchased' || getState() === before) await recordStatus(status);
 }
 
-export async function buy() {
-  const { busy, fullUnlocked, priceStatus } = getState();
-  if (busy || fullUnlocked) return;
-  if (priceStatus !== 'ready') return setState({ notice: 'unavailable' });
-  await accept(await awaitStore('buying', store.buy(PRODUCT_ID)), { isNews: true });
+/** Acts on billing's word. Real owners get 'none' too, so only a named refund locks. */
+export async function recordStatus(status) {
+  const { fullUnlocked, billing } = getState();
+  if (status === 'purchased') await unlock();
+  else if (status === 'refunded' && fullUnlocked) await lockAfterRefund();
+  else if (status === 'pending') setState({ isPending: true });
+  else if (status === 'none' && billing.listsPending) setState({ isPending: false });
 }
 
-export async function restore() {
-  const { busy, fullUnlocked } = getState();
-  if (busy) return;
-  const request = store
-    .restore()
-    .then((owned) => (owned.includes(PRODUCT_ID) ? 'purchased' : 'nothing-found'));
-  const outcome = await awaitStore('restoring', request);
-  if (outcome === 'purchased' && fullUnlocked) announce('success', 'Purchase restored');
-  await accept(outcome, { isNews: true });
+async function readCache() {
+  const { cache, billing } = getState();
+  const cached = await cache.read().catch(retryOnReturn);
+  // A purchase that cost nothing counts only in a build with the test store.
+  const isTrusted = cached && ['app-store', billing.name].includes(cached.grantedBy);
+  if (!isTrusted || getState().purchase) return;
+  const { fullUnlocked, ...purchase } = cached;
+  setState({ fullUnlocked, purchase });
 }
 
-export function clearNotice() {
-  if (getState().notice !== 'pending') setState({ notice: null });
+async function unlock() {
+  const { fullUnlocked: wasUnlocked, purchase, billing } = getState();
+  const now = new Date().toISOString();
+  const newPurchase = { productId: PRODUCT_ID, purchasedAt: now, grantedBy: billing.name };
+  setState({
+    fullUnlocked: true,
+    purchase: { ...(wasUnlocked ? purchase : newPurchase), lastVerifiedAt: now },
+    isSaved: false,
+    isPending: false,
+  });
+  if (!wasUnlocked) announce('success', 'All topics unlocked');
+  const didSave = await saveAndFinish();
+  if (!wasUnlocked && !didSave) announce('error', 'Could not save the unlock yet');
 }
 
-// Silence may be a lost call or a parent finding their card. So the buttons come back after a
-// while with no message, and an answer still counts however late it is.
-async function awaitStore(busy, request) {
-  awaitedRequest = request;
-  setState({ busy, notice: null });
-  const isAwaited = () => awaitedRequest === request;
-  const timer = setTimeout(() => isAwaited() && setState({ busy: null }), BUSY_LIMIT_MS);
-  const outcome = await request.catch(() => 'unavailable');
-  clearTimeout(timer);
-  if (isAwaited()) {
-    awaitedRequest = null;
-    const isSetback = outcome === 'unavailable' || outcome === 'nothing-found';
-    setState(isSetback ? { busy: null, notice: outcome } : { busy: null });
+async function lockAfterRefund() {
+  setState({ fullUnlocked: false, isSaved: false });
+  announce('error', 'The purchase was refunded, so its topics are locked again');
+  await saveAndFinish();
+}
+
+/** Billing hears that an unlock was delivered only once a write of it has worked. */
+async function saveAndFinish() {
+  const { fullUnlocked, purchase, cache, billing } = getState();
+  try {
+    await cache.save({ fullUnlocked, ...purchase });
+  } catch {
+    return false;
   }
-  return outcome;
-}
-
-async function checkSilently() {
-  await ownership.readCache();
-  const status = await ownership.check();
-  // Closing the payment sheet foregrounds the app, so this check can beat the answer awaited.
-  await accept(status, { isNews: awaitedRequest !== null || getState().notice === 'pending' });
-}
-
-async function accept(status, { isNews }) {
-  const isLocked = !getState().fullUnlocked;
-  if (status === 'pending' && isLocked) setState({ notice: 'pending' });
-  if (status === 'purchased') {
-    ownership.grant();
-    if (isLocked && isNews) announce('success', 'All topics unlocked');
-  }
-  const failed = !(await ownership.secure());
-  if (failed && !hasReportedFailedSave) announce('error', 'Could not save the unlock yet');
-  hasReportedFailedSave ||= failed;
-}
-
-function showLock(fullUnlocked) {
-  awaitedRequest = null;
-  setState({ fullUnlocked, busy: null, notice: null });
+  const latest = getState();
+  setState({ isSaved: latest.purchase === purchase && latest.fullUnlocked === fullUnlocked });
+  if (fullUnlocked) billing.finish(PRODUCT_ID).catch(retryOnReturn);
+  return true;
 }

@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
-import { billing } from '../testing/fakeBilling';
+import { billing, SLOW_ANSWER_MS } from '../testing/fakeBilling';
 import { disk } from '../testing/fakeDisk';
 import { app, FINISH_CALL } from '../testing/unlockApp';
-import { buy, loadUnlock, restore } from './unlockStore';
+import { buy, restore } from './checkoutStore';
+import { loadUnlock } from './unlockStore';
 
 beforeEach(async () => {
   app.install();
@@ -12,6 +13,7 @@ beforeEach(async () => {
 describe('the silent check', () => {
   test('is off the launch path, where the cache alone unlocks', async () => {
     await buy();
+    await app.wait();
     app.kill();
     billing.calls = [];
     await loadUnlock();
@@ -19,11 +21,11 @@ describe('the silent check', () => {
     expect(billing.calls).toEqual([]);
   });
 
-  test.each(['launch', 'foreground'])('unlocks on %s with no toast or sign-in', async (moment) => {
+  test.each(['launch', 'foreground'])('unlocks on %s with no sign-in', async (moment) => {
     billing.own();
     await app[moment]();
     expect(app.state().fullUnlocked).toBe(true);
-    expect(app.toasts).toEqual([]);
+    expect(app.toasts).toEqual(['success: All topics unlocked']);
     expect(billing.count('syncIOS')).toBe(0);
   });
 
@@ -41,7 +43,7 @@ describe('the silent check', () => {
     billing.faults = { getAvailableItems: fault, getAllTransactionsIOS: fault };
     await app.launch();
     await app.wait(60_000);
-    expect(app.state()).toMatchObject({ fullUnlocked: true, notice: null });
+    expect(app.state()).toMatchObject({ fullUnlocked: true, notices: ['unlocked'] });
     expect(disk.json('entitlement').fullUnlocked).toBe(true);
   });
 
@@ -63,20 +65,20 @@ describe('the silent check', () => {
 });
 
 describe('Restore', () => {
-  test('unlocks an owner, and the next one says that it is restored', async () => {
+  test('unlocks an owner, with one toast however often it is tapped', async () => {
     billing.own();
     await restore();
     await restore();
-    expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notice: null });
-    expect(app.toasts).toEqual(['success: All topics unlocked', 'success: Purchase restored']);
+    expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notices: ['restored'] });
+    expect(app.toasts).toEqual(['success: All topics unlocked']);
   });
 
   test('tells finding nothing from failing', async () => {
     await restore();
-    expect(app.state().notice).toBe('nothing-found');
+    expect(app.state().notices).toEqual(['nothing-found']);
     billing.faults.getAvailableItems = 'fail';
     await restore();
-    expect(app.state().notice).toBe('unavailable');
+    expect(app.state().notices).toEqual(['unavailable']);
   });
 });
 
@@ -91,7 +93,18 @@ if (Platform.OS === 'ios') {
 
     billing.faults.initConnection = 'fail';
     await app.launch();
-    expect(app.state().fullUnlocked).toBe(false);
+    expect(app.state()).toMatchObject({ fullUnlocked: false, notices: ['refunded'] });
+  });
+
+  test('news of a refund that was overtaken by a new purchase does not lock', async () => {
+    await buy();
+    billing.refund();
+    await app.foreground();
+    billing.faults.getAllTransactionsIOS = 'slow';
+    await app.foreground();
+    await buy();
+    await app.wait(SLOW_ANSWER_MS);
+    expect(app.state().fullUnlocked).toBe(true);
   });
 
   test('an old refund does not lock a second purchase, even on an empty list', async () => {
@@ -107,17 +120,21 @@ if (Platform.OS === 'ios') {
   test('a failed sign-in is not "nothing found", and does not hide a purchase', async () => {
     billing.faults.syncIOS = 'fail';
     await restore();
-    expect(app.state().notice).toBe('unavailable');
+    expect(app.state().notices).toEqual(['unavailable']);
     billing.own();
     await restore();
     expect(app.state().fullUnlocked).toBe(true);
   });
 
-  test('a slow sign-in frees the buttons and is not called a failure', async () => {
-    billing.faults.syncIOS = 'hang';
+  test('a sign-in that outlasts the wait still restores', async () => {
+    billing.own();
+    billing.signInAnswer = null;
     restore();
     await app.wait(10 * 60_000);
-    expect(app.state()).toMatchObject({ busy: null, notice: null });
+    expect(app.state()).toMatchObject({ busy: null, notices: ['unavailable'] });
+    billing.answerSheet('sign-in');
+    await app.wait();
+    expect(app.state()).toMatchObject({ fullUnlocked: true, notices: ['restored'] });
   });
 } else {
   test('a refund looks like an empty list, so it stays unlocked', async () => {
@@ -133,10 +150,21 @@ if (Platform.OS === 'ios') {
     expect(billing.count(FINISH_CALL)).toBe(0);
   });
 
+  test('a listing older than a pending purchase, or a failed one, leaves it waiting', async () => {
+    billing.faults.getAvailableItems = 'slow';
+    await app.foreground();
+    billing.sheetAnswer = 'ask';
+    await buy();
+    await app.wait(SLOW_ANSWER_MS);
+    billing.faults.getAvailableItems = 'fail';
+    await app.foreground();
+    expect(app.state().notices).toEqual(['pending']);
+  });
+
   test('a purchase still pending at launch is shown as waiting', async () => {
     billing.sheetAnswer = 'ask';
     await buy();
     await app.launch();
-    expect(app.state().notice).toBe('pending');
+    expect(app.state().notices).toEqual(['pending']);
   });
 }

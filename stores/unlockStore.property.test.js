@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { billing } from '../testing/fakeBilling';
 import { disk } from '../testing/fakeDisk';
 import { app, FINISH_CALL } from '../testing/unlockApp';
-import { buy, loadPrice, restore } from './unlockStore';
+import { buy, leaveCheckout, loadPrice, restore } from './checkoutStore';
 
 const LISTINGS = ['getAvailableItems', 'getAllTransactionsIOS'];
 const CALLS = ['initConnection', 'fetchProducts', 'requestPurchase', 'syncIOS', FINISH_CALL];
@@ -20,6 +20,7 @@ const STEPS = {
   },
   restore: () => void restore(),
   loadPrice: () => void loadPrice(),
+  leaveCheckout,
   answerSheet: billing.answerSheet,
   approve: billing.approve,
   decline: billing.decline,
@@ -45,7 +46,7 @@ const action = fc.oneof(
   { weight: 4, arbitrary: fc.tuple(oneOf('buy'), oneOf(...answers, null)) },
   fc.tuple(oneOf('answerSheet'), oneOf(...answers)),
   fc.tuple(oneOf('breakCall'), oneOf(...CALLS), oneOf('fail', 'hang')),
-  fc.tuple(oneOf('breakCall'), oneOf(...LISTINGS), oneOf('fail', 'hang', 'empty')),
+  fc.tuple(oneOf('breakCall'), oneOf(...LISTINGS), oneOf('fail', 'hang', 'slow', 'empty')),
   fc.tuple(oneOf('breakDisk'), oneOf('read', 'write')),
   {
     weight: 12,

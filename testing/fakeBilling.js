@@ -2,6 +2,8 @@ import { Platform } from 'react-native';
 import { PRODUCT_ID } from '../services/purchases/product';
 
 const isIos = Platform.OS === 'ios';
+export const SLOW_ANSWER_MS = 5000;
+
 const never = () => new Promise(() => {});
 
 let appRun = 0;
@@ -21,7 +23,9 @@ export const billing = {
       price: '£3.49',
       /** 'pay', 'ask' (for approval), 'cancel', an error code, or null to leave the sheet open. */
       sheetAnswer: 'pay',
-      /** By native call: 'fail' or 'hang', and 'empty' for a listing. */
+      /** Apple's sign-in during Restore: 'sign-in', 'cancel', or null to leave it open. */
+      signInAnswer: 'sign-in',
+      /** By native call: 'fail', 'hang', 'slow' (a late, stale answer), or 'empty' for a listing. */
       faults: {},
       isRestricted: false,
       /** As `{ id, productId, state: 'pending' | 'purchased' | 'refunded', isFinished }`. */
@@ -107,10 +111,18 @@ function sell(productId, answer) {
   return isIos ? toPurchase(transaction) : [toPurchase(transaction)];
 }
 
+const showSheet = () => new Promise((resolve) => (openSheet = resolve));
+
 async function requestPurchase(args) {
   const productId = isIos ? args.request.apple.sku : args.skus[0];
-  const answer = billing.sheetAnswer ?? (await new Promise((resolve) => (openSheet = resolve)));
-  return sell(productId, answer);
+  return sell(productId, billing.sheetAnswer ?? (await showSheet()));
+}
+
+// Unlike the other calls, this one's error reaches JavaScript without expo-iap's code.
+async function syncIOS() {
+  if ((billing.signInAnswer ?? (await showSheet())) === 'sign-in') return true;
+  const message = 'UnexpectedException: Request Canceled';
+  throw Object.assign(new Error(message), { code: 'ERR_UNEXPECTED' });
 }
 
 function listProducts(skus) {
@@ -139,7 +151,7 @@ const iosCalls = {
   fetchProducts: ({ skus }) => listProducts(skus),
   getAvailableItems: () => inState('purchased').map(toPurchase),
   getAllTransactionsIOS: () => inState('purchased', 'refunded').map(toPurchase),
-  syncIOS: () => true,
+  syncIOS,
   finishTransaction: ({ id }) => finish(id),
 };
 const androidCalls = {
@@ -153,6 +165,8 @@ function perform(name, call, args) {
   if (fault === 'hang') return never();
   if (name !== 'initConnection' && !isConnected) throw failure('not-prepared', {});
   if (fault === 'empty') return [];
+  if (fault === 'slow')
+    return new Promise((resolve) => setTimeout(resolve, SLOW_ANSWER_MS, call(...args)));
   if (fault !== 'fail') return call(...args);
   // The library reports success whatever Google Play answered.
   if (name === 'acknowledgePurchaseAndroid') return { responseCode: 0 };

@@ -1,6 +1,9 @@
 import { AppState, Platform } from 'react-native';
+import { busyWith, purchaseNotices } from '../rules/checkout';
+import { leaveCheckout, loadPrice, useCheckoutStore } from '../stores/checkoutStore';
+import { useGateStore } from '../stores/gateStore';
 import { useToastStore } from '../stores/toastStore';
-import { loadPrice, loadUnlock, useUnlockStore, watchPurchases } from '../stores/unlockStore';
+import { loadUnlock, useUnlockStore, watchPurchases } from '../stores/unlockStore';
 import { billing } from './fakeBilling';
 import { disk } from './fakeDisk';
 
@@ -13,7 +16,18 @@ const appStateListeners = new Set();
 export const app = {
   /** Every toast so far, as 'tone: message'. */
   toasts: [],
-  state: useUnlockStore.getState,
+  /** What a screen would show. */
+  state() {
+    const unlock = useUnlockStore.getState();
+    const { price, request } = useCheckoutStore.getState();
+    return {
+      fullUnlocked: unlock.fullUnlocked,
+      note: unlock.billing.note,
+      price,
+      busy: busyWith(request),
+      notices: purchaseNotices(unlock, request),
+    };
+  },
 
   install() {
     jest.useFakeTimers();
@@ -31,6 +45,8 @@ export const app = {
     billing.kill();
     jest.clearAllTimers();
     appStateListeners.clear();
+    leaveCheckout();
+    useGateStore.setState(useGateStore.getInitialState());
   },
   /** Kills any earlier run, and resolves to the function that stops watching. */
   async launch() {

@@ -11,7 +11,7 @@ const statusOf = (purchase) => (purchase.revocationDateIOS ? 'refunded' : purcha
 
 export const isPaid = (purchase) => statusOf(purchase) === 'purchased';
 
-/** What a list of the store's purchases says about one product. */
+/** What a list of purchases says about one product. */
 export function productStatus(productId, purchases) {
   const statuses = purchases.filter((purchase) => purchase.productId === productId).map(statusOf);
   return STRONGEST_FIRST.find((status) => statuses.includes(status)) ?? 'none';
@@ -19,5 +19,11 @@ export function productStatus(productId, purchases) {
 
 export const isBuyOutcome = (status) => status === 'purchased' || status === 'pending';
 
-/** The stores report two ordinary outcomes as errors. Undefined for a real failure. */
+/** Apple and Google report two ordinary outcomes as errors. Undefined for a real failure. */
 export const outcomeOfError = (error) => OUTCOME_BY_ERROR_CODE[error.code];
+
+/**
+ * expo-iap 5.8.1 lets this error lose its code on the way from Swift, which leaves only Apple's
+ * words: "Request Canceled".
+ */
+export const isCancelledSignIn = ({ code, message }) => /cancel/i.test(`${code} ${message}`);

@@ -1,23 +1,25 @@
-import { openAppStore } from './appStore';
-import { unavailableStore } from './unavailableStore';
+import { noBilling } from './noBilling';
+import { openPhoneBilling } from './phoneBilling';
 
 /**
- * Opens this build's `PurchaseStore`. Its async calls reject when the store can't be reached.
+ * Opens this build's billing, as a `PurchaseStore`. Its async calls reject when billing can't be
+ * reached, with a `BillingError` if the cause is known.
  *
- * - `name`: 'app-store' or 'test-store', recorded in the entitlements that it grants
+ * - `name`: recorded in the entitlements that it grants
  * - `note`: a sentence to show beside Buy, or null
+ * - `listsPending`: whether `checkOwnership` reports a purchase that is waiting for approval
  * - `getPrice(productId)`: the localised price
  * - `buy(productId)`: 'purchased', 'cancelled' or 'pending', however long the parent takes
  * - `restore()`: the owned product ids; may ask for a sign-in
- * - `checkOwnership(productId)`: 'purchased', 'pending', 'refunded' or 'none'; always silent
- * - `subscribe(productId, listener)`: reports later changes in the same words; returns a stop
- * - `finish(productId)`: tells the store that the purchase has been delivered
+ * - `checkOwnership(productId)`: 'purchased', 'pending', 'refunded' or 'none'; asks for no sign-in
+ * - `subscribe(productId, listener)`: reports a later 'purchased' or 'pending'; returns a stop
+ * - `finish(productId)`: tells Apple or Google that the purchase has been delivered
  */
 export function openPurchaseStore() {
-  const appStore = openAppStore();
+  const billing = openPhoneBilling();
   // Metro drops the require from a release only while it can work out this condition in place.
-  if (process.env.EXPO_PUBLIC_TEST_STORE === '1' || (__DEV__ && appStore === unavailableStore)) {
-    return require('./testStore').openTestStore();
+  if (process.env.EXPO_PUBLIC_TEST_STORE === '1' || (__DEV__ && billing === noBilling)) {
+    return require('./testBilling').openTestBilling();
   }
-  return appStore;
+  return billing;
 }

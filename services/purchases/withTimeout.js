@@ -1,10 +1,10 @@
-export const STORE_TIMEOUT_MS = 15_000;
+export const BILLING_TIMEOUT_MS = 15_000;
 
-/** For store calls that wait on no person, since any of them may never answer. */
+/** For billing calls that wait on no person, since any of them may never answer. */
 export function withTimeout(call) {
   let timer;
   const timeout = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(new Error('The store did not answer')), STORE_TIMEOUT_MS);
+    timer = setTimeout(() => reject(new Error('Billing did not answer')), BILLING_TIMEOUT_MS);
   });
   return Promise.race([call, timeout]).finally(() => clearTimeout(timer));
 }

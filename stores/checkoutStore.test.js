@@ -2,10 +2,10 @@ import { PRODUCT_ID } from '../services/purchases/product';
 import { billing } from '../testing/fakeBilling';
 import { disk } from '../testing/fakeDisk';
 import { app, FINISH_CALL } from '../testing/unlockApp';
-import { buy, clearNotice, loadPrice } from './unlockStore';
+import { buy, leaveCheckout, loadPrice } from './checkoutStore';
 
 const UNLOCKED = 'success: All topics unlocked';
-const lockedQuietly = { fullUnlocked: false, busy: null, notice: null };
+const lockedQuietly = { fullUnlocked: false, busy: null, notices: [] };
 
 beforeEach(async () => {
   app.install();
@@ -22,10 +22,11 @@ test('a purchase unlocks, and is on the disk before it is finished', async () =>
   jest.setSystemTime(new Date('2027-01-06T10:00:00Z'));
   const savedWhenFinished = [];
   billing.onFinish = () => savedWhenFinished.push(disk.json('entitlement'));
-  expect(app.state()).toMatchObject({ price: '£3.49', priceStatus: 'ready', storeNote: null });
+  expect(app.state().price).toBe('£3.49');
 
   await buy();
-  expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notice: null });
+  await app.wait();
+  expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notices: ['unlocked'] });
   expect(savedWhenFinished[0]).toMatchObject({
     fullUnlocked: true,
     productId: PRODUCT_ID,
@@ -68,7 +69,7 @@ test('a pending purchase that comes only as an event frees the buttons', async (
   await openPaymentSheet();
   billing.announce({ id: 'waiting', productId: PRODUCT_ID, state: 'pending' });
   await app.wait();
-  expect(app.state()).toMatchObject({ ...lockedQuietly, notice: 'pending' });
+  expect(app.state()).toMatchObject({ ...lockedQuietly, notices: ['pending'] });
 });
 
 test.each(['already-owned', 'duplicate-purchase', 'network-error'])(
@@ -89,16 +90,32 @@ test.each([
 ])('%s says that the store is unavailable', async (_, settings) => {
   Object.assign(billing, settings);
   await buy();
-  expect(app.state()).toMatchObject({ ...lockedQuietly, notice: 'unavailable' });
-  clearNotice();
-  expect(app.state().notice).toBeNull();
+  expect(app.state()).toMatchObject({ ...lockedQuietly, notices: ['unavailable'] });
+  leaveCheckout();
+  expect(app.state().notices).toEqual([]);
 });
 
-test('a failed price fetch does not end a purchase under way', async () => {
+test("another call's broadcast error does not end a purchase under way", async () => {
   await openPaymentSheet();
-  billing.faults.fetchProducts = 'fail';
+  billing.emit('purchase-error', { code: 'network-error' });
   await loadPrice();
-  expect(app.state()).toMatchObject({ busy: 'buying', notice: null });
+  expect(app.state()).toMatchObject({ busy: 'buy', notices: [] });
+});
+
+test('the payment sheet does not open once the parent has left the screen', async () => {
+  leaveCheckout();
+  const buyingWithNoPrice = buy();
+  leaveCheckout();
+  await buyingWithNoPrice;
+  expect(billing.count('requestPurchase')).toBe(0);
+});
+
+test('a payment counts though the parent has left the screen', async () => {
+  await openPaymentSheet();
+  leaveCheckout();
+  billing.answerSheet('pay');
+  await app.wait();
+  expect(app.state().fullUnlocked).toBe(true);
 });
 
 test('the toast comes even when the foreground check sees the purchase first', async () => {
@@ -107,7 +124,7 @@ test('the toast comes even when the foreground check sees the purchase first', a
   await app.foreground();
   billing.answerSheet('network-error');
   await app.wait();
-  expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notice: null });
+  expect(app.state()).toMatchObject({ fullUnlocked: true, busy: null, notices: ['unlocked'] });
   expect(app.toasts).toEqual([UNLOCKED]);
 });
 
@@ -129,8 +146,8 @@ describe('a purchase that needs approval', () => {
   test('stays locked and unfinished, though it comes through the success listener', async () => {
     billing.announce(billing.transactions[0]);
     await app.foreground();
-    clearNotice();
-    expect(app.state()).toMatchObject({ ...lockedQuietly, notice: 'pending' });
+    leaveCheckout();
+    expect(app.state()).toMatchObject({ ...lockedQuietly, notices: ['pending'] });
     expect(billing.count(FINISH_CALL)).toBe(0);
     expect(app.toasts).toEqual([]);
   });
@@ -142,7 +159,7 @@ describe('a purchase that needs approval', () => {
     beforeApproval();
     billing.approve();
     await app.foreground();
-    expect(app.state()).toMatchObject({ fullUnlocked: true, notice: null });
+    expect(app.state()).toMatchObject({ fullUnlocked: true, notices: ['unlocked'] });
     expect(app.toasts).toEqual([UNLOCKED]);
   });
 
@@ -150,7 +167,7 @@ describe('a purchase that needs approval', () => {
     billing.decline();
     billing.sheetAnswer = 'pay';
     await buy();
-    expect(app.state()).toMatchObject({ fullUnlocked: true, notice: null });
+    expect(app.state()).toMatchObject({ fullUnlocked: true, notices: ['unlocked'] });
   });
 
   test('unlocks and is acknowledged when approved while the app is closed', async () => {
@@ -159,6 +176,6 @@ describe('a purchase that needs approval', () => {
     await app.launch();
     expect(app.state().fullUnlocked).toBe(true);
     expect(billing.transactions).toMatchObject([{ isFinished: true }]);
-    expect(app.toasts).toEqual([]);
+    expect(app.toasts).toEqual([UNLOCKED]);
   });
 });

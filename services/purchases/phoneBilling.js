@@ -11,48 +11,60 @@ import {
   syncIOS,
 } from 'expo-iap';
 import { Platform } from 'react-native';
-import { isBuyOutcome, isPaid, outcomeOfError, productStatus } from './purchaseStatus';
-import { unavailableStore } from './unavailableStore';
+import { BillingError } from './billingError';
+import { noBilling } from './noBilling';
+import {
+  isBuyOutcome,
+  isCancelledSignIn,
+  isPaid,
+  outcomeOfError,
+  productStatus,
+} from './purchaseStatus';
 import { withTimeout } from './withTimeout';
 
 // The connection drops without a word, and opening an open one is free, so every call opens it.
 async function connect() {
-  if (!(await withTimeout(initConnection()))) throw new Error('Purchases are restricted');
+  const mayPurchase = await withTimeout(initConnection());
+  if (!mayPurchase) throw new BillingError('restricted');
 }
 
-async function ask(call) {
+async function whenConnected(call) {
   await connect();
   return withTimeout(call());
 }
 
 async function getPrice(productId) {
-  const products = await ask(() => fetchProducts({ skus: [productId], type: 'in-app' }));
+  const products = await whenConnected(() => fetchProducts({ skus: [productId], type: 'in-app' }));
   const price = products[0]?.displayPrice;
-  if (!price) throw new Error(`The store does not sell ${productId}`);
+  if (!price) throw new Error(`${productId} is not for sale`);
   return price;
 }
 
 async function listPurchases() {
-  const current = await ask(getAvailablePurchases);
+  const current = await whenConnected(getAvailablePurchases);
   // Only Apple's full history can tell a refund from a list that is empty by mistake.
-  return current.length === 0 && Platform.OS === 'ios' ? ask(getAllTransactionsIOS) : current;
+  return current.length === 0 && Platform.OS === 'ios'
+    ? whenConnected(getAllTransactionsIOS)
+    : current;
 }
 
-// Not timed: the parent may be typing a password. Google Play has no such step.
-async function syncWithAccount() {
-  if (Platform.OS !== 'ios') return true;
+/** Resolves to whether it worked. Not timed, since the parent may be typing a password. */
+async function syncAppleAccount() {
   await connect();
-  return syncIOS().catch(() => false);
+  return syncIOS().catch((error) => {
+    if (isCancelledSignIn(error)) throw new BillingError('cancelled');
+    return false;
+  });
 }
 
 /** The `PurchaseStore` on StoreKit and Play Billing. */
-export function openAppStore() {
-  if (!requireOptionalNativeModule('ExpoIap')) return unavailableStore;
+export function openPhoneBilling() {
+  if (!requireOptionalNativeModule('ExpoIap')) return noBilling;
 
   const unfinished = new Map();
 
   // Google's failed acknowledgement looks like success, so only a later listing proves it.
-  function remember(purchases) {
+  function noteUnfinished(purchases) {
     for (const purchase of purchases.filter(isPaid)) {
       if (purchase.isAcknowledgedAndroid) unfinished.delete(purchase.id);
       else unfinished.set(purchase.id, purchase);
@@ -61,13 +73,14 @@ export function openAppStore() {
   }
 
   async function checkOwnership(productId) {
-    return productStatus(productId, remember(await listPurchases()));
+    return productStatus(productId, noteUnfinished(await listPurchases()));
   }
 
   function subscribe(productId, listener) {
     const subscription = purchaseUpdatedListener((purchase) => {
-      const status = productStatus(productId, remember([purchase]));
-      if (status !== 'none') listener(status);
+      const status = productStatus(productId, noteUnfinished([purchase]));
+      // A refund is left to `checkOwnership`, which also sees any purchase made since.
+      if (isBuyOutcome(status)) listener(status);
     });
     return () => subscription.remove();
   }
@@ -75,7 +88,7 @@ export function openAppStore() {
   async function showPaymentSheet(productId) {
     const request = { apple: { sku: productId }, google: { skus: [productId] } };
     const outcome = await requestPurchase({ type: 'in-app', request }).then((result) => {
-      const status = productStatus(productId, remember([result ?? []].flat()));
+      const status = productStatus(productId, noteUnfinished([result ?? []].flat()));
       return isBuyOutcome(status) ? status : undefined;
     }, outcomeOfError);
     if (outcome) return outcome;
@@ -91,7 +104,7 @@ export function openAppStore() {
     await connect();
     let unsubscribe, errors;
     return new Promise((resolve, reject) => {
-      unsubscribe = subscribe(productId, (status) => isBuyOutcome(status) && resolve(status));
+      unsubscribe = subscribe(productId, resolve);
       // Other calls' failures are broadcast here too, so an event never fails a purchase.
       errors = purchaseErrorListener((error) => {
         const outcome = outcomeOfError(error);
@@ -105,16 +118,16 @@ export function openAppStore() {
   }
 
   async function restore() {
-    const synced = await syncWithAccount();
-    const paid = remember(await listPurchases()).filter(isPaid);
-    if (!synced && paid.length === 0) throw new Error('The account could not be checked');
+    const isUpToDate = Platform.OS !== 'ios' || (await syncAppleAccount());
+    const paid = noteUnfinished(await listPurchases()).filter(isPaid);
+    if (!isUpToDate && paid.length === 0) throw new Error('The account could not be checked');
     return [...new Set(paid.map((purchase) => purchase.productId))];
   }
 
   async function finish(productId) {
     for (const purchase of [...unfinished.values()]) {
       if (purchase.productId !== productId) continue;
-      await ask(() => finishTransaction({ purchase, isConsumable: false }));
+      await whenConnected(() => finishTransaction({ purchase, isConsumable: false }));
       unfinished.delete(purchase.id);
     }
   }
@@ -122,6 +135,7 @@ export function openAppStore() {
   return {
     name: 'app-store',
     note: null,
+    listsPending: Platform.OS === 'android',
     getPrice,
     buy,
     restore,

@@ -1,3 +1,0 @@
-import { unavailableStore } from './unavailableStore';
-
-export const openAppStore = () => unavailableStore;

@@ -1,0 +1,3 @@
+import { noBilling } from './noBilling';
+
+export const openPhoneBilling = () => noBilling;
