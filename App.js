@@ -3,11 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { AdultGate } from './components/AdultGate';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { Toast } from './components/Toast';
+import { AppGate } from './navigation/AppGate';
 import { Navigator } from './navigation/Navigator';
-import { allowRequest, answerGate, closeGate, useGateStore } from './stores/gateStore';
 import { retryFailedSave } from './stores/historyStore';
 import { launch } from './stores/launch';
 import { interrupt, useQuizStore } from './stores/quizStore';
@@ -18,20 +17,6 @@ import { ThemeProvider } from './theme/theme';
 
 // Left alone, the splash would hide at the first frame, which is blank until storage has loaded.
 SplashScreen.preventAutoHideAsync();
-
-function AppGate() {
-  const { gate, request, hasPassed } = useGateStore();
-  if (!request) return null;
-  return (
-    <AdultGate
-      gate={gate}
-      confirmation={hasPassed && request.confirmation}
-      onAnswer={answerGate}
-      onConfirm={allowRequest}
-      onCancel={closeGate}
-    />
-  );
-}
 
 /** Good news waits until the test is over. */
 function AppToast() {

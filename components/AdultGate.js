@@ -1,38 +1,38 @@
-import { useEffect, useState } from 'react';
+import { useRef, useState, useSyncExternalStore } from 'react';
 import { TextInput } from 'react-native';
 import { secondsToWait } from '../rules/gate';
-import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../theme/metrics';
+import { LARGEST_SCALE, RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { Announced } from './Announced';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 
+const PURPOSES = {
+  unlock: 'This opens the page where a grown-up can see the locked topics and buy them.',
+  reset: 'This lets a grown-up delete all progress.',
+  link: 'This opens a web page, outside the app.',
+};
 const COMPLAINTS = {
   'not-digits': 'Type the answer in digits',
   miss: 'Not quite. Here is a new question.',
 };
 const WAITING = 'That was three tries. Please wait.';
 
-function useSecondsToWait(gate) {
-  const [now, setNow] = useState(() => performance.now());
-  const seconds = secondsToWait(gate, now);
-  useEffect(() => {
-    if (seconds === 0) return undefined;
-    const tick = setInterval(() => setNow(performance.now()), 250);
-    return () => clearInterval(tick);
-  }, [seconds]);
-  return [seconds, () => setNow(performance.now())];
+function onEachTick(listener) {
+  const ticker = setInterval(listener, 250);
+  return () => clearInterval(ticker);
 }
 
 /**
  * The sum, then any `confirmation`. Both use the one dialog, since iOS will not present a second
  * modal while the first is closing.
  */
-export function AdultGate({ gate, confirmation, onAnswer, onConfirm, onCancel }) {
+export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, onCancel }) {
   const styles = useStyles();
   const [typed, setTyped] = useState('');
-  const [verdict, setVerdict] = useState(null);
-  const [wait, checkClock] = useSecondsToWait(gate);
+  const [attempt, setAttempt] = useState({ count: 0, verdict: null });
+  const wait = useSyncExternalStore(onEachTick, () => secondsToWait(gate, performance.now()));
+  const input = useRef(null);
   const cancel = { label: 'Cancel', onPress: onCancel };
 
   if (confirmation) {
@@ -42,18 +42,19 @@ export function AdultGate({ gate, confirmation, onAnswer, onConfirm, onCancel })
   }
 
   function submit() {
-    const result = onAnswer(typed);
-    checkClock();
-    setVerdict(result);
-    if (result === 'miss') setTyped('');
+    const verdict = onAnswer(typed);
+    setAttempt({ count: attempt.count + 1, verdict });
+    if (verdict === 'miss' || verdict === 'pass') setTyped('');
   }
 
   const question = `Type ${gate.sum.left} × ${gate.sum.right}`;
-  const complaint = wait > 0 ? WAITING : COMPLAINTS[verdict];
+  const complaint = wait > 0 ? WAITING : COMPLAINTS[attempt.verdict];
   return (
     <Dialog
       title="Ask a parent"
-      message="This part is for grown-ups."
+      message={PURPOSES[purpose]}
+      // On Android, autoFocus inside a modal often opens no keyboard.
+      onShow={() => input.current?.focus()}
       cancel={cancel}
       confirm={{
         label: wait > 0 ? `Wait ${wait} s` : 'Continue',
@@ -61,13 +62,18 @@ export function AdultGate({ gate, confirmation, onAnswer, onConfirm, onCancel })
         onPress: submit,
       }}
     >
-      <AppText testID="gate-question" variant="display">
-        {question}
-      </AppText>
+      <Announced message={question}>
+        <AppText testID="gate-question" variant="display">
+          {question}
+        </AppText>
+      </Announced>
       <TextInput
+        ref={input}
         testID="gate-input"
         aria-label={question}
-        autoFocus
+        // Sideways, Android's full-screen keyboard would hide the sum.
+        disableFullscreenUI
+        maxFontSizeMultiplier={LARGEST_SCALE.confined}
         autoComplete="off"
         inputMode="numeric"
         submitBehavior="submit"
@@ -77,9 +83,10 @@ export function AdultGate({ gate, confirmation, onAnswer, onConfirm, onCancel })
         onSubmitEditing={submit}
         style={styles.input}
       />
-      <Announced message={complaint}>
+      <Announced message={complaint} occasion={attempt}>
         {complaint && (
-          <AppText variant="label" tone="incorrect">
+          // A new key has Android say the same complaint again.
+          <AppText key={attempt.count} variant="label">
             {complaint}
           </AppText>
         )}

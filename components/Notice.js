@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { ROW } from '../theme/metrics';
-import { AppText } from './AppText';
-import { Card } from './Card';
+import { Card, RowWords } from './Card';
 import { Icon } from './Icon';
 
-export function Notice({ tone, icon, message, testID }) {
+export function Notice({ tone, icon, message, detail, testID }) {
   return (
     <Card testID={testID} tone={tone} style={styles.row}>
       <Icon name={icon} tone={tone} />
-      <AppText variant="label">{message}</AppText>
+      <RowWords title={message} detail={detail} />
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { Button } from './Button';
 export function RestoreButton({ busy, onPress }) {
   return (
     <Button
-      label={busy === 'restoring' ? 'Restoring…' : 'Restore purchase'}
+      label={busy === 'restore' ? 'Restoring…' : 'Restore purchase'}
       kind="outline"
       disabled={Boolean(busy)}
       onPress={onPress}

@@ -21,6 +21,7 @@ const LATER_SCREENS = {
   Mock: () => require('../screens/Mock/MockScreen').MockScreen,
   Unlock: () => require('../screens/Unlock/UnlockScreen').UnlockScreen,
   Settings: () => require('../screens/Settings/SettingsScreen').SettingsScreen,
+  Privacy: () => require('../screens/Settings/PrivacyScreen').PrivacyScreen,
 };
 
 function WithBrowserBack({ navigation, children }) {

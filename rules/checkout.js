@@ -3,8 +3,18 @@ export function busyWith(request) {
   return request?.outcome === null && request.action !== 'price' ? request.action : null;
 }
 
-/** What to tell a parent, given what the device owns and their latest request to billing. */
-export function purchaseNotices({ fullUnlocked, isPending, purchase }, request) {
+/** What to show a parent, given what the device owns and their latest request to billing. */
+export function describeCheckout(unlock, { price, request }) {
+  return {
+    price,
+    isPricing: request?.action === 'price' && request.outcome === null,
+    busy: busyWith(request),
+    hasFailed: failureOf(request) !== null,
+    notices: noticesFor(unlock, request),
+  };
+}
+
+function noticesFor({ fullUnlocked, isPending, purchase }, request) {
   const foundNothing = request?.outcome === 'nothing-found';
   const isRestored = request?.action === 'restore' && request.outcome === 'purchased';
   const notices = [failureOf(request)];

@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { busyWith, purchaseNotices } from '../rules/checkout';
+import { busyWith, describeCheckout } from '../rules/checkout';
 import { reasonFor } from '../services/purchases/billingError';
 import { PRODUCT_ID } from '../services/purchases/product';
 import { checkPurchase, recordStatus, useUnlockStore } from './unlockStore';
@@ -17,11 +18,13 @@ export const useCheckoutStore = create(() => ({
 const { getState, setState } = useCheckoutStore;
 const billing = () => useUnlockStore.getState().billing;
 
-export function useNotices() {
-  return purchaseNotices(
-    useUnlockStore(),
-    useCheckoutStore(({ request }) => request),
-  );
+/** What a screen that offers Buy or Restore shows. Leaving the screen ends the visit. */
+export function useCheckout() {
+  useEffect(() => {
+    checkPurchase();
+    return leaveCheckout;
+  }, []);
+  return describeCheckout(useUnlockStore(), useCheckoutStore());
 }
 
 /** Loads the price, and again on each return to the app while it is missing. Returns a stop. */

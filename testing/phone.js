@@ -1,6 +1,5 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
-import { useGateStore } from '../stores/gateStore';
 import { hideToast } from '../stores/toastStore';
 import { indexFor } from './child';
 import { app } from './unlockApp';
@@ -13,7 +12,6 @@ export const button = (name) => screen.getByRole('button', { name });
 /** A new phone, with a fake clock, disk and store, and nothing running. */
 export function newPhone() {
   app.install();
-  useGateStore.setState(useGateStore.getInitialState());
 }
 
 /** Kills any earlier run, then opens the whole app. */

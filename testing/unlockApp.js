@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import { busyWith, purchaseNotices } from '../rules/checkout';
+import { describeCheckout } from '../rules/checkout';
 import { leaveCheckout, loadPrice, useCheckoutStore } from '../stores/checkoutStore';
 import { useGateStore } from '../stores/gateStore';
 import { useToastStore } from '../stores/toastStore';
@@ -19,14 +19,11 @@ export const app = {
   /** What a screen would show. */
   state() {
     const unlock = useUnlockStore.getState();
-    const { price, request } = useCheckoutStore.getState();
-    return {
-      fullUnlocked: unlock.fullUnlocked,
-      note: unlock.billing.note,
-      price,
-      busy: busyWith(request),
-      notices: purchaseNotices(unlock, request),
-    };
+    const {
+      fullUnlocked,
+      billing: { note },
+    } = unlock;
+    return { fullUnlocked, note, ...describeCheckout(unlock, useCheckoutStore.getState()) };
   },
 
   install() {
@@ -43,7 +40,10 @@ export const app = {
   kill() {
     disk.kill();
     billing.kill();
+    // Clearing the timers also winds back the date, which a restart does not.
+    const date = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(date);
     appStateListeners.clear();
     leaveCheckout();
     useGateStore.setState(useGateStore.getInitialState());

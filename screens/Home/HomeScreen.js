@@ -69,7 +69,7 @@ export function HomeScreen({ navigation }) {
     wordsToLearn(each, progress),
   );
 
-  const openUnlock = () => askAdult(() => navigation.navigate('Unlock'));
+  const openUnlock = () => askAdult('unlock', () => navigation.navigate('Unlock'));
   const openTopic = (topic) =>
     locked.includes(topic) ? openUnlock() : navigation.navigate('Topic', { topicId: topic.id });
   const openSettings = () => navigation.navigate('Settings');

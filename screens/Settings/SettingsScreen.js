@@ -1,15 +1,16 @@
 import Constants from 'expo-constants';
-import { useEffect } from 'react';
 import { AppText, Heading } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, LinkRow, useRowStyle } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
+import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
-import { PurchaseNotice } from '../../components/PurchaseNotice';
+import { PurchaseNotices } from '../../components/PurchaseNotices';
 import { RestoreButton } from '../../components/RestoreButton';
+import { restore, useCheckout } from '../../stores/checkoutStore';
 import { askAdult } from '../../stores/gateStore';
 import { resetHistory } from '../../stores/historyStore';
-import { clearNotice, restore, useUnlockStore } from '../../stores/unlockStore';
+import { useUnlockStore } from '../../stores/unlockStore';
 
 const RESET_CONFIRMATION = {
   title: 'Reset all progress?',
@@ -20,22 +21,21 @@ const RESET_CONFIRMATION = {
 };
 
 export function SettingsScreen({ navigation }) {
-  const { fullUnlocked, busy, notice } = useUnlockStore();
-  useEffect(() => {
-    clearNotice();
-  }, []);
+  const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
+  const { busy, notices } = useCheckout();
+  const rowStyle = useRowStyle();
 
   return (
     <Page header={<HeaderBar title="Settings" subtitle="For parents" onBack={navigation.goBack} />}>
       <Heading>Purchase</Heading>
       <Card>
-        <AppText>
-          {fullUnlocked
-            ? 'Every topic is open on this device.'
-            : 'Already paid on this or another device? Get your topics back at no cost.'}
-        </AppText>
+        {!fullUnlocked && (
+          <AppText>
+            Already paid on this or another device? Get your topics back at no cost.
+          </AppText>
+        )}
         <RestoreButton busy={busy} onPress={restore} />
-        <PurchaseNotice notice={notice} />
+        <PurchaseNotices notices={notices} />
       </Card>
       <Heading>Progress</Heading>
       <Card>
@@ -43,16 +43,18 @@ export function SettingsScreen({ navigation }) {
         <Button
           label="Reset progress"
           kind="outline"
-          onPress={() => askAdult(resetHistory, RESET_CONFIRMATION)}
+          onPress={() => askAdult('reset', resetHistory, RESET_CONFIRMATION)}
         />
       </Card>
       <Heading>Privacy</Heading>
-      <Card>
-        <AppText>
-          This app collects nothing. There are no accounts, adverts or analytics, and progress stays
-          on this device. It goes online only to ask your app store about the one purchase.
-        </AppText>
-      </Card>
+      <LinkRow
+        aria-label="Privacy policy"
+        picture={<Icon name="shield-checkmark" tone="accent" />}
+        title="Privacy policy"
+        detail="This app collects nothing"
+        style={rowStyle(0, 1)}
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <AppText variant="caption" tone="secondary" centred>
         {`Version ${Constants.expoConfig.version}`}
       </AppText>

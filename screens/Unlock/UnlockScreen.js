@@ -1,73 +1,96 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
+import { LinkRow, ListCard } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
-import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
-import { PurchaseNotice } from '../../components/PurchaseNotice';
+import { PurchaseNotices } from '../../components/PurchaseNotices';
 import { RestoreButton } from '../../components/RestoreButton';
+import { TopicMark } from '../../components/TopicMark';
 import { lockedTopics } from '../../rules/locks';
 import { useBankStore } from '../../stores/bankStore';
-import { buy, loadPrice, restore, useUnlockStore } from '../../stores/unlockStore';
-import { WRAPPING_ROW } from '../../theme/metrics';
-import { PriceCard } from './PriceCard';
+import { buy, loadPrice, restore, useCheckout, watchPrice } from '../../stores/checkoutStore';
+import { useUnlockStore } from '../../stores/unlockStore';
+import { OfferCard } from './OfferCard';
 
-function renderTopic(topic, style) {
+function ExampleRow({ topic, ...props }) {
   return (
-    <View key={topic.id} accessible style={style}>
-      <Icon name="lock-closed" size="small" />
-      <View style={styles.words}>
-        <AppText variant="label">{topic.title}</AppText>
-        <AppText
-          variant="caption"
-          tone="secondary"
-        >{`${topic.questions.length} questions`}</AppText>
-      </View>
-    </View>
+    <LinkRow
+      testID={`example-${topic.id}`}
+      aria-label={`${topic.title}, ${topic.summary}, Example`}
+      picture={<TopicMark topicId={topic.id} />}
+      title={topic.title}
+      detail={topic.summary}
+      end={
+        <AppText variant="tag" tone="accent" maxFontSizeMultiplier={1} style={{ flexShrink: 0 }}>
+          Example
+        </AppText>
+      }
+      {...props}
+    />
   );
+}
+
+function BuyButton({ price, isPricing, busy }) {
+  const label =
+    (busy === 'buy' && 'Buying…') ||
+    (isPricing && 'Getting the price…') ||
+    (price ? `Buy for ${price}` : 'Buy');
+  return <Button label={label} disabled={isPricing || Boolean(busy)} onPress={buy} />;
 }
 
 export function UnlockScreen({ navigation }) {
   const { topics } = useBankStore();
-  const { fullUnlocked, price, priceStatus, storeNote, busy, notice } = useUnlockStore();
-  const shownNotice = notice ?? (priceStatus === 'unavailable' ? 'unavailable' : null);
-  const canBuy = !busy && priceStatus !== 'loading';
-  const scroller = useRef(null);
-  useEffect(() => {
-    loadPrice();
-  }, []);
-  useEffect(() => {
-    scroller.current.scrollToTop();
-  }, [shownNotice]);
+  const { fullUnlocked, billing } = useUnlockStore();
+  const { price, isPricing, hasFailed, busy, notices } = useCheckout();
+  const topicsForSale = lockedTopics(topics, false);
+  const page = useRef(null);
+  const noticesShown = notices.join();
+
+  useEffect(() => watchPrice(), []);
+  useEffect(() => page.current.scrollToTop(), [noticesShown]);
   useEffect(() => {
     if (fullUnlocked) navigation.popToTop();
   }, [fullUnlocked, navigation]);
 
   return (
     <Page
-      ref={scroller}
+      ref={page}
       header={
         <HeaderBar title="Unlock all topics" subtitle="For parents" onBack={navigation.goBack} />
       }
+      lead={
+        <>
+          {/* Once unlocked, the screen is on its way out and a toast has the news. */}
+          <PurchaseNotices notices={fullUnlocked ? [] : notices} />
+          {hasFailed && !price && <Button label="Try again" kind="outline" onPress={loadPrice} />}
+          <OfferCard topicsForSale={topicsForSale} topicCount={topics.length} />
+        </>
+      }
+      footerUnder="lead"
       footer={
         <>
-          <Button label={busy === 'buying' ? 'Buying…' : 'Buy'} disabled={!canBuy} onPress={buy} />
+          {billing.note && (
+            <AppText variant="tag" centred>
+              {billing.note}
+            </AppText>
+          )}
+          <BuyButton price={price} isPricing={isPricing} busy={busy} />
           <RestoreButton busy={busy} onPress={restore} />
         </>
       }
     >
-      <PurchaseNotice notice={shownNotice} />
-      <PriceCard
-        price={price}
-        priceStatus={priceStatus}
-        storeNote={storeNote}
-        onRetry={loadPrice}
+      <ListCard
+        items={topicsForSale}
+        renderRow={(topic, style) => (
+          <ExampleRow
+            key={topic.id}
+            topic={topic}
+            style={style}
+            onPress={() => navigation.navigate('Example', { topicId: topic.id })}
+          />
+        )}
       />
-      <ListCard items={lockedTopics(topics, false)} renderRow={renderTopic} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ words: { ...WRAPPING_ROW, flex: 1 } });

@@ -5,7 +5,7 @@ export const noBilling = {
   name: 'none',
   note: 'Buying needs the phone app',
   listsPending: false,
-  getPrice: refuse,
+  getPrice: async () => null,
   buy: refuse,
   restore: refuse,
   checkOwnership: refuse,

@@ -8,7 +8,7 @@ import { openPhoneBilling } from './phoneBilling';
  * - `name`: recorded in the entitlements that it grants
  * - `note`: a sentence to show beside Buy, or null
  * - `listsPending`: whether `checkOwnership` reports a purchase that is waiting for approval
- * - `getPrice(productId)`: the localised price
+ * - `getPrice(productId)`: the localised price, or null in a build that sells nothing
  * - `buy(productId)`: 'purchased', 'cancelled' or 'pending', however long the parent takes
  * - `restore()`: the owned product ids; may ask for a sign-in
  * - `checkOwnership(productId)`: 'purchased', 'pending', 'refunded' or 'none'; asks for no sign-in
