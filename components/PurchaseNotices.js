@@ -3,29 +3,29 @@ import { themedStyles } from '../theme/theme';
 import { Announced } from './Announced';
 import { Notice } from './Notice';
 
-const setback = (icon, message, detail) => ({ tone: 'unattempted', icon, message, detail });
-const news = (icon, message, detail) => ({ tone: 'accent', icon, message, detail });
+const plain = (icon, message, detail) => ({ tone: 'unattempted', icon, message, detail });
+const cheerful = (icon, message, detail) => ({ tone: 'accent', icon, message, detail });
 
 const NOTICES = {
-  unavailable: setback('cloud-offline', 'Store unavailable, try later'),
-  restricted: setback(
+  unavailable: plain('cloud-offline', 'Store unavailable, try later'),
+  restricted: plain(
     'hourglass',
     'Purchases are turned off in Screen Time',
     'In the Settings app, open Screen Time, then Content & Privacy Restrictions, and allow in-app ' +
       'purchases. If you have already paid, come back and tap Restore purchase. You can then turn ' +
       'them off again.',
   ),
-  'nothing-found': setback(
+  'nothing-found': plain(
     'search',
     'No purchase found',
     'If you have paid, check that this device is signed in to the account that you paid with.',
   ),
-  refunded: setback(
+  refunded: plain(
     'lock-closed',
     'The purchase was refunded',
     'Its topics are locked again. All progress is kept.',
   ),
-  pending: news(
+  pending: plain(
     'time',
     'Waiting for approval',
     Platform.select({
@@ -34,21 +34,22 @@ const NOTICES = {
       default: 'The topics unlock as soon as it goes through.',
     }),
   ),
-  unlocked: news('lock-open', 'Every topic is open on this device'),
-  restored: news('lock-open', 'Purchase restored', 'Every topic is open on this device.'),
-  'unlocked-but-unlisted': news(
+  unlocked: cheerful('lock-open', 'Every topic is open on this device'),
+  restored: cheerful('lock-open', 'Purchase restored', 'Every topic is open on this device.'),
+  'unlocked-but-unlisted': cheerful(
     'lock-open',
     'Every topic stays open on this device',
-    'The store had nothing to add for this account.',
+    'This store account had nothing to restore.',
   ),
 };
 
 /** `notices` are keys of NOTICES. */
 export function PurchaseNotices({ notices }) {
-  const spoken = notices.flatMap((name) => [NOTICES[name].message, NOTICES[name].detail ?? []]);
+  const shown = notices.map((name) => NOTICES[name]);
+  const spoken = shown.map(({ message, detail = '' }) => `${message}. ${detail}`).join(' ');
   return (
-    <Announced message={spoken.flat().join('. ')} style={useStyles().stack}>
-      {notices.length > 0 && notices.map((name) => <Notice key={name} {...NOTICES[name]} />)}
+    <Announced message={spoken} style={useStyles().stack}>
+      {shown.length > 0 && shown.map((notice) => <Notice key={notice.message} {...notice} />)}
     </Announced>
   );
 }

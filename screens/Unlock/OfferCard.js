@@ -1,14 +1,14 @@
+import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
 
 /** What the purchase adds. Every figure is counted from the bank. */
 export function OfferCard({ topicsForSale, topicCount }) {
   const questions = topicsForSale.flatMap((topic) => topic.questions);
   const isAllExplained = questions.every((question) => question.explanation);
   return (
-    <Card tone="accent" style={useStyles().card}>
+    <Card tone="accent" style={styles.card}>
       <Heading variant="prompt" tone="text" centred>
         {`${questions.length} more questions${isAllExplained ? ',\nevery one explained' : ''}`}
       </Heading>
@@ -19,10 +19,4 @@ export function OfferCard({ topicsForSale, topicCount }) {
   );
 }
 
-const useStyles = themedStyles(({ fit }) => ({
-  card: {
-    justifyContent: 'center',
-    paddingVertical: SPACE.edge,
-    flexGrow: fit.hasTwoPanes ? 1 : 0,
-  },
-}));
+const styles = StyleSheet.create({ card: { paddingVertical: SPACE.edge } });

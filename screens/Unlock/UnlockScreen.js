@@ -1,35 +1,17 @@
 import { useEffect, useRef } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { LinkRow, ListCard } from '../../components/Card';
+import { ListCard } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
 import { Page } from '../../components/Page';
 import { PurchaseNotices } from '../../components/PurchaseNotices';
 import { RestoreButton } from '../../components/RestoreButton';
-import { TopicMark } from '../../components/TopicMark';
 import { lockedTopics } from '../../rules/locks';
 import { useBankStore } from '../../stores/bankStore';
 import { buy, loadPrice, restore, useCheckout, watchPrice } from '../../stores/checkoutStore';
 import { useUnlockStore } from '../../stores/unlockStore';
+import { ExampleRow } from './ExampleRow';
 import { OfferCard } from './OfferCard';
-
-function ExampleRow({ topic, ...props }) {
-  return (
-    <LinkRow
-      testID={`example-${topic.id}`}
-      aria-label={`${topic.title}, ${topic.summary}, Example`}
-      picture={<TopicMark topicId={topic.id} />}
-      title={topic.title}
-      detail={topic.summary}
-      end={
-        <AppText variant="tag" tone="accent" maxFontSizeMultiplier={1} style={{ flexShrink: 0 }}>
-          Example
-        </AppText>
-      }
-      {...props}
-    />
-  );
-}
 
 function BuyButton({ price, isPricing, busy }) {
   const label =
