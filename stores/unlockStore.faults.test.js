@@ -56,6 +56,7 @@ describe('the phone', () => {
 
   test('an entitlement that could not be read is read again, offline too', async () => {
     await buy();
+    await expectDelivered();
     billing.faults.initConnection = 'fail';
     disk.fail('read');
     await app.launch();

@@ -2,7 +2,6 @@ import { z } from 'zod/v3';
 import { openVault } from './vault';
 
 const KEY = 'entitlement';
-const VERSION = 1;
 
 const timestamp = z.string().datetime().nullable().catch(null);
 const schema = z.object({
@@ -18,17 +17,9 @@ const schema = z.object({
  * failure. `onDamage` hears that a corrupt one was moved aside.
  */
 export function openEntitlement(onDamage) {
-  const vault = openVault({ version: VERSION });
-  // A vault that has failed a read distrusts "empty" from then on, as iOS forgets large values.
-  // This value is small and is often rightly empty, so each read starts afresh.
-  const read = () => openVault({ version: VERSION, onDamage }).read(KEY, schema);
-
+  const vault = openVault({ version: 1, onDamage });
   return {
-    read: () => vault.enqueue(read),
-    save: (entitlement) =>
-      vault.enqueue(async () => {
-        await read(); // What cannot be read may be a purchase, so it is never written over.
-        await vault.write(KEY, entitlement);
-      }),
+    read: () => vault.enqueue(() => vault.read(KEY, schema)),
+    save: (entitlement) => vault.enqueue(() => vault.write(KEY, entitlement)),
   };
 }
