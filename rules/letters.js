@@ -16,20 +16,26 @@ export function decidingPositions(words) {
   });
 }
 
+/** A double letter is remembered as a pair, so it counts as one run. */
+const runsOf = (word) => word.match(/(.)\1*/g);
+
+function mendedRuns(wrong, right) {
+  if (wrong.length === right.length) {
+    return range(0, right.length).filter((index) => wrong[index] !== right[index]);
+  }
+  const start = sharedStart(wrong, right);
+  const reversedRest = (runs) => runs.slice(start).reverse();
+  const end = right.length - sharedStart(reversedRest(wrong), reversedRest(right));
+  // A letter too many leaves nothing to light but the sides of the gap.
+  return start === end ? [start - 1, start] : range(start, end);
+}
+
 /** The positions in the right spelling that the wrong one got wrong. */
 export function mendedPositions(wrong, right) {
-  const start = sharedStart(wrong, right);
-  const reversedRest = (word) => [...word.slice(start)].reverse();
-  let end = right.length - sharedStart(reversedRest(wrong), reversedRest(right));
-  if (start === end) {
-    // A letter too many leaves nothing to light but the letter that it doubled, or the gap's sides.
-    const wasDoubled = wrong[start] === right[start - 1];
-    return range(Math.max(start - 1, 0), Math.min(wasDoubled ? start : start + 1, right.length));
-  }
-  // A double letter is remembered as a pair.
-  const from = right[start - 1] === right[start] ? start - 1 : start;
-  if (right[end] === right[end - 1]) end += 1;
-  return range(from, end);
+  const runs = runsOf(right);
+  const mended = mendedRuns(runsOf(wrong), runs);
+  const runAt = runs.flatMap((run, index) => [...run].map(() => index));
+  return range(0, right.length).filter((position) => mended.includes(runAt[position]));
 }
 
 /** The positions of the letters that `word` has and `other` cannot supply. */
