@@ -17,7 +17,7 @@ export function formatDuration(ms) {
 /** For a typical time, where tenths would only be noise. */
 export function formatRoughDuration(ms) {
   const seconds = Math.max(Math.round(ms / 1000), 1);
-  return seconds < 60 ? `${seconds} s` : formatDuration(ms);
+  return seconds < 60 ? `${seconds} s` : formatDuration(seconds * 1000);
 }
 
 export function formatCount(count, noun) {
