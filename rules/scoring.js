@@ -12,11 +12,6 @@ export function summarise(answers) {
   return summary;
 }
 
-/** Where the wrong and skipped answers are, in the order that the test had. */
-export function mistakePositions(answers) {
-  return answers.flatMap((answer, position) => (answer.isCorrect ? [] : [position]));
-}
-
 /** A session has a `score` of its own only if its answers have been lost. */
 export function mockResultOf({ id, finishedAt, answers, score }) {
   return { id, takenAt: finishedAt, score: score ?? summarise(answers).correct };

@@ -8,6 +8,7 @@ import {
   drawMock,
   drawPractice,
   filterPool,
+  mostUsefulFilter,
   shuffle,
 } from './selection';
 
@@ -44,6 +45,16 @@ test('a practice takes the number asked for, from the chosen slice, with no repe
       },
     ),
   );
+});
+
+test.each([
+  [0, 0, 40, 'all'],
+  [3, 1, 36, 'unattempted'],
+  [0, 39, 1, 'unattempted'],
+  [39, 1, 0, 'incorrect'],
+  [40, 0, 0, 'all'],
+])('%i green, %i red and %i grey opens on %s', (correct, incorrect, unattempted, filter) => {
+  expect(mostUsefulFilter({ correct, incorrect, unattempted })).toBe(filter);
 });
 
 test('every order of four is equally likely', () => {
