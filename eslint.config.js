@@ -28,6 +28,10 @@ const heavyRoots = [
   { name: 'date-fns', message: 'Import date-fns/<function>.' },
   { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
 ];
+const fontWeight = {
+  selector: ":matches(Property[key.name='fontWeight'], JSXAttribute[name.name='fontWeight'])",
+  message: 'Use BOLD from theme/metrics. Android fakes a weight set on top of a font file.',
+};
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'dist-*', '.expo', 'android', 'ios', 'test-results']),
@@ -45,6 +49,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-properties': ['error', ...missingFromHermes],
       'no-restricted-imports': ['error', { paths: heavyRoots }],
+      'no-restricted-syntax': ['error', fontWeight],
     },
   },
   {
@@ -63,6 +68,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        fontWeight,
         { selector: 'Literal[value=/^(#[0-9a-f]{3}|rgb)/i]', message: 'Colours live in theme/.' },
       ],
     },
