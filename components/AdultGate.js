@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 
 const PURPOSES = {
-  unlock: 'This opens the page where a grown-up can see the locked topics and buy them.',
+  unlock: 'This opens the page for buying topics.',
   reset: 'This lets a grown-up delete all progress.',
   link: 'This opens a web page, outside the app.',
 };

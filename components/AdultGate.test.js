@@ -45,7 +45,7 @@ test.each(['topic-odd-word-out', 'unlock-banner'])(
   '%s reaches Unlock only by the gate, which says what it opens',
   async (way) => {
     await press(way);
-    expect(screen.getByText(/see the locked topics and buy them/)).toBeVisible();
+    expect(screen.getByText(/opens the page for buying topics/)).toBeVisible();
     const first = gateAnswer();
     await typeAtGate(first + 1);
     expect(isAtUnlock()).toBe(false);
