@@ -1,74 +1,96 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card, LinkRow, useRowStyle } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
+import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
 import { playableTopics } from '../../rules/locks';
 import { canDrawMock, MOCK_LENGTH } from '../../rules/selection';
 import { formatList, formatMockScore } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { readMockAnswers, readMocks, useHistoryStore } from '../../stores/historyStore';
+import { readMockAnswers } from '../../stores/historyStore';
 import { startMock } from '../../stores/quizStore';
 import { useUnlockStore } from '../../stores/unlockStore';
-import { SPACE } from '../../theme/metrics';
+import { CENTRE, SPACE } from '../../theme/metrics';
 import { dateOf } from './mockWording';
 import { ScoreChart } from './ScoreChart';
+import { useMocks } from './useMocks';
 
-/** Oldest first; null until they have been read. */
-function useMocks() {
-  const lastMockId = useHistoryStore((state) => state.lastMock?.id);
-  const [mocks, setMocks] = useState(null);
-  useEffect(() => {
-    readMocks().then((read) => setMocks(read.mocks));
-  }, [lastMockId]);
-  return mocks;
+// Rows are added as the end comes near and never taken away, so no fling can outrun them.
+const GROWING_LIST = {
+  disableVirtualization: true,
+  initialNumToRender: 5,
+  maxToRenderPerBatch: 15,
+};
+
+function MessageCard({ icon, title, advice, children }) {
+  return (
+    <Card style={styles.message}>
+      <Icon name={icon} size="huge" tone="accent" />
+      <AppText variant="label" centred>
+        {title}
+      </AppText>
+      <AppText variant="caption" tone="secondary" centred>
+        {advice}
+      </AppText>
+      {children}
+    </Card>
+  );
 }
 
-function Overview({ mocks, sources }) {
+function Scores({ mocks, isUnreadable, read }) {
   return (
-    <View style={styles.overview}>
-      <AppText tone="secondary">{`${MOCK_LENGTH} mixed questions from ${sources}.`}</AppText>
-      <Card style={styles.chartCard}>
-        {mocks?.length > 0 && <ScoreChart mocks={mocks} />}
-        {mocks?.length === 0 && (
-          <AppText variant="label" tone="secondary" centred>
-            No mock tests yet
-          </AppText>
-        )}
-      </Card>
-      {mocks?.length > 0 && <Heading>Past mocks</Heading>}
-    </View>
+    <>
+      {isUnreadable && (
+        <MessageCard
+          icon="alert-circle"
+          title={`${mocks.length > 0 ? 'Some' : 'Your'} mock scores could not be read`}
+          advice="You can still take a new mock."
+        >
+          <View style={styles.retry}>
+            <Button label="Try again" kind="outline" onPress={read} />
+          </View>
+        </MessageCard>
+      )}
+      {!isUnreadable && mocks?.length === 0 && (
+        <MessageCard
+          icon="bar-chart"
+          title="No mock tests yet"
+          advice="Each one you finish adds a bar here."
+        />
+      )}
+      {/* A new mock starts the chart afresh, at the newest bar and with none chosen. */}
+      {mocks?.length > 0 && <ScoreChart key={mocks.length} mocks={mocks} />}
+    </>
   );
 }
 
 export function MockScreen({ navigation }) {
   const { topics } = useBankStore();
-  const playable = playableTopics(
-    topics,
-    useUnlockStore((state) => state.fullUnlocked),
-  );
-  const mocks = useMocks();
-  const rowStyle = useRowStyle();
+  const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
+  const playable = playableTopics(topics, fullUnlocked);
+  const sources = fullUnlocked
+    ? `all ${topics.length} topics`
+    : formatList(playable.map(({ title }) => title));
+  const history = useMocks();
+  const { mocks } = history;
   const newestFirst = useMemo(() => [...(mocks ?? [])].reverse(), [mocks]);
-  const sources =
-    playable.length === topics.length
-      ? `all ${topics.length} topics`
-      : formatList(playable.map(({ title }) => title));
+  const rowStyle = useRowStyle();
 
-  async function openResults(mock, number) {
+  async function openResults(mock, title) {
     const answers = await readMockAnswers(mock);
-    if (answers && navigation.isFocused())
-      navigation.navigate('Results', { title: `Mock ${number}`, answers });
+    if (answers && navigation.isFocused()) navigation.navigate('Results', { title, answers });
   }
 
   function renderRow({ item, index }) {
     const number = mocks.length - index;
     return (
       <LinkRow
-        style={rowStyle(index, mocks.length)}
         testID={`mock-row-${number}`}
+        style={rowStyle(index, mocks.length)}
         title={`Mock ${number}`}
         detail={dateOf(item)}
         end={
@@ -76,7 +98,7 @@ export function MockScreen({ navigation }) {
             {formatMockScore(item.score)}
           </AppText>
         }
-        onPress={() => openResults(item, number)}
+        onPress={() => openResults(item, `Mock ${number}`)}
       />
     );
   }
@@ -90,6 +112,13 @@ export function MockScreen({ navigation }) {
           onBack={navigation.goBack}
         />
       }
+      lead={
+        <>
+          <AppText tone="secondary">{`${MOCK_LENGTH} mixed questions from ${sources}.`}</AppText>
+          <Scores {...history} />
+        </>
+      }
+      list={{ ...GROWING_LIST, testID: 'mock-list', data: newestFirst, renderItem: renderRow }}
       footer={
         <StartButton
           label="Start Mock"
@@ -100,19 +129,14 @@ export function MockScreen({ navigation }) {
           onPress={async () => (await startMock()) && navigation.navigate('Quiz')}
         />
       }
-      list={{ data: newestFirst, renderItem: renderRow, initialNumToRender: 6, windowSize: 3 }}
     >
-      <Overview mocks={mocks} sources={sources} />
+      {newestFirst.length > 0 && <Heading style={styles.heading}>Past mocks</Heading>}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: SPACE.gap },
-  chartCard: {
-    minHeight: 224,
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.tight,
-    gap: SPACE.tight,
-  },
+  message: { ...CENTRE, paddingVertical: 2 * SPACE.edge },
+  retry: { alignSelf: 'stretch' },
+  heading: { marginTop: 4, marginBottom: SPACE.tight },
 });
