@@ -1,14 +1,13 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { ProblemPage } from './components/ProblemPage';
 import { Toast } from './components/Toast';
 import { AppGate } from './navigation/AppGate';
 import { Navigator } from './navigation/Navigator';
-import { retryFailedSave } from './stores/historyStore';
-import { launch } from './stores/launch';
+import { reloadTab, useLaunch, watchStorage } from './stores/launch';
 import { interrupt, useQuizStore } from './stores/quizStore';
 import { hideToast, useToastStore } from './stores/toastStore';
 import { watchPurchases } from './stores/unlockStore';
@@ -26,12 +25,8 @@ function AppToast() {
 }
 
 function LaunchedApp() {
-  useEffect(() => SplashScreen.hide(), []);
   useEffect(() => watchPurchases(), []);
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', retryFailedSave);
-    return () => listener.remove();
-  }, []);
+  useEffect(() => watchStorage(), []);
   return (
     <ErrorBoundary onGoHome={interrupt}>
       <Navigator />
@@ -41,16 +36,48 @@ function LaunchedApp() {
   );
 }
 
+function FirstPage({ status, onRetry }) {
+  useEffect(() => SplashScreen.hide(), []);
+  if (status === 'ready') return <LaunchedApp />;
+  if (status === 'elsewhere') {
+    return (
+      <ProblemPage
+        title="Open in another tab"
+        subtitle="Vocabulary Quiz Study"
+        icon="browsers-outline"
+        message="One tab plays at a time."
+        advice="That keeps your scores safe. Carry on in the other tab, or move to this one."
+        action={{ label: 'Use this tab', onPress: reloadTab }}
+      />
+    );
+  }
+  const isTrying = status === 'loading';
+  return (
+    <ProblemPage
+      advice="The app could not open your saved work. Nothing has been deleted."
+      action={{
+        label: isTrying ? 'Trying again…' : 'Try again',
+        disabled: isTrying,
+        onPress: onRetry,
+      }}
+    />
+  );
+}
+
 export default function App() {
-  const [isLaunched, setLaunched] = useState(false);
+  const [hasFonts, setHasFonts] = useState(false);
   useEffect(() => {
-    Promise.all([loadFonts(), launch()]).then(() => setLaunched(true));
+    loadFonts().then(() => setHasFonts(true));
   }, []);
+  const [retries, setRetries] = useState(0);
+  const status = useLaunch(retries);
   return (
     <ThemeProvider>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
-        {isLaunched && <LaunchedApp />}
+        {hasFonts && (status !== 'loading' || retries > 0) && (
+          <FirstPage status={status} onRetry={() => setRetries(retries + 1)} />
+        )}
       </SafeAreaProvider>
     </ThemeProvider>
   );

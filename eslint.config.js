@@ -3,7 +3,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 const MAY_IMPORT = {
-  navigation: ['screens', 'components', 'stores', 'theme'],
+  navigation: ['screens', 'components', 'stores', 'theme', 'rules'],
   screens: ['components', 'stores', 'theme', 'rules'],
   components: ['theme', 'rules'],
   stores: ['services', 'rules'],

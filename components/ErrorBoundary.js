@@ -1,10 +1,5 @@
 import { Component } from 'react';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Card } from './Card';
-import { HeaderBar } from './HeaderBar';
-import { Icon } from './Icon';
-import { Page } from './Page';
+import { ProblemPage } from './ProblemPage';
 
 /** Replaces a screen that failed to draw. Going Home mounts the children afresh. */
 export class ErrorBoundary extends Component {
@@ -22,16 +17,10 @@ export class ErrorBoundary extends Component {
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return (
-      <Page
-        header={<HeaderBar title="Oops" subtitle="Something went wrong" />}
-        footer={<Button label="Go Home" onPress={this.goHome} />}
-      >
-        <Card>
-          <Icon name="construct-outline" size="huge" tone="accent" />
-          <AppText variant="prompt">That was our mistake, not yours.</AppText>
-          <AppText>If you were in a test, you can pick it up again from Home.</AppText>
-        </Card>
-      </Page>
+      <ProblemPage
+        advice="If you were in a test, you can pick it up again from Home."
+        action={{ label: 'Go Home', onPress: this.goHome }}
+      />
     );
   }
 }

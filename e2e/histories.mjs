@@ -14,6 +14,8 @@ export const PAID = JSON.stringify({
   grantedBy: 'app-store',
 });
 
+// These are written as format 1, which never changes. The app's own code turns it into today's.
+
 /** A session of the given questions, before or after `answers` are added to it. */
 export function sessionOf(questions, answers = [], day = 0) {
   const isMock = questions.some(({ topicId }) => topicId !== questions[0].topicId);
@@ -52,20 +54,17 @@ export function finishedSession({ topicId, length, accuracy, day }, random) {
   return { ...session, finishedAt: session.startedAt + 600_000 };
 }
 
-/** Leaves the sessions in the journal, and lets the app file them with its own code. */
+/** Leaves the sessions where format 1 kept those it had yet to file, and relaunches. */
 export async function fileSessions(page, sessions) {
   for (let first = 0; first < sessions.length; first += BATCH) {
+    const entries = sessions
+      .slice(first, first + BATCH)
+      .map((each, index) => [`finished:${index + 1}:${each.id}`, JSON.stringify(each)]);
     await page.evaluate(
-      (batch) => {
-        batch.forEach((each, index) =>
-          localStorage.setItem(`finished:${index + 1}:${each.id}`, JSON.stringify(each)),
-        );
-      },
-      sessions.slice(first, first + BATCH),
+      (values) => Object.assign(localStorage, values),
+      Object.fromEntries(entries),
     );
     await page.reload();
-    await page.waitForFunction(
-      () => !Object.keys(localStorage).some((key) => key.startsWith('finished:')),
-    );
+    await page.getByTestId('mock-card').waitFor();
   }
 }

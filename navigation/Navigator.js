@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { noteViewChange } from '../components/tapGuard';
 import { useBrowserBack } from '../components/useBrowserBack';
@@ -7,6 +11,7 @@ import { closeGate } from '../stores/gateStore';
 import { useTheme } from '../theme/theme';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { focusTitle } from './focusTitle';
+import { ResumePrompt } from './ResumePrompt';
 
 const Stack = createNativeStackNavigator();
 
@@ -40,9 +45,11 @@ function onFocus() {
 export function Navigator() {
   const { isDark, background } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
+  const navigation = useNavigationContainerRef();
 
   return (
     <NavigationContainer
+      ref={navigation}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
       onStateChange={closeGate}
@@ -63,6 +70,7 @@ export function Navigator() {
           />
         ))}
       </Stack.Navigator>
+      <ResumePrompt navigation={navigation} />
     </NavigationContainer>
   );
 }

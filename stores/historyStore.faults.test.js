@@ -153,7 +153,6 @@ describe('a failed read', () => {
   });
 
   test('of a saved mock has it offered in place of the next test', async () => {
-    await practise('synonyms', 'r');
     await startMock();
     await play('r'.repeat(30));
     const { session } = quiz();

@@ -17,12 +17,14 @@ import { useUnlockStore } from './unlockStore';
 /**
  * `phase` is 'running', 'interrupted' (waiting for "Resume or discard") or 'idle'. The last session
  * stays while idle, so that its page does not go blank as it slides away. `hasUnreadSession` is
- * set while the disk may hold a session that has not been offered.
+ * set while the disk may hold a session that has not been offered, and `refusedStarts` counts the
+ * Starts that an interrupted one has stopped.
  */
 export const useQuizStore = create(() => ({
   phase: 'idle',
   session: null,
   hasUnreadSession: false,
+  refusedStarts: 0,
 }));
 
 const { getState, setState, getInitialState } = useQuizStore;
@@ -48,7 +50,9 @@ function run(session) {
 
 async function start(details, questions) {
   if (getState().hasUnreadSession) await retryFailedReads();
-  if (getState().phase !== 'idle' || questions.length === 0) return false;
+  const { phase, refusedStarts } = getState();
+  if (phase === 'interrupted') setState({ refusedStarts: refusedStarts + 1 });
+  if (phase !== 'idle' || questions.length === 0) return false;
   const questionIds = questions.map(({ id }) => id);
   run({ id: randomId(), ...details, questionIds, startedAt: Date.now(), answers: [] });
   return true;
@@ -117,22 +121,20 @@ function offer(saved) {
   if (session) setState({ phase: 'interrupted', session });
 }
 
-export function loadSession() {
-  setState({ ...getInitialState(), hasUnreadSession: true });
-  return readSession();
-}
+export const forgetSession = () => setState({ ...getInitialState(), hasUnreadSession: true });
 
-async function readSession() {
+export async function offerSavedSession() {
+  if (!getState().hasUnreadSession) return;
   const saved = await readActive().catch(() => undefined);
   if (saved === undefined || !getState().hasUnreadSession) return;
   setState({ hasUnreadSession: false });
   if (saved) offer(saved);
 }
 
-/** Tries again whatever could not be read. History goes first: it may have to be migrated. */
+/** History goes first: it knows whether the saved session was in fact finished. */
 export async function retryFailedReads() {
   await retryFailedRead();
-  if (getState().hasUnreadSession) await readSession();
+  await offerSavedSession();
 }
 
 /** For when the screens have to start again under a running test. */

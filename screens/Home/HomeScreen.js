@@ -16,7 +16,6 @@ import { useUnlockStore } from '../../stores/unlockStore';
 import { useProgress } from '../../stores/useProgress';
 import { ROW, TOUCH_TARGET, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { ResumePrompt } from './ResumePrompt';
 import { TopicCard } from './TopicCard';
 
 function Shortcut({ icon, title, detail, ...props }) {
@@ -29,10 +28,13 @@ function Shortcut({ icon, title, detail, ...props }) {
   );
 }
 
+function mockLine({ lastMock, isUnreadable, hasLostTests }) {
+  if (lastMock) return `Last score ${formatMockScore(lastMock.score)}`;
+  return isUnreadable || hasLostTests ? 'Scores could not be read' : 'No mock tests yet';
+}
+
 function MockShortcut({ onPress }) {
-  const lastScore = useHistoryStore((state) => state.lastMock?.score);
-  const detail =
-    lastScore === undefined ? 'No mock tests yet' : `Last score ${formatMockScore(lastScore)}`;
+  const detail = useHistoryStore(mockLine);
   return (
     <Shortcut
       testID="mock-card"
@@ -107,7 +109,6 @@ export function HomeScreen({ navigation }) {
           />
         ))}
       </View>
-      <ResumePrompt navigation={navigation} />
     </Page>
   );
 }

@@ -1,9 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import bundled from '../../assets/questionBank.json';
+import { MISSING_QUESTION } from '../../rules/wording';
 import { readBank } from '../../services/bank';
 import { useBankStore } from '../../stores/bankStore';
-import { relaunch, takeMock } from '../../testing/child';
-import { button, newPhone, openApp, press, wait } from '../../testing/phone';
+import { mockMoves, relaunch, takeMock } from '../../testing/child';
+import { disk } from '../../testing/fakeDisk';
+import { formatOneHistory } from '../../testing/formatOne';
+import { button, newPhone, openApp, play, press } from '../../testing/phone';
+import formatOne from '../../testing/storedFormats/1.json';
+
+const barNumbers = () =>
+  screen.getAllByTestId(/^mock-bar-/).map(({ props }) => Number(props.testID.split('-')[2]));
 
 function keepQuestions(keep) {
   useBankStore.setState(readBank({ ...bundled, questions: bundled.questions.filter(keep) }));
@@ -44,9 +51,47 @@ test('a score of 0 is on Home, and its bar shows its date and score', async () =
   await openApp();
   expect(screen.getByText('Last score 0/50')).toBeVisible();
   await press('mock-card');
-  fireEvent(screen.getByTestId('mock-plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
   await press('mock-bar-1');
   expect(screen.getByTestId('mock-caption')).toHaveTextContent('Mock 1: 0/50 on 9 Mar 2027, 16:05');
+});
+
+test('a new mock adds its bar and row, and the old bar is no longer chosen', async () => {
+  await takeMock(10);
+  await openHub();
+  await press('mock-bar-1');
+  expect(screen.getByTestId('mock-bar-1')).toBeSelected();
+  await press('Start Mock');
+  await play(mockMoves(41));
+  await press('Done');
+  expect(screen.getByTestId('mock-row-2')).toHaveTextContent(/41\/50/);
+  expect(barNumbers()).toEqual([1, 2]);
+  expect(screen.getByTestId('mock-bar-1')).not.toBeSelected();
+  expect(screen.getByTestId('mock-caption')).toHaveTextContent(/^Tap a bar/);
+});
+
+test('400 mocks mount a few bars and rows, and the bars follow a jump at once', async () => {
+  disk.values = formatOneHistory(400).values;
+  await relaunch();
+  await openHub();
+  expect(screen.getByText('Mocks 389 to 400 of 400')).toBeVisible();
+  expect(button('Later mocks')).toBeDisabled();
+  expect(screen.getAllByTestId(/^mock-(bar|row)-/).length).toBeLessThan(20);
+
+  const nativeEvent = { contentOffset: { x: 2500 }, contentSize: { width: 10_000 } };
+  fireEvent.scroll(screen.getByTestId('mock-chart'), { nativeEvent });
+  expect(screen.getByText('Mocks 101 to 112 of 400')).toBeVisible();
+  expect(barNumbers()).toEqual(Array.from({ length: 14 }, (_, index) => 100 + index));
+});
+
+test('scores that cannot be read are not called none, and Try again reads them', async () => {
+  await takeMock(27);
+  disk.fail('read', 'mocks');
+  await openHub();
+  expect(screen.getByText('Your mock scores could not be read')).toBeVisible();
+  expect(screen.queryByText('No mock tests yet')).toBeNull();
+  disk.heal();
+  await press('Try again');
+  expect(screen.getByTestId('mock-row-1')).toHaveTextContent(/27\/50/);
 });
 
 test('a past mock keeps its score when a question has left the bank', async () => {
@@ -55,9 +100,28 @@ test('a past mock keeps its score when a question has left the bank', async () =
   await openHub();
   await press('mock-row-1');
   expect(screen.getByTestId('score')).toHaveTextContent('76%');
-  await wait(400);
   await press('result-1');
-  expect(screen.getByText('This question is no longer in the app')).toBeVisible();
+  expect(screen.getByText(MISSING_QUESTION)).toBeVisible();
   await press('Next');
   expect(screen.getByTestId('explanation')).toBeVisible();
 });
+
+test.each([1, 2])(
+  'every question of mock %i from release 1.0.0 opens in Review',
+  async (number) => {
+    disk.values = new Map(Object.entries(formatOne));
+    await openApp();
+    await press('Discard');
+    await press('mock-card');
+    await press(`mock-row-${number}`);
+    await press('Review all');
+    const [, , answers] = JSON.parse(formatOne[number === 1 ? 'answers' : 'answers:2']).records[0];
+    expect(answers).toHaveLength(50);
+    for (const [position, [questionId, chosenIndex]] of answers.entries()) {
+      expect(screen.getByTestId(`question-${questionId}`)).toBeVisible();
+      expect(screen.getByTestId(`option-${chosenIndex}`)).toHaveTextContent(/Your answer/i);
+      expect(screen.getByTestId('explanation')).toBeVisible();
+      await press(position < 49 ? 'Next' : 'Finish');
+    }
+  },
+);

@@ -1,6 +1,6 @@
 import { ACTIVE, activeSchema, packTest } from './format';
 import { openLog } from './log';
-import { hasJournal, migrate } from './migration';
+import { hasJournal, migrate, oldActive } from './migration';
 import { openReset } from './reset';
 import { openSummaries } from './summaries';
 import { mockPages, PROGRESS, sessionPages, unpackMock } from './summaryKinds';
@@ -54,7 +54,9 @@ export function openHistory(onDamage) {
 
     async readActive() {
       await reset.settle();
-      const stored = await vault.read(ACTIVE, activeSchema);
+      const stored = await vault
+        .read(ACTIVE, activeSchema)
+        .catch((error) => nullIfOtherFormat(error) ?? vault.read(ACTIVE, oldActive, 1));
       // A kill can come between adding a test to the log and erasing it here.
       return stored && !summaries.known(PROGRESS).seen.ids.includes(stored.test.id)
         ? stored.test

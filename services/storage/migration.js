@@ -1,6 +1,16 @@
 import { z } from 'zod/v3';
 import { MOCK_LENGTH } from '../../rules/selection';
-import { ACTIVE, count, id, keyOf, LOG, moment, packTest, pageSchema, pagesIn } from './format';
+import {
+  activeSchema,
+  count,
+  id,
+  keyOf,
+  LOG,
+  moment,
+  packTest,
+  pageSchema,
+  pagesIn,
+} from './format';
 import { foldLog } from './summaries';
 import { PROGRESS } from './summaryKinds';
 import { nullIfOtherFormat } from './vault';
@@ -13,6 +23,9 @@ const oldSession = z.tuple([id, id, id.nullable(), id, moment, moment]);
 const status = z.enum(['correct', 'incorrect']);
 const oldQuestion = z.object({ status, lastAnsweredAt: moment, attempts: count });
 const oldProgress = z.object({ questions: z.record(oldQuestion.nullable().catch(null)) });
+
+/** A test under way is converted as it is read. Resuming it writes it as format 2. */
+export const oldActive = oldTest.transform((test) => ({ test: packTest(test) })).pipe(activeSchema);
 
 const journalIn = (keys) => keys.filter((key) => key.startsWith('finished:'));
 export const hasJournal = (keys) => journalIn(keys).length > 0;
@@ -69,9 +82,6 @@ export async function migrate(vault, log, keys) {
     }
     return pages;
   }
-
-  const active = await readOld(ACTIVE, oldTest);
-  if (active) await vault.write(ACTIVE, { test: packTest(active) });
 
   const sessions = await readOldPages('sessions', oldSession);
   const mocks = await readOldPages('mocks', oldMock);

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { Dialog } from '../components/Dialog';
+import { formatPlace } from '../rules/wording';
+import { useGateStore } from '../stores/gateStore';
+import { abandon, resume, titleOf, useQuizStore } from '../stores/quizStore';
+
+// Back must not throw a child's answers away, so the choice has to be made with a button.
+const stayOpen = () => {};
+
+/** The screen that Quit and Done return to. */
+function originOf({ kind, topicId }) {
+  if (kind === 'mock') return { name: 'Mock' };
+  return topicId ? { name: 'Topic', params: { topicId } } : { name: 'Words' };
+}
+
+/** Offers an interrupted test, over whichever screen is open. */
+export function ResumePrompt({ navigation }) {
+  const session = useQuizStore((state) => (state.phase === 'interrupted' ? state.session : null));
+  const refusedStarts = useQuizStore((state) => state.refusedStarts);
+  // iOS shows one dialog at a time.
+  const isGateOpen = useGateStore((state) => state.request !== null);
+  // It may also never present one that is in the first screen's first render.
+  const [isReady, setReady] = useState(false);
+  useEffect(() => navigation.addListener('ready', () => setReady(true)), [navigation]);
+  if (!session || isGateOpen || !isReady) return null;
+
+  function carryOn() {
+    const [home] = navigation.getRootState().routes;
+    resume();
+    navigation.reset({ routes: [home, originOf(session), { name: 'Quiz' }] });
+  }
+
+  const place = formatPlace(session.answers.length, session.questionIds.length).toLowerCase();
+  return (
+    <Dialog
+      // Start can be pressed only if iOS failed to present this, so each press presents it anew.
+      key={refusedStarts}
+      title="Resume or discard"
+      message={`You stopped at ${place} in ${titleOf(session)}. Would you like to carry on?`}
+      cancel={{ label: 'Discard', onPress: abandon }}
+      confirm={{ label: 'Resume', onPress: carryOn }}
+      onEscape={stayOpen}
+    />
+  );
+}
