@@ -1,23 +1,27 @@
 import { readFileSync } from 'node:fs';
 
-export const bank = JSON.parse(
-  readFileSync(new URL('../assets/questionBank.json', import.meta.url)),
-);
+const readAsset = (name) => JSON.parse(readFileSync(new URL(`../assets/${name}`, import.meta.url)));
+
+export const bank = readAsset('questionBank.json');
+export const glossary = readAsset('glossary.json');
 const questionsById = new Map(bank.questions.map((question) => [question.id, question]));
 
-const PAST_THE_GUARD_MS = 430;
+export const PAST_THE_GUARD_MS = 430;
 
 export const wrongIndex = ({ correctIndex, options }) => (correctIndex + 1) % options.length;
 
-/** Uses the app as a child or a parent would. Screens below the top one are hidden, not gone. */
-export function drive(page) {
+/**
+ * Uses the app as a child or a parent would. Screens below the top one are hidden, not gone.
+ * `letPass(ms)` is how time goes by between taps.
+ */
+export function drive(page, letPass = (ms) => page.waitForTimeout(ms)) {
   const app = {
     page,
     id: (testId) => page.getByTestId(testId).filter({ visible: true }),
     text: (words) => page.getByText(words, { exact: true }).filter({ visible: true }),
     button: (name) => page.getByRole('button', { name, exact: true }),
     title: () => page.getByRole('heading', { level: 1 }),
-    pastGuard: () => page.waitForTimeout(PAST_THE_GUARD_MS),
+    pastGuard: () => letPass(PAST_THE_GUARD_MS),
     /** Clicks a control once it is there and the tap guard allows it. */
     async tap(control, options) {
       await control.waitFor();
@@ -36,7 +40,7 @@ export function drive(page) {
     async startPractice(topicId, count) {
       await app.tapId(`topic-${topicId}`);
       await app.tapId(`count-${count}`);
-      await app.button('Start').click();
+      await app.press('Start');
     },
 
     /** One letter an answer: r is right, w is wrong and s skips. Returns the questions met. */

@@ -1,10 +1,14 @@
 import { test as base, expect } from '@playwright/test';
 import { serveBuild } from '../bin/staticServer.mjs';
 import { drive } from './driver.mjs';
+import { inPage, serveSource } from './runInPage.mjs';
 
 export { expect };
 
-/** `app` is open on Home. Any page error, or request to another origin, fails the test. */
+/**
+ * `app` is open on Home, and passes the tap guard by skipping time rather than waiting. Any page
+ * error, or request to another origin, fails the test.
+ */
 export const test = base.extend({
   build: ['dist', { option: true }],
 
@@ -20,9 +24,10 @@ export const test = base.extend({
         return route.abort();
       },
     );
+    await serveSource(context, url);
     await page.goto(url);
     await run({
-      ...drive(page),
+      ...drive(page, inPage(page, 'time').settleAndSkip),
       url,
       locks: () => page.getByRole('button', { name: /, locked$/ }),
       /** Stores the values, then relaunches. */
@@ -35,3 +40,10 @@ export const test = base.extend({
     expect(trouble).toEqual([]);
   },
 });
+
+/** The counts under the pie on Topic detail. */
+export async function expectLegend(app, correct, incorrect, unattempted) {
+  for (const [status, count] of Object.entries({ correct, incorrect, unattempted })) {
+    await expect(app.id(`filter-${status}`)).toHaveAccessibleName(new RegExp(`, ${count}, `));
+  }
+}
