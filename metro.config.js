@@ -2,7 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, not at launch.
+// A named import runs its module when it is first used, not at launch. A default import is not put
+// off, and in a browser every import from react-native becomes one.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

@@ -1,8 +1,9 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { CENTRE, RADIUS } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { Icon } from './Icon';
+import { LongList } from './LongList';
 
 // No more than the padding is out of sight.
 const SLACK = 20;
@@ -43,7 +44,9 @@ export function Scroller({ ref, list, style, children }) {
   return (
     <View style={styles.frame}>
       {list ? (
-        <FlatList ListHeaderComponent={<>{children}</>} {...props} {...list} />
+        <LongList {...props} {...list}>
+          {children}
+        </LongList>
       ) : (
         <ScrollView {...props}>{children}</ScrollView>
       )}

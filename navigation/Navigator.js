@@ -3,17 +3,13 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { noteViewChange } from '../components/tapGuard';
-import { useBrowserBack } from '../components/useBrowserBack';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { closeGate } from '../stores/gateStore';
 import { useTheme } from '../theme/theme';
 import { useReducedMotion } from '../theme/useReducedMotion';
-import { focusTitle } from './focusTitle';
 import { ResumePrompt } from './ResumePrompt';
-
-const Stack = createNativeStackNavigator();
+import { Stack } from './Stack';
 
 // Loaded when first opened, which keeps them off the launch.
 const LATER_SCREENS = {
@@ -28,18 +24,6 @@ const LATER_SCREENS = {
   Settings: () => require('../screens/Settings/SettingsScreen').SettingsScreen,
   Privacy: () => require('../screens/Settings/PrivacyScreen').PrivacyScreen,
 };
-
-function WithBrowserBack({ navigation, children }) {
-  useBrowserBack(navigation.goBack);
-  return children;
-}
-
-const withBrowserBack = (props) => <WithBrowserBack {...props} />;
-
-function onFocus() {
-  noteViewChange();
-  focusTitle();
-}
 
 /** There is no `linking` on purpose: no URL can name a screen, so none can get round the gate. */
 export function Navigator() {
@@ -57,7 +41,7 @@ export function Navigator() {
       <Stack.Navigator
         // From iOS 26, a swipe anywhere on the screen means Back unless that is turned off.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}
-        screenListeners={{ focus: onFocus }}
+        screenListeners={{ focus: noteViewChange }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         {Object.entries(LATER_SCREENS).map(([name, load]) => (
@@ -65,7 +49,6 @@ export function Navigator() {
             key={name}
             name={name}
             getComponent={load}
-            layout={withBrowserBack}
             options={{ gestureEnabled: name !== 'Quiz' }}
           />
         ))}
