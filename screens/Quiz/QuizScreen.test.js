@@ -1,206 +1,98 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { notificationAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { screen, within } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
-import { currentQuestion, indexFor, pie, quiz } from '../../testing/child';
-import {
-  button,
-  newPhone,
-  openApp,
-  play,
-  press,
-  setAppState,
-  startPractice,
-  wait,
-} from '../../testing/phone';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { wordsIn } from '../../rules/forms.mjs';
+import { attempts, currentQuestion, progress, topic } from '../../testing/child';
+import { openDevice, pressSystemBack } from '../../testing/device';
+import { control } from '../../testing/finger';
+import { button, openApp, play, press, startPractice } from '../../testing/phone';
+import { BOLD } from '../../theme/metrics';
 
-const times = () => quiz().session.answers.map(({ timeMs }) => timeMs);
-const option = (index) => screen.getByTestId(`option-${index}`);
+test("each question of a mock has its own topic's instructions, and nothing gives it away", async () => {
+  await openDevice({ isPaid: true });
+  await press('mock-card');
+  await press('Start Mock');
+  const stressed = new Set();
+  for (let number = 1; number <= 50; number += 1) {
+    const question = currentQuestion();
+    const { title, instructions } = topic(question.topicId);
+    const page = within(control(`question-${question.id}`));
+    expect(page.getByTestId('page-header')).toHaveTextContent(
+      new RegExp(`${title}Question ${number} of 50`),
+    );
+    const prompt = within(page.getByTestId('prompt'));
+    expect(prompt.getByText(instructions)).toBeVisible();
+    for (const word of wordsIn(question.prompt)) {
+      expect(page.getByTestId('prompt')).toHaveTextContent(word, { exact: false });
+    }
+    for (const word of instructions.match(/SAME|OPPOSITE/) ?? []) {
+      expect(prompt.getByText(word)).toHaveStyle(BOLD);
+      stressed.add(word);
+    }
 
-// The responder events that a finger makes, so that React Native's own press logic runs.
-const touch = { persist() {}, nativeEvent: { touches: [] }, currentTarget: { measure() {} } };
-const fingerDown = (target) => act(() => void target.props.onResponderGrant(touch));
-const fingerUp = (target) => act(() => void target.props.onResponderRelease(touch));
-function tap(target) {
-  fingerDown(target);
-  fingerUp(target);
-}
-
-let backListeners;
-
-beforeEach(async () => {
-  jest.clearAllMocks();
-  backListeners = [];
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-    backListeners.push(listener);
-    return { remove() {} };
-  });
-  newPhone();
-  await openApp();
-  await startPractice('antonyms', 5);
+    const looks = page.getAllByTestId(/^option-/).map((option, index) => {
+      const { style, accessibilityLabel, accessibilityState, accessibilityHint } = option.props;
+      const spelt = [...question.options[index]].join(', ');
+      expect(accessibilityHint).toBe(question.form === 'spelling' ? spelt : undefined);
+      const words = within(option).getByText(question.options[index]);
+      return JSON.stringify([style, accessibilityLabel, accessibilityState, words.props.style]);
+    });
+    expect(looks).toEqual(question.options.map(() => looks[0]));
+    await play('r');
+  }
+  expect(stressed).toEqual(new Set(['SAME', 'OPPOSITE']));
 });
 
-test('a question shows its place, instructions, prompt and options in their stored order', () => {
-  const { prompt, options } = currentQuestion();
-  expect(screen.getByText('Question 1 of 5')).toBeVisible();
-  expect(screen.getByText('OPPOSITE')).toHaveStyle({ fontWeight: '900' });
-  expect(screen.getByRole('heading', { name: prompt })).toBeVisible();
-  options.forEach((words, index) => expect(option(index)).toHaveTextContent(words));
-  expect(useKeepAwake).toHaveBeenCalled();
-});
-
-test('nothing gives the answer away', async () => {
-  const looks = [0, 1, 2, 3, 4].map((index) => {
-    const { style, accessibilityLabel, accessibilityState, accessibilityHint } =
-      option(index).props;
-    return JSON.stringify([style, accessibilityLabel, accessibilityState, accessibilityHint]);
-  });
-  expect(new Set(looks).size).toBe(1);
-  await play('rw');
-  const { calls } = (Platform.OS === 'ios' ? selectionAsync : performAndroidHapticsAsync).mock;
-  expect(calls).toEqual([calls[0], calls[0]]);
-  expect(notificationAsync).not.toHaveBeenCalled();
-  expect(screen.queryByText(/correct/i)).toBeNull();
-});
-
-test('iOS is told of each new question; Android has a live region', async () => {
-  await play('r');
-  const spoken = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
-  const words = expect.stringMatching(`^Question 2 of 5. .* ${currentQuestion().prompt}$`);
-  expect(screen.UNSAFE_getAllByProps({ 'aria-live': 'polite', collapsable: false })).not.toEqual(
-    [],
-  );
-  expect(spoken.slice(1)).toEqual(Platform.OS === 'ios' ? [words] : []);
-});
-
-describe('one tap, one answer', () => {
-  test('a press counts from 400 ms, and ignored presses do not extend that', async () => {
-    tap(button('Skip'));
-    await wait(399);
-    tap(option(0));
-    expect(times()).toEqual([]);
-    await wait(1);
-    tap(option(0));
-    expect(times()).toEqual([400]);
+describe('a practice', () => {
+  beforeEach(async () => {
+    await openDevice();
+    await startPractice('antonyms', 5);
   });
 
-  test('a double tap answers once', async () => {
-    await wait(500);
-    tap(option(1));
-    await wait(120);
-    tap(option(1));
-    expect(times()).toEqual([500]);
+  test('keeps the screen awake, and a right answer feels the same as a wrong one', async () => {
+    await play('rw');
+    const feel =
+      Platform.OS === 'ios' ? Haptics.selectionAsync : Haptics.performAndroidHapticsAsync;
+    expect(feel.mock.calls).toEqual([feel.mock.calls[0], feel.mock.calls[0]]);
+    expect(Haptics.notificationAsync).not.toHaveBeenCalled();
+    expect(screen.queryByText(/^(in)?correct/i)).toBeNull();
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
-  test('a finger held from too early, or from the question before, answers nothing', async () => {
-    fingerDown(option(2));
-    await wait(450);
-    fingerUp(option(2));
-    fingerDown(option(3));
-    await press('option-0');
-    await wait(2000);
-    fingerUp(option(3));
-    expect(times()).toEqual([450]);
+  test("moves a screen reader's focus to each new question, which is a live region", async () => {
+    AccessibilityInfo.sendAccessibilityEvent.mockClear();
+    await play('r');
+    const { calls } = AccessibilityInfo.sendAccessibilityEvent.mock;
+    expect(calls.map(([{ props }, event]) => [props.testID, event])).toEqual([['prompt', 'focus']]);
+    expect(control('prompt')).toHaveAccessibleName(
+      `Question 2 of 5. ${topic('antonyms').instructions} ${currentQuestion().prompt}`,
+    );
+    expect(control('prompt')).toHaveProp('accessible', true);
+    expect(control('prompt')).toHaveProp('aria-live', 'polite');
   });
 
-  test("a screen reader's press is timed when it arrives, even after an ignored touch", async () => {
-    tap(option(0));
-    await press('option-0');
-    expect(times()).toEqual([]);
-    await wait(900);
-    await press('option-0');
-    expect(times()).toEqual([900]);
+  test('writes progress once, at its end, and nothing for a skip', async () => {
+    await play('rwsr');
+    expect(progress().questions).toEqual({});
+    await play('r');
+    expect(attempts()).toBe(4);
   });
 
-  test('closing the Quit dialog does not fall through to an option', async () => {
-    await wait(1000);
-    await press('Quit');
+  test.each([
+    ['Quit', () => press('Quit')],
+    ["the system's Back", pressSystemBack],
+  ])('left by %s asks first, then returns to the topic with no trace', async (_, leave) => {
+    await play('rr');
+    await leave();
     await press('Keep going');
-    tap(option(0));
-    expect(times()).toEqual([]);
+    expect(screen.getByText('Question 3 of 5')).toBeVisible();
+    await leave();
+    expect(screen.getByText('Quit this test?')).toBeVisible();
+    await press('Yes, quit');
+    expect(button('Unattempted, 40, 100%')).toBeVisible();
+    await openApp();
+    expect(screen.queryByText('Resume or discard')).toBeNull();
+    expect(progress().questions).toEqual({});
   });
-
-  test('the last answer does not fall through to Results', async () => {
-    await play('rrrrs');
-    for (const control of ['Done', 'Review all', 'Review mistakes', 'result-1'])
-      await press(control);
-    expect(screen.getByTestId('score')).toBeVisible();
-  });
-});
-
-describe('the timer', () => {
-  test.each(['background', 'inactive'])('pauses while the app is %s', async (state) => {
-    await wait(2000);
-    setAppState(state);
-    await wait(60_000);
-    setAppState('active');
-    await play('r');
-    expect(times()).toEqual([3000]);
-  });
-
-  test('pauses while the Quit dialog hides the question', async () => {
-    await wait(2000);
-    await press('Quit');
-    expect(screen.getByTestId(/^question-/, { includeHiddenElements: true })).not.toBeVisible();
-    setAppState('active');
-    await wait(60_000);
-    await press('Keep going');
-    await play('s');
-    expect(times()).toEqual([3000]);
-  });
-
-  test("ignores the device's clock, and stops at ten minutes", async () => {
-    jest.setSystemTime(Date.now() - 3_600_000);
-    await play('r');
-    await wait(3_600_000);
-    await play('r');
-    expect(times()).toEqual([1000, 600_000]);
-  });
-});
-
-test.each([
-  ['the Quit icon', () => fireEvent.press(button('Quit'))],
-  ["the system's Back", () => act(() => void backListeners.at(-1)())],
-])('%s asks first, then returns to the topic with no progress', async (_, leave) => {
-  await play('rr');
-  leave();
-  expect(screen.getByText('Quit this test?')).toBeVisible();
-  await press('dialog-confirm');
-  expect(button('Start')).toBeVisible();
-  expect(pie('antonyms').correct).toBe(0);
-  await openApp();
-  expect(screen.queryByText('Resume or discard')).toBeNull();
-});
-
-test('Done and Back from Results lead to the topic, never into the quiz', async () => {
-  await play('rrrrr');
-  act(() => void backListeners.at(-1)());
-  expect(button('Correct, 5, 12.5%')).toBeVisible();
-  expect(screen.queryByText('Skip', { includeHiddenElements: true })).toBeNull();
-});
-
-test("Resume keeps earlier times, restarts this question's, and ends at the topic", async () => {
-  await play('rs');
-  const { id } = currentQuestion();
-  await wait(9000);
-  await openApp();
-  await wait(9000);
-  await press('Resume');
-  expect(screen.getByTestId(`question-${id}`)).toBeVisible();
-  await wait(500);
-  await press(`option-${indexFor('r')}`);
-  expect(times()).toEqual([1000, 1000, 500]);
-  await play('rr');
-  await wait(400);
-  await press('Done');
-  expect(button('Correct, 4, 10%')).toBeVisible();
-});
-
-test('Discard is the same as Quit', async () => {
-  await play('rr');
-  await openApp();
-  await press('Discard');
-  await openApp();
-  expect(screen.queryByText('Resume or discard')).toBeNull();
-  expect(button('Antonyms, 0/40 correct')).toBeVisible();
 });

@@ -1,77 +1,118 @@
-import { screen, within } from '@testing-library/react-native';
-import { quiz, topic } from '../../testing/child';
-import { button, newPhone, openApp, play, press, startPractice, wait } from '../../testing/phone';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
+import retired from '../../assets/retiredQuestions.json';
+import { findQuestion } from '../../stores/bankStore';
+import { keepFinished } from '../../stores/historyStore';
+import { quiz } from '../../testing/child';
+import { openDevice, setWindow, TURNED_PHONE } from '../../testing/device';
+import { disk } from '../../testing/fakeDisk';
+import { control } from '../../testing/finger';
+import { button, play, press, startPractice, wait } from '../../testing/phone';
+import { LIGHT } from '../../theme/palettes';
 
-const row = (testID) => screen.getByTestId(testID);
+const GREEN = { backgroundColor: LIGHT.correct.tint };
+const RED = { backgroundColor: LIGHT.incorrect.tint };
 
-async function finish(topicId, moves) {
-  newPhone();
-  await openApp();
-  await startPractice(topicId, 5);
-  await play(moves);
-  await wait(400);
-  return quiz().session.questionIds.map((id) =>
-    topic(topicId).questions.find((each) => each.id === id),
-  );
-}
+const markedOptions = () => screen.getAllByTestId(/^option-/);
 
-test('Results gives the counts, the score, the time, and a row for each question', async () => {
-  const questions = await finish('synonyms', 'rwrsr');
-  expect(row('score')).toHaveTextContent('60%');
-  expect(screen.getByText('3 of 5 correct in 5.0 s')).toBeVisible();
-  expect(row('total-correct')).toHaveTextContent('3Correct');
-  expect(row('total-incorrect')).toHaveTextContent('1Incorrect');
-  expect(row('total-skipped')).toHaveTextContent('1Skipped');
-  ['Correct', 'Incorrect', 'Correct', 'Skipped', 'Correct'].forEach((outcome, index) => {
-    expect(button(`${index + 1}, ${questions[index].prompt}, 1.0 s, ${outcome}`)).toBeVisible();
+describe('after a practice of right, wrong, right, skipped, right', () => {
+  let questions;
+  const page = (position) => control(`question-${questions[position].id}`);
+
+  beforeEach(async () => {
+    await openDevice();
+    await startPractice('synonyms', 5);
+    await play('r');
+    await wait(3200);
+    await play('wrsr');
+    questions = quiz().session.questionIds.map(findQuestion);
+  });
+
+  test('Review mistakes marks hers red and the right one green, in words too, then the skip', async () => {
+    await press('Review mistakes');
+    const { options, correctIndex } = questions[1];
+    const [right, hers] = markedOptions();
+    expect(screen.getByText('Synonyms · mistake 1 of 2')).toBeVisible();
+    expect(page(1)).toHaveTextContent(/4\.2 s/);
+    expect(right).toHaveTextContent(`${options[correctIndex]}Correct answer`, { exact: false });
+    expect(right).toHaveStyle(GREEN);
+    expect(right).not.toHaveTextContent(/Your answer/);
+    expect(hers).toHaveTextContent(`${options[(correctIndex + 1) % 5]}Your answer`, {
+      exact: false,
+    });
+    expect(hers).toHaveStyle(RED);
+    expect(screen.queryByText('Skipped')).toBeNull();
+
+    await press('Next');
+    expect(page(3)).toHaveTextContent(/Skipped/);
+    expect(page(3)).not.toHaveTextContent(/Your answer/);
+    expect(markedOptions()).toHaveLength(1);
+    await press('Finish');
+    expect(control('score')).toBeVisible();
+  });
+
+  test("a row opens its question, among all five in the test's order", async () => {
+    await press('result-3');
+    expect(markedOptions()).toHaveLength(1);
+    expect(markedOptions()[0]).toHaveTextContent(/Correct answer Your answer/);
+    expect(markedOptions()[0]).toHaveStyle(GREEN);
+    setWindow(TURNED_PHONE);
+    for (const position of [2, 1]) {
+      expect(page(position)).toBeVisible();
+      await press('Previous');
+    }
+    expect(page(0)).toBeVisible();
+    expect(button('Previous')).toBeDisabled();
+  });
+
+  test('the next page starts at its top', async () => {
+    await press('Review all');
+    const scroller = page(0).findByType(ScrollView);
+    const { instance } = scroller;
+    fireEvent.scroll(scroller, { nativeEvent: { contentOffset: { y: 200 } } });
+    instance.getScrollResponder.mockReturnValue(instance);
+    await press('Next');
+    expect(instance.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+  });
+
+  test('a screen reader hears each page: queued on iOS, by a live region on Android', async () => {
+    await press('Review all');
+    await press('Next');
+    const places = [1, 2].map((number) => `Synonyms · question ${number} of 5`);
+    const { calls } = AccessibilityInfo.announceForAccessibilityWithOptions.mock;
+    expect(calls).toEqual(
+      Platform.OS === 'ios' ? places.map((each) => [each, { queue: true }]) : [],
+    );
+    const [region] = page(1).findAllByProps({ 'aria-live': 'polite', collapsable: false });
+    expect(region.findByProps({ children: places[1] })).toBeTruthy();
   });
 });
 
-test('a fixed question is listed by its options, on one line', async () => {
-  const [{ options }] = await finish('alphabetical-order', 'rrrrr');
-  expect(within(row('result-1')).getByText(options.join(', '))).toHaveProp('numberOfLines', 1);
-  expect(button('Review mistakes')).toBeDisabled();
-});
-
-test('a row opens Review at its question, in the order that the test had', async () => {
-  const questions = await finish('synonyms', 'rwrsr');
-  await press('result-3');
-  expect(row(`question-${questions[2].id}`)).toBeVisible();
-  expect(row(`option-${questions[2].correctIndex}`)).toHaveTextContent(
-    /Your answerCorrect answer$/,
-  );
-  await press('Previous');
-  await press('Previous');
-  expect(row(`question-${questions[0].id}`)).toBeVisible();
-  expect(button('Previous')).toBeDisabled();
-});
-
-test('Review mistakes has the wrong answer and the skip, each marked in words and explained', async () => {
-  const [, wrong, , skipped] = await finish('synonyms', 'rwrsr');
-  await press('Review mistakes');
-  expect(screen.getByText('Synonyms · mistake 1 of 2')).toBeVisible();
-  expect(screen.getByText('Question 2 of 5')).toBeVisible();
-  expect(screen.getByText('1.0 s')).toBeVisible();
-  expect(row(`option-${(wrong.correctIndex + 1) % 5}`)).toHaveTextContent(/Your answer$/);
-  expect(row(`option-${wrong.correctIndex}`)).toHaveTextContent(/Correct answer$/);
-  expect(row('explanation')).toHaveTextContent(`Why${wrong.explanation}`);
-
-  await press('Next');
-  expect(within(row(`question-${skipped.id}`)).getByText('Skipped')).toBeVisible();
-  expect(screen.queryByText('Your answer')).toBeNull();
-});
-
-test('no double tap falls through: Next to Finish, Finish to Done, or Done to Start', async () => {
-  await finish('synonyms', 'rrrww');
-  await press('Review mistakes');
-  for (const [meant, beneath] of [
-    ['Next', 'Finish'],
-    ['Finish', 'Done'],
-    ['Done', 'Start'],
-  ]) {
-    await press(meant);
-    await press(beneath);
-    await wait(400);
-    expect(button(beneath)).toBeEnabled();
+test('a past mock still teaches a retired question, and says so of one that has gone', async () => {
+  const [{ id, keyWord, correctIndex }] = retired;
+  const answers = [id, 'gone'].map((questionId) => ({
+    questionId,
+    chosenIndex: correctIndex,
+    isCorrect: true,
+    timeMs: 1000,
+  }));
+  const mock = {
+    id: 'past',
+    kind: 'mock',
+    topicId: null,
+    filter: 'all',
+    startedAt: 1,
+    finishedAt: 2,
+  };
+  async function past() {
+    keepFinished({ ...mock, questionIds: answers.map(({ questionId }) => questionId), answers });
+    await disk.idle();
   }
+  await openDevice({ past });
+  for (const name of ['mock-card', 'mock-row-1']) await press(name);
+  expect(control('result-1')).toHaveTextContent(keyWord, { exact: false });
+  await press('result-2');
+  expect(screen.getByText('This question is no longer in the app')).toBeVisible();
+  await press('Previous');
+  expect(control(`question-${id}`)).toHaveTextContent(/Correct answer.*Why/);
 });

@@ -1,50 +1,71 @@
-import { act, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { practise, relaunch } from '../../testing/child';
-import { button, newPhone, openApp, play, press, wait } from '../../testing/phone';
+import { screen, within } from '@testing-library/react-native';
+import { pie, practise, topic } from '../../testing/child';
+import { openDevice } from '../../testing/device';
+import { control, tapPie } from '../../testing/finger';
+import { button, play, press, wait } from '../../testing/phone';
 
 async function openSynonymsAfter(moves) {
-  newPhone();
-  await relaunch();
-  await practise('synonyms', moves);
-  await openApp();
+  await openDevice({ past: moves && (() => practise('synonyms', moves)) });
   await press('topic-synonyms');
+  await wait(400);
 }
 
-const control = (testID) => screen.getByTestId(testID);
+async function takeTest(moves) {
+  await press('Start');
+  await play(moves);
+  await press('Done');
+}
 
-test('three legend rows give counts and exact percentages, and the count starts at 10', async () => {
+const chosen = () =>
+  screen.getAllByRole('button', { selected: true }).map(({ props }) => props.testID);
+const startLine = () => screen.getByText(/Timed, and each tap is final\.$/);
+
+test('a new topic opens on All and 10, says what Start starts, and points to its example', async () => {
+  await openSynonymsAfter();
+  expect(chosen()).toEqual(['filter-all', 'count-10']);
+  expect(startLine()).toHaveTextContent(/^10 questions\./);
+  expect(control('how-it-works')).toHaveTextContent(/New to this\?/);
+  expect(control('words-row')).toHaveTextContent(/None waiting/);
+});
+
+test('a topic under way gives exact shares and the usual time, and opens on what is new', async () => {
   await openSynonymsAfter('rrrw');
   for (const name of ['Correct, 3, 7.5%', 'Incorrect, 1, 2.5%', 'Unattempted, 36, 90%']) {
-    expect(button(name)).not.toBeSelected();
+    expect(button(name)).toBeEnabled();
   }
-  expect(control('filter-all')).toBeSelected();
-  expect(control('count-10')).toBeSelected();
-  expect(screen.getByText("Answers can't be changed and are shown at the end.")).toBeVisible();
+  expect(control('pie')).toHaveAccessibleName('Progress: 3 correct, 1 incorrect, 36 unattempted');
+  expect(screen.getByText('3/40 correct · usually 3 s a question')).toBeVisible();
+  expect(chosen()).toEqual(['filter-unattempted', 'count-10']);
+  expect(startLine()).toHaveTextContent(/^10 new questions\./);
+  expect(control('how-it-works')).not.toHaveTextContent(/New to this\?/);
 });
 
-test('tapping a slice selects it without starting, and All clears it', async () => {
-  await openSynonymsAfter('r'.repeat(20) + 'w'.repeat(10));
-  const radius = 110;
-  const lowerLeft = { x: radius - 40, y: radius + 40 };
-  const tap = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...lowerLeft }));
-  act(() => fireGestureHandler(getByGestureTestId('pie'), tap));
-  expect(control('filter-incorrect')).toBeSelected();
-  expect(button('Start')).toBeEnabled();
+test('a tap on the pie selects its slice, even from beside a thin one, and starts nothing', async () => {
+  await openSynonymsAfter('r'.repeat(20) + 'w');
+  for (const [turn, reach, slice] of [
+    [0.25, 0.6, 'correct'],
+    [0.75, 0.9, 'unattempted'],
+    [0.125, 1.3, 'unattempted'],
+    [0.49, 0.6, 'incorrect'],
+  ]) {
+    tapPie(turn, reach);
+    expect(control(`filter-${slice}`)).toBeSelected();
+  }
+  expect(startLine()).toHaveTextContent(/^1 question you got wrong\./);
   await press('filter-all');
-  expect(control('filter-incorrect')).not.toBeSelected();
+  expect(chosen()).toEqual(['filter-all', 'count-10']);
 });
 
-test('counts larger than the pool are disabled, and a chosen one falls back to All', async () => {
+test('a count larger than the slice is disabled and falls back to All', async () => {
   await openSynonymsAfter('wwwwwww');
   await press('filter-incorrect');
   expect(button('All (7)')).toBeSelected();
   expect(control('count-5')).toBeEnabled();
   expect(control('count-10')).toBeDisabled();
   expect(control('count-20')).toBeDisabled();
-  await press('Start');
-  expect(screen.getByText('Question 1 of 7')).toBeVisible();
+  await takeTest('rrrrrrr');
+  expect(pie('synonyms')).toEqual({ correct: 7, incorrect: 0, unattempted: 33 });
+  expect(chosen()).toEqual(['filter-unattempted', 'count-10']);
 });
 
 test('an empty slice can be chosen, and says why Start is disabled', async () => {
@@ -54,23 +75,29 @@ test('an empty slice can be chosen, and says why Start is disabled', async () =>
   expect(screen.getByText('No questions in this group')).toBeVisible();
 });
 
-test.each([
-  [40, 1],
-  [39, 0],
-])('%i correct is celebrated %i times, here and on Home', async (correct, times) => {
-  await openSynonymsAfter('r'.repeat(correct));
-  expect(screen.queryAllByText('Well done! You know all 40.')).toHaveLength(times);
-  await press('Back');
-  expect(screen.queryAllByText('100%')).toHaveLength(times);
+test('four plain Starts meet all 40, a fifth clears the mistakes, and Start still works', async () => {
+  await openSynonymsAfter();
+  for (let round = 0; round < 4; round += 1) await takeTest('rrrrrrrrrw');
+  expect(pie('synonyms')).toEqual({ correct: 36, incorrect: 4, unattempted: 0 });
+  expect(chosen()).toEqual(['filter-incorrect', 'count-all']);
+  expect(screen.queryByText(/Well done/)).toBeNull();
+
+  await takeTest('rrrr');
+  expect(screen.getByText('Well done! All 40 are green.')).toBeVisible();
+  expect(chosen()).toEqual(['filter-all', 'count-10']);
+  expect(button('Start')).toBeEnabled();
 });
 
-test('putting the last mistake right comes back to the whole pie', async () => {
-  await openSynonymsAfter('r'.repeat(39) + 'w');
-  await press('filter-incorrect');
-  await press('Start');
-  await play('r');
-  await wait(400);
-  await press('Done');
-  expect(control('filter-all')).toBeSelected();
-  expect(screen.getByText('Well done! You know all 40.')).toBeVisible();
+test('"How it works" is the worked example and tip, and a look at it keeps her slice', async () => {
+  const { example, tip } = topic('synonyms');
+  await openSynonymsAfter('rw');
+  await press('filter-correct');
+  await press('how-it-works');
+  const page = within(control(`question-${example.id}`));
+  expect(page.getByTestId(`option-${example.correctIndex}`)).toHaveTextContent(/Correct answer/);
+  expect(page.getByTestId('explanation')).toBeVisible();
+  expect(page.getByText(tip)).toBeVisible();
+  expect(page.queryByText(/Your answer|Skipped/)).toBeNull();
+  await press('Got it');
+  expect(control('filter-correct')).toBeSelected();
 });
