@@ -1,0 +1,14 @@
+import { fitFor } from './fit';
+
+test.each([
+  [320, 568, ['isShort']],
+  [390, 844, []],
+  [568, 320, ['isTurned', 'isShort', 'isWide']],
+  [844, 390, ['isTurned', 'isShort', 'isWide']],
+  [820, 1180, ['isTablet', 'isWide']],
+  [1024, 600, ['isTablet', 'isTurned', 'isWide']],
+  [400, 380, ['isShort']],
+])('a window of %i by %i is %j', (width, height, traits) => {
+  const fit = fitFor({ width, height });
+  expect(Object.keys(fit).filter((name) => fit[name] === true)).toEqual(traits);
+});
