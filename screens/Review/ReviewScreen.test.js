@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet } from 'react-native';
 import retired from '../../assets/retiredQuestions.json';
 import { findQuestion } from '../../stores/bankStore';
 import { keepFinished } from '../../stores/historyStore';
@@ -12,6 +12,12 @@ import { LIGHT } from '../../theme/palettes';
 
 const GREEN = { backgroundColor: LIGHT.correct.tint };
 const RED = { backgroundColor: LIGHT.incorrect.tint };
+
+/** The colours of an option's words and label, apart from its meaning. */
+function textColours(option) {
+  const [words, label] = within(option).getAllByText(/\w/);
+  return [...new Set([words, label].map(({ props }) => StyleSheet.flatten(props.style).color))];
+}
 
 const markedOptions = () => screen.getAllByTestId(/^option-/);
 
@@ -41,6 +47,7 @@ describe('after a practice of right, wrong, right, skipped, right', () => {
       exact: false,
     });
     expect(hers).toHaveStyle(RED);
+    expect([right, hers].map(textColours)).toEqual([[LIGHT.correct.text], [LIGHT.incorrect.text]]);
     expect(screen.queryByText('Skipped')).toBeNull();
 
     await press('Next');
