@@ -1,30 +1,33 @@
 import { StyleSheet } from 'react-native';
-import { AppText, Heading } from '../../components/AppText';
+import { Heading } from '../../components/AppText';
 import { MarkedText } from '../../components/MarkedText';
 import { QuestionCard } from '../../components/QuestionCard';
 import { FORMS } from '../../rules/forms.mjs';
 import { marked, markInstructions } from '../../rules/marks';
 import { lookUp } from '../../stores/bankStore';
 import { useTheme } from '../../theme/theme';
+import { ExampleSentence } from './ExampleSentence';
 import { LetterTiles, OrderedWords } from './LessonPictures';
 
-function Definition({ word, isNamed }) {
+function Definition({ word, isNamed, hasExample }) {
   const entry = lookUp(word);
   if (!entry) return null;
   const name = isNamed ? [marked('stressed', `${word} `)] : [];
   return (
-    <MarkedText
-      centred
-      pieces={[...name, marked('quiet', `(${entry.partOfSpeech}) `), entry.meaning]}
-    />
+    <>
+      <MarkedText
+        centred
+        pieces={[...name, marked('quiet', `(${entry.partOfSpeech}) `), entry.meaning]}
+      />
+      {hasExample && <ExampleSentence word={word} centred />}
+    </>
   );
 }
 
-/** The question, drawn so that its answer can be seen, then the key word in use. */
+/** The question, drawn so that its answer can be seen. */
 export function LessonCard({ topic, question, lesson }) {
   const { groups, headword, rows, misspelling, tiles, defines } = lesson;
   const isFixedQuestion = FORMS[question.form].groups.length === 0;
-  const example = lookUp(question.keyWord)?.example;
   const { isWide } = useTheme().fit;
   return (
     <QuestionCard testID="lesson" topicId={topic.id} style={isWide && styles.filling}>
@@ -49,8 +52,13 @@ export function LessonCard({ topic, question, lesson }) {
       {tiles?.map((tile, index) => (
         <LetterTiles key={index} {...tile} />
       ))}
-      {defines && <Definition word={defines} isNamed={!headword && !tiles} />}
-      {example && <AppText variant="caption" tone="secondary" centred>{`“${example}”`}</AppText>}
+      {defines && (
+        <Definition
+          word={defines}
+          isNamed={!headword && !tiles}
+          hasExample={defines === question.keyWord}
+        />
+      )}
     </QuestionCard>
   );
 }

@@ -22,6 +22,7 @@ function Skipped() {
   );
 }
 
+/** A retired question's words may have left the glossary, and are then not listed. */
 function OtherWords({ words }) {
   if (words.length === 0) return null;
   return (
@@ -31,7 +32,7 @@ function OtherWords({ words }) {
         <MarkedText
           key={index}
           tone="secondary"
-          pieces={[marked('stressed', `${word} `), lookUp(word)?.meaning ?? '']}
+          pieces={[marked('stressed', `${word} `), lookUp(word).meaning]}
         />
       ))}
     </Card>
@@ -52,6 +53,7 @@ export function LessonPage({ question, answer, tip, ...pageProps }) {
         <MarkedOption
           option={lesson.right}
           status="correct"
+          keyWord={question.keyWord}
           labels={wasRight ? ['Correct answer', 'Your answer'] : ['Correct answer']}
         />
         {lesson.wrong && (
@@ -74,7 +76,7 @@ export function LessonPage({ question, answer, tip, ...pageProps }) {
             <AppText>{tip}</AppText>
           </Card>
         )}
-        <OtherWords words={lesson.otherWords} />
+        <OtherWords words={lesson.otherWords.filter(lookUp)} />
       </Page>
     </View>
   );

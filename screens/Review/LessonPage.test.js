@@ -26,7 +26,9 @@ test.each(Object.keys(FORMS))('%s: lesson, right answer, hers, Why, and every me
   const order = ['lesson', right, hers, 'explanation', 'other-words'];
   expect(parts.map(({ props }) => props.testID)).toEqual(order);
 
-  expectIn('lesson', lookUp(keyWord).example);
+  const isKeyWordInAnswer = wordsIn(options[correctIndex]).includes(keyWord);
+  expectIn(isKeyWordInAnswer ? right : 'lesson', meaningOf(keyWord));
+  expectIn(isKeyWordInAnswer ? right : 'lesson', lookUp(keyWord).example);
   for (const index of form === 'spelling' ? [chosenIndex] : [correctIndex, chosenIndex]) {
     for (const word of wordsIn(options[index])) expectIn(`option-${index}`, meaningOf(word));
   }

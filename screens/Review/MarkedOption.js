@@ -6,6 +6,7 @@ import { MarkedText } from '../../components/MarkedText';
 import { marked } from '../../rules/marks';
 import { lookUp } from '../../stores/bankStore';
 import { RADIUS, WRAPPING_ROW } from '../../theme/metrics';
+import { ExampleSentence } from './ExampleSentence';
 
 /** A lone word's meaning needs no name in front of it; each of a pair has a line of its own. */
 function meaningsOf({ words, note }) {
@@ -21,7 +22,7 @@ function meaningsOf({ words, note }) {
 }
 
 /** An option in its status's colour, with `labels` that say the same in words. */
-export function MarkedOption({ option, status, labels }) {
+export function MarkedOption({ option, status, labels, keyWord }) {
   const meanings = meaningsOf(option);
   return (
     <Card testID={`option-${option.index}`} accessible tone={status} style={styles.card}>
@@ -33,6 +34,7 @@ export function MarkedOption({ option, status, labels }) {
         </AppText>
       </View>
       {meanings.length > 0 && <MarkedText variant="caption" tone="secondary" pieces={meanings} />}
+      {option.words.includes(keyWord) && <ExampleSentence word={keyWord} />}
     </Card>
   );
 }
