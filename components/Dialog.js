@@ -1,9 +1,10 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { AppText, Heading } from './AppText';
 import { Button, ButtonRow } from './Button';
+import { Scroller } from './Scroller';
 import { useViewChange } from './tapGuard';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -32,24 +33,22 @@ export function Dialog({
       onRequestClose={onEscape}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          style={{ marginTop: top, marginBottom: bottom }}
-          contentContainerStyle={styles.centre}
-          keyboardShouldPersistTaps="handled"
-        >
-          <View style={styles.sheet}>
-            {/* Takes the first focus in a browser, so that a stray Enter presses nothing. */}
-            <Heading variant="prompt" tone="text" tabIndex={-1} style={styles.title}>
-              {title}
-            </Heading>
-            <AppText tone="secondary">{message}</AppText>
-            {children}
-            <ButtonRow>
-              <Button testID="dialog-cancel" kind="outline" {...cancel} />
-              <Button testID="dialog-confirm" {...confirm} />
-            </ButtonRow>
-          </View>
-        </ScrollView>
+        <View style={{ flex: 1, marginTop: top, marginBottom: bottom }}>
+          <Scroller style={styles.centre}>
+            <View style={styles.sheet}>
+              {/* Takes the first focus in a browser, so that a stray Enter presses nothing. */}
+              <Heading variant="prompt" tone="text" tabIndex={-1} style={styles.title}>
+                {title}
+              </Heading>
+              <AppText tone="secondary">{message}</AppText>
+              {children}
+              <ButtonRow>
+                <Button testID="dialog-cancel" kind="outline" {...cancel} />
+                <Button testID="dialog-confirm" {...confirm} />
+              </ButtonRow>
+            </View>
+          </Scroller>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -57,7 +56,7 @@ export function Dialog({
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.edge },
+  centre: { alignItems: 'center', justifyContent: 'center', padding: SPACE.edge },
   title: { outlineWidth: 0, outlineStyle: 'solid' },
   sheet: {
     width: '100%',

@@ -36,6 +36,7 @@ export function Scroller({ ref, list, style, children }) {
     // A keyboard can scroll only what it can focus.
     tabIndex: reach === 'fits' ? undefined : 0,
     contentContainerStyle: [styles.content, style],
+    keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 50,
     onLayout: ({ nativeEvent }) => measure({ viewHeight: nativeEvent.layout.height }),
     onContentSizeChange: (_, contentHeight) => measure({ contentHeight }),

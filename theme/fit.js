@@ -1,9 +1,11 @@
+import { LARGEST_SCALE } from './metrics';
+
 const TABLET_SIDE = 600;
 const TURNED_PHONE_WIDTH = 560;
 const ROOMY_HEIGHT = 700;
 
 /** What a window of this size has room for. `scale` enlarges type and pictures on a tablet. */
-export function fitFor({ width, height }) {
+export function fitFor({ width, height, fontScale }) {
   const isTablet = Math.min(width, height) >= TABLET_SIDE;
   const isTurned = width > height && width >= TURNED_PHONE_WIDTH;
   const isShort = !isTablet && height < ROOMY_HEIGHT;
@@ -11,6 +13,7 @@ export function fitFor({ width, height }) {
     isTablet,
     isTurned,
     isShort,
+    hasLargeText: fontScale > LARGEST_SCALE.confined,
     isWide: isTablet || isTurned,
     scale: isTablet ? 1.3 : 1,
     gutter: (isTablet && 20) || (isShort && 10) || 16,

@@ -29,6 +29,7 @@ export const TYPE = {
   display: { ...BOLD, fontSize: 32, lineHeight: 40 },
   figure: { ...BOLD, fontSize: 24, lineHeight: 30 },
   prompt: { ...BOLD, fontSize: 20, lineHeight: 26 },
+  letters: { ...REGULAR, fontSize: 20, lineHeight: 25, letterSpacing: 1 },
   option: { ...REGULAR, fontSize: 19, lineHeight: 25 },
   title: { ...BOLD, fontSize: 18, lineHeight: 23 },
   label: { ...BOLD, fontSize: 16, lineHeight: 21 },
@@ -39,4 +40,4 @@ export const TYPE = {
   eyebrow: { ...BOLD, fontSize: 12, lineHeight: 16, letterSpacing: 1, textTransform: 'uppercase' },
 };
 
-export const LARGE_TYPE = ['score', 'display', 'figure', 'prompt'];
+export const LARGE_TYPE = ['score', 'display', 'figure', 'prompt', 'letters'];

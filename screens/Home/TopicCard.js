@@ -44,7 +44,8 @@ export function TopicCard({ topic, counts, isLocked, onPress }) {
 
 const useStyles = themedStyles(({ fit, ...colors }) => ({
   card: {
-    ...ROW,
+    // With large text, the topic's name needs the whole width.
+    ...(!fit.hasLargeText && ROW),
     gap: fit.spacing + 1,
     paddingHorizontal: fit.spacing + 2,
     paddingVertical: 5,
@@ -52,6 +53,6 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     width: fit.isTurned ? '45%' : '100%',
   },
   quiet: { backgroundColor: colors.background },
-  progress: { alignItems: 'center', width: 80 * fit.scale },
-  sign: { position: 'absolute', left: 2, top: 7 * fit.scale },
+  progress: fit.hasLargeText ? ROW : { alignItems: 'center', width: 80 * fit.scale },
+  sign: fit.hasLargeText ? {} : { position: 'absolute', left: 2, top: 7 * fit.scale },
 }));

@@ -13,7 +13,10 @@ function OptionWords({ index }) {
   const words = useShown(({ options }) => options[index]);
   const areLettersCompared = useShown(({ form }) => Boolean(FORMS[form].read));
   return (
-    <AppText variant="option" style={areLettersCompared ? styles.linedUp : styles.centred}>
+    <AppText
+      variant={areLettersCompared ? 'letters' : 'option'}
+      style={areLettersCompared ? styles.linedUp : styles.centred}
+    >
       {words}
     </AppText>
   );
@@ -64,5 +67,5 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     backgroundColor: colors.card,
   },
   centred: { textAlign: 'center' },
-  linedUp: { paddingLeft: '12%', letterSpacing: 1 },
+  linedUp: { paddingLeft: '12%' },
 }));

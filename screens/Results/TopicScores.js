@@ -14,11 +14,15 @@ export function TopicScores({ scores }) {
         <View key={topic.id} testID={`score-${topic.id}`} accessible style={styles.row}>
           <TopicMark topicId={topic.id} size="small" />
           <AppText style={styles.title}>{topic.title}</AppText>
-          <AppText variant="label" style={styles.score}>{`${correct}/${total}`}</AppText>
+          <AppText variant="label">{`${correct}/${total}`}</AppText>
         </View>
       ))}
     </Card>
   );
 }
 
-const useStyles = themedStyles(() => ({ row: ROW, title: { flex: 1 }, score: { flexShrink: 0 } }));
+const useStyles = themedStyles(({ fit }) => ({
+  row: { ...ROW, flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  // With large text, the score drops to a line of its own.
+  title: { flexGrow: 1, width: fit.hasLargeText ? '80%' : 0 },
+}));

@@ -33,7 +33,7 @@ export function OrderedWords({ rows }) {
           <AppText variant="caption" tone="secondary">
             {index + 1}
           </AppText>
-          <MarkedText variant="option" pieces={letters} style={styles.letters} />
+          <MarkedText variant="letters" pieces={letters} style={styles.letters} />
           {isRespelt && (
             <AppText variant="caption" tone="secondary">
               {word}
@@ -68,5 +68,5 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     borderColor: 'transparent',
   },
   answerRow: { borderColor: colors.accent.fill, backgroundColor: colors.card },
-  letters: { flexGrow: 1, letterSpacing: 1 },
+  letters: { flexGrow: 1 },
 }));

@@ -1,12 +1,12 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { LinkRow } from '../../components/Card';
 import { TopicMark } from '../../components/TopicMark';
-import { LARGEST_SCALE } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 
 export function ExampleRow({ topic, ...props }) {
   // With large text, the topic's name needs the whole row.
-  const hasRoom = useWindowDimensions().fontScale <= LARGEST_SCALE.confined;
+  const hasRoom = !useTheme().fit.hasLargeText;
   return (
     <LinkRow
       testID={`example-${topic.id}`}
