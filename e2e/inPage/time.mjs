@@ -1,6 +1,6 @@
-const realNow = performance.now.bind(performance);
+let readClock = performance.now.bind(performance);
 let skippedMs = 0;
-performance.now = () => realNow() + skippedMs;
+performance.now = () => readClock() + skippedMs;
 
 /** Moves on the clock that the tap guard and the question timer read. */
 export function skipTime(ms) {
@@ -11,4 +11,10 @@ export function skipTime(ms) {
 export async function settleAndSkip(ms) {
   await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
   skipTime(ms);
+}
+
+/** From now on time passes only when skipped, however slow the machine is. */
+export function stopClock() {
+  const stoppedAt = readClock();
+  readClock = () => stoppedAt;
 }
