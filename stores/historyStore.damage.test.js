@@ -94,6 +94,12 @@ test('one bad record in the log costs only that test, and is told once', async (
   expect(toast()).toBeUndefined();
 });
 
+test.each(['answers', 'answers:2'])('a rebuild that finds %s gone says so', async (key) => {
+  [key, 'progress'].forEach((each) => disk.values.delete(each));
+  await relaunch();
+  expect([attempts(), toast(), await scores()]).toEqual([13 * 50, LOST_TESTS, TAKEN]);
+});
+
 test('a damaged test under way is told once', async () => {
   await startMock();
   await play('rr');

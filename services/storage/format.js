@@ -67,5 +67,9 @@ const testSchema = (finishedAt) =>
     .refine(({ questionIds }) => new Set(questionIds).size === questionIds.length)
     .refine(({ kind, questionIds }) => kind !== 'mock' || questionIds.length <= MOCK_LENGTH);
 
-export const finishedSchema = testSchema(moment);
 export const activeSchema = z.object({ test: testSchema(z.null()) });
+
+const finishedSchema = testSchema(moment);
+export const idOf = (record) => String(record?.[0]);
+/** Undefined for a bad record, which so costs only itself. */
+export const unpackFinished = (record) => finishedSchema.safeParse(record).data;

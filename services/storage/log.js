@@ -1,8 +1,6 @@
-import { finishedSchema, keyOf, LOG, packTest, pageSchema, pagesIn } from './format';
+import { idOf, keyOf, LOG, packTest, pageSchema, pagesIn, unpackFinished } from './format';
 
 const TESTS_PER_PAGE = 10;
-
-export const idOf = (record) => String(record?.[0]);
 
 /** Every finished test, in order: the one truth that the summaries are made from. */
 export function openLog(vault, onDamage) {
@@ -28,6 +26,8 @@ export function openLog(vault, onDamage) {
   return {
     read,
     pages,
+    find: async (page, id) => unpackFinished((await read(page)).find((each) => idOf(each) === id)),
+    reportLoss: () => onDamage(LOG),
 
     /** Keeps new tests ahead of a summary that has outlived the last pages. */
     appendNoEarlierThan(page) {
@@ -46,17 +46,6 @@ export function openLog(vault, onDamage) {
       const records = [...tail.records, packTest(test)];
       await vault.write(keyOf(LOG, tail.page), { records });
       tail.records = records;
-    },
-
-    async find(page, id) {
-      return finishedSchema.safeParse((await read(page)).find((each) => idOf(each) === id)).data;
-    },
-
-    /** Undefined for a bad record, which costs only itself. */
-    unpack(record) {
-      const { data } = finishedSchema.safeParse(record);
-      if (!data) onDamage(LOG);
-      return data;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { idOf } from './log';
+import { idOf, unpackFinished } from './format';
 
 // Ids are remembered from before a summary's page too, so a test handed in twice counts once.
 const EARLIER_IDS_KEPT = 10;
@@ -6,14 +6,16 @@ const EARLIER_IDS_KEPT = 10;
 /** Adds the part of the log that a summary has not seen. Returns it as it is if there is none. */
 export async function foldLog(log, keys, { add, lastPage }, summary) {
   for (const page of log.pages(keys).filter((each) => each >= summary.seen.page)) {
-    if (page > lastPage) {
-      const isClosed = summary.seen.page > lastPage;
-      return isClosed ? summary : { ...summary, seen: { page: lastPage + 1, ids: [] } };
-    }
+    const { seen } = summary;
+    if (seen.page > lastPage) break;
+    const isNext = page <= seen.page + (seen.ids.length > 0 ? 1 : 0);
+    if (!isNext) log.reportLoss();
+    if (page > lastPage) return { ...summary, seen: { page: lastPage + 1, ids: [] } };
     const records = await log.read(page);
     for (const record of records) {
       if (summary.seen.ids.includes(idOf(record))) continue;
-      const test = log.unpack(record);
+      const test = unpackFinished(record);
+      if (!test) log.reportLoss();
       const ids = [...summary.seen.ids, idOf(record)].slice(-records.length - EARLIER_IDS_KEPT);
       summary = { ...(test ? add(summary, test, page) : summary), seen: { page, ids } };
     }
