@@ -5,13 +5,14 @@ import {
   practise,
   progress,
   quiz,
+  readMocks,
   relaunch,
   scores,
   takeMock,
   toast,
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
-import { readMockAnswers, readMocks } from './historyStore';
+import { readMockAnswers } from './historyStore';
 import { startMock } from './quizStore';
 
 const LOST_TESTS = 'Some past answers were damaged and could not be read';

@@ -8,6 +8,7 @@ import {
   practise,
   progress,
   quiz,
+  readMocks,
   relaunch,
   scores,
   takeMock,
@@ -16,7 +17,7 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
-import { readMockAnswers, readMocks, retryFailedSave } from './historyStore';
+import { readMockAnswers, retryFailedSave } from './historyStore';
 import { abandon, resume, retryFailedReads, startMock, startPractice } from './quizStore';
 import { hideToast } from './toastStore';
 

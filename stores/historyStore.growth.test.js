@@ -7,12 +7,13 @@ import {
   play,
   practise,
   progress,
+  readMocks,
   relaunch,
   takeMock,
   topic,
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
-import { readMockAnswers, readMocks, useHistoryStore } from './historyStore';
+import { readMockAnswers, useHistoryStore } from './historyStore';
 import { abandon, answer, startMock, startPractice } from './quizStore';
 
 const LONGEST_ANSWER_MS = 600_000;

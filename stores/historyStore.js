@@ -17,14 +17,16 @@ const PROBLEMS = {
  * - `progress.questions[id]` is `{ status, lastAnsweredAt, attempts, latest }`, once met. `latest`
  *   is `{ chosenIndex, isCorrect, timeMs, at }`, or null if an earlier release lost that answer.
  * - `lastMock` is `{ id, takenAt, score }` or null.
+ * - `mockList` is `{ mocks, isWhole }`, oldest first, or null until `loadMocks` has been called.
  * - `isUnsaved`: something is held only in memory.
- * - `isUnreadable`: the two above may leave out tests, because a read has failed.
+ * - `isUnreadable`: `progress` and `lastMock` may leave out tests, because a read has failed.
  * - `hasLostTests`: damage was found since launch. While this or `isUnreadable` is set, a null
  *   `lastMock` does not mean that no mock was taken.
  */
 export const useHistoryStore = create(() => ({
   progress: NO_PROGRESS,
   lastMock: null,
+  mockList: null,
   isUnsaved: false,
   isUnreadable: false,
   hasLostTests: false,
@@ -133,15 +135,14 @@ export function keepFinished(session) {
   works(updateSummaries);
 }
 
-/** Resolves to `{ mocks, isWhole }`, oldest first. */
-export async function readMocks() {
+export async function loadMocks() {
   const byId = new Map();
   const add = (mock) => byId.set(mock.id, mock);
   const isWhole = await works((storage) => storage.readMocks(add));
   for (const session of unsavedSessions()) {
     if (session.kind === 'mock') add({ ...mockResultOf(session), session });
   }
-  return { mocks: [...byId.values()], isWhole };
+  setState({ mockList: { mocks: [...byId.values()], isWhole } });
 }
 
 /** Resolves to null, with a toast, when they cannot be read. */

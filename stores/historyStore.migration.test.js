@@ -4,6 +4,7 @@ import {
   practise,
   progress,
   quiz,
+  readMocks,
   relaunch,
   scores,
   takeMock,
@@ -12,7 +13,7 @@ import {
 import { disk } from '../testing/fakeDisk';
 import { formatOneHistory } from '../testing/formatOne';
 import formatOne from '../testing/storedFormats/1.json';
-import { readMockAnswers, readMocks } from './historyStore';
+import { readMockAnswers } from './historyStore';
 import { retryFailedReads } from './quizStore';
 
 const BROWSER_CAPACITY = 5_000_000;

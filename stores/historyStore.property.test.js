@@ -1,10 +1,19 @@
 import fc from 'fast-check';
 import { Platform } from 'react-native';
-import { history, play, practise, progress, quiz, relaunch, topic } from '../testing/child';
+import {
+  history,
+  play,
+  practise,
+  progress,
+  quiz,
+  readMocks,
+  relaunch,
+  topic,
+} from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { seededRandom } from '../testing/seededRandom.cjs';
 import formatOne from '../testing/storedFormats/1.json';
-import { readMockAnswers, readMocks, resetHistory, retryFailedSave } from './historyStore';
+import { readMockAnswers, resetHistory, retryFailedSave } from './historyStore';
 import { abandon, resume, retryFailedReads, startMock, startPractice } from './quizStore';
 
 const SUMMARIES = ['progress', 'sessions', 'mocks'];

@@ -1,9 +1,18 @@
-import { attempts, history, progress, quiz, relaunch, scores, toast } from '../testing/child';
+import {
+  attempts,
+  history,
+  progress,
+  quiz,
+  readMocks,
+  relaunch,
+  scores,
+  toast,
+} from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
 import formatTwo from '../testing/storedFormats/2.json';
 import { findQuestion } from './bankStore';
-import { readMockAnswers, readMocks } from './historyStore';
+import { readMockAnswers } from './historyStore';
 import { useUnlockStore } from './unlockStore';
 
 function statusCounts(topicId) {

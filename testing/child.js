@@ -1,6 +1,6 @@
 import { countStatuses } from '../rules/progress';
 import { useBankStore } from '../stores/bankStore';
-import { readMocks, useHistoryStore } from '../stores/historyStore';
+import { loadMocks, useHistoryStore } from '../stores/historyStore';
 import { launch } from '../stores/launch';
 import { answer, shownQuestion, startMock, startPractice, useQuizStore } from '../stores/quizStore';
 import { hideToast, useToastStore } from '../stores/toastStore';
@@ -11,6 +11,7 @@ export const quiz = useQuizStore.getState;
 export const progress = () => useHistoryStore.getState().progress;
 export const pie = (id) => countStatuses(topic(id).questions, progress());
 export const history = useHistoryStore.getState;
+export const readMocks = () => loadMocks().then(() => history().mockList);
 export const scores = async () => (await readMocks()).mocks.map(({ score }) => score);
 export const toast = () => useToastStore.getState().toast?.message;
 

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
@@ -11,13 +12,12 @@ import { playableTopics } from '../../rules/locks';
 import { canDrawMock, MOCK_LENGTH } from '../../rules/selection';
 import { formatList, formatMockScore } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { readMockAnswers } from '../../stores/historyStore';
+import { loadMocks, readMockAnswers, useHistoryStore } from '../../stores/historyStore';
 import { startMock } from '../../stores/quizStore';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { CENTRE, SPACE } from '../../theme/metrics';
 import { dateOf } from './mockWording';
 import { ScoreChart } from './ScoreChart';
-import { useMocks } from './useMocks';
 
 // Rows are added as the end comes near and never taken away, so no fling can outrun them.
 const GROWING_LIST = {
@@ -25,6 +25,10 @@ const GROWING_LIST = {
   initialNumToRender: 5,
   maxToRenderPerBatch: 15,
 };
+
+function refresh() {
+  loadMocks();
+}
 
 function MessageCard({ icon, title, advice, children }) {
   return (
@@ -41,7 +45,9 @@ function MessageCard({ icon, title, advice, children }) {
   );
 }
 
-function Scores({ mocks, isUnreadable, read }) {
+function Scores({ mocks, isWhole }) {
+  const hasLostTests = useHistoryStore((state) => state.hasLostTests);
+  const isUnreadable = !isWhole || (hasLostTests && mocks.length === 0);
   return (
     <>
       {isUnreadable && (
@@ -51,11 +57,11 @@ function Scores({ mocks, isUnreadable, read }) {
           advice="You can still take a new mock."
         >
           <View style={styles.retry}>
-            <Button label="Try again" kind="outline" onPress={read} />
+            <Button label="Try again" kind="outline" onPress={refresh} />
           </View>
         </MessageCard>
       )}
-      {!isUnreadable && mocks?.length === 0 && (
+      {!isUnreadable && mocks.length === 0 && (
         <MessageCard
           icon="bar-chart"
           title="No mock tests yet"
@@ -63,7 +69,7 @@ function Scores({ mocks, isUnreadable, read }) {
         />
       )}
       {/* A new mock starts the chart afresh, at the newest bar and with none chosen. */}
-      {mocks?.length > 0 && <ScoreChart key={mocks.length} mocks={mocks} />}
+      {mocks.length > 0 && <ScoreChart key={mocks.length} mocks={mocks} />}
     </>
   );
 }
@@ -75,9 +81,10 @@ export function MockScreen({ navigation }) {
   const sources = fullUnlocked
     ? `all ${topics.length} topics`
     : formatList(playable.map(({ title }) => title));
-  const history = useMocks();
-  const { mocks } = history;
-  const newestFirst = useMemo(() => [...(mocks ?? [])].reverse(), [mocks]);
+  const mockList = useHistoryStore((state) => state.mockList);
+  // Not as soon as a mock ends: its Results would wait for the hub under them to redraw.
+  useFocusEffect(refresh);
+  const newestFirst = useMemo(() => [...(mockList?.mocks ?? [])].reverse(), [mockList]);
   const rowStyle = useRowStyle();
 
   async function openResults(mock, title) {
@@ -86,11 +93,11 @@ export function MockScreen({ navigation }) {
   }
 
   function renderRow({ item, index }) {
-    const number = mocks.length - index;
+    const number = newestFirst.length - index;
     return (
       <LinkRow
         testID={`mock-row-${number}`}
-        style={rowStyle(index, mocks.length)}
+        style={rowStyle(index, newestFirst.length)}
         title={`Mock ${number}`}
         detail={dateOf(item)}
         end={
@@ -115,7 +122,7 @@ export function MockScreen({ navigation }) {
       lead={
         <>
           <AppText tone="secondary">{`${MOCK_LENGTH} mixed questions from ${sources}.`}</AppText>
-          <Scores {...history} />
+          {mockList && <Scores {...mockList} />}
         </>
       }
       list={{ ...GROWING_LIST, testID: 'mock-list', data: newestFirst, renderItem: renderRow }}

@@ -12,12 +12,11 @@ export const moment = count.max(LATEST_DATE_MS);
 
 // A list without a cap is kept in pages: `name`, `name:2`, `name:3` and so on.
 export const keyOf = (name, page) => (page === 1 ? name : `${name}:${page}`);
-export const familyOf = (key) => key.split(':')[0];
 export const pagesIn = (keys, name) =>
   keys
-    .filter((key) => familyOf(key) === name)
-    .map((key) => Number(key.split(':')[1] ?? 1))
-    .filter(Number.isInteger)
+    .filter((key) => key === name || key.startsWith(`${name}:`))
+    .map((key) => (key === name ? 1 : Number(key.slice(name.length + 1))))
+    .filter((page) => page >= 1)
     .sort((a, b) => a - b);
 
 /** The records are checked one by one, when they are used. */

@@ -1,8 +1,10 @@
-import { ACTIVE, familyOf, LOG } from './format';
+import { ACTIVE, LOG } from './format';
 import { SET_ASIDE } from './vault';
 
 const MARKER = 'resetting';
 const ERASED = [LOG, 'progress', 'mocks', 'sessions', ACTIVE, 'finished', 'gate', SET_ASIDE];
+
+const within = (families, keys) => keys.filter((key) => families.includes(key.split(':')[0]));
 
 /**
  * Erases all but the purchase, and survives a kill: a marker is written first and removed last,
@@ -16,7 +18,7 @@ export function openReset(vault, onErase) {
     state = keys.includes(MARKER) ? 'unfinished' : 'none';
     if (state === 'none') return keys;
     onErase();
-    await vault.erase(keys.filter((key) => ERASED.includes(familyOf(key))));
+    await vault.erase(within(ERASED, keys));
     await vault.erase([MARKER]);
     return listKeys();
   }
@@ -26,7 +28,7 @@ export function openReset(vault, onErase) {
 
   // A full disk has no room even for the marker, so a list that the log can rebuild goes first.
   async function makeRoomAndMark() {
-    await vault.erase((await vault.keys()).filter((key) => familyOf(key) === 'sessions'));
+    await vault.erase(within(['sessions'], await vault.keys()));
     await vault.write(MARKER, {});
   }
 

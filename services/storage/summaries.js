@@ -5,9 +5,9 @@ const EARLIER_IDS_KEPT = 10;
 
 /** Adds the part of the log that a summary has not seen. Returns it as it is if there is none. */
 export async function foldLog(log, keys, { add, lastPage }, summary) {
+  if (summary.seen.page > lastPage) return summary;
   for (const page of log.pages(keys).filter((each) => each >= summary.seen.page)) {
     const { seen } = summary;
-    if (seen.page > lastPage) break;
     const isNext = page <= seen.page + (seen.ids.length > 0 ? 1 : 0);
     if (!isNext) log.reportLoss();
     if (page > lastPage) return { ...summary, seen: { page: lastPage + 1, ids: [] } };
