@@ -5,14 +5,13 @@ import {
   practise,
   progress,
   quiz,
-  readMocks,
   relaunch,
   scores,
   takeMock,
   toast,
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
-import { readMockAnswers } from './historyStore';
+import { loadMocks, readMockAnswers } from './historyStore';
 import { startMock } from './quizStore';
 
 const LOST_TESTS = 'Some past answers were damaged and could not be read';
@@ -71,7 +70,7 @@ test.each(
   await takeMock(7);
   await relaunch();
   expect([attempts(), await scores()]).toEqual([50 * (kept + 1), [...TAKEN, 7]]);
-  const { mocks } = await readMocks();
+  const { mocks } = await loadMocks();
   expect(await readMockAnswers(mocks.at(-1))).toHaveLength(50);
   expect(await readMockAnswers(mocks.at(-2))).toBeNull();
 });

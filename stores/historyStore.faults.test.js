@@ -8,7 +8,6 @@ import {
   practise,
   progress,
   quiz,
-  readMocks,
   relaunch,
   scores,
   takeMock,
@@ -17,11 +16,11 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
-import { readMockAnswers, retryFailedSave } from './historyStore';
+import { loadMocks, readMockAnswers, retryFailedSave } from './historyStore';
 import { abandon, resume, retryFailedReads, startMock, startPractice } from './quizStore';
 import { hideToast } from './toastStore';
 
-const firstMock = async () => (await readMocks()).mocks[0];
+const firstMock = async () => (await loadMocks()).mocks[0];
 
 async function relaunchHealthy() {
   disk.heal();
@@ -134,7 +133,7 @@ describe('a failed read', () => {
     for (const score of taken) await takeMock(score);
     await relaunch();
     disk.fail('read', 'mocks');
-    expect(await readMocks()).toEqual({ mocks: [], isWhole: false });
+    expect(await loadMocks()).toEqual({ mocks: [], isWhole: false });
     disk.heal();
     expect(await scores()).toEqual(taken);
   });
@@ -237,13 +236,13 @@ describe('a failed write', () => {
     retryFailedSave();
     await disk.idle();
     await relaunch();
-    expect(await readMockAnswers((await readMocks()).mocks[1])).toEqual(answers);
+    expect(await readMockAnswers((await loadMocks()).mocks[1])).toEqual(answers);
   });
 
   test('of the log leaves the test wholly uncounted, to be resumed', async () => {
     disk.fail('write', 'answers');
     await takeMock(20);
-    await readMocks();
+    await loadMocks();
     await relaunchHealthy();
     expect([attempts(), await scores(), quiz().phase]).toEqual([0, [], 'interrupted']);
   });

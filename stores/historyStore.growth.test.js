@@ -7,13 +7,12 @@ import {
   play,
   practise,
   progress,
-  readMocks,
   relaunch,
   takeMock,
   topic,
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
-import { readMockAnswers, useHistoryStore } from './historyStore';
+import { loadMocks, readMockAnswers, useHistoryStore } from './historyStore';
 import { abandon, answer, startMock, startPractice } from './quizStore';
 
 const LONGEST_ANSWER_MS = 600_000;
@@ -73,7 +72,7 @@ test('425 mocks spill into small pages, which stay in order and are seldom touch
     await startMock();
     const steps = [...mockMoves(score)].map((move) => answer(indexFor(move), LONGEST_ANSWER_MS));
     sessions.push(steps.at(-1).session);
-    await readMocks();
+    await loadMocks();
   }
   const shown = progress();
   expect(Math.max(...[...disk.values.values()].map((text) => text.length))).toBeLessThan(40_000);
@@ -89,7 +88,7 @@ test('425 mocks spill into small pages, which stay in order and are seldom touch
   expect(attempts()).toBe(425 * 50);
 
   disk.log = [];
-  const { mocks } = await readMocks();
+  const { mocks } = await loadMocks();
   expect(keysRead()).toEqual(['mocks', 'mocks:2', 'mocks:3', 'answers:43']);
   expect(mocks.map(({ score }) => score)).toEqual(scores);
   for (const index of [0, 9, 10, 200, 424]) {

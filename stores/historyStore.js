@@ -142,7 +142,9 @@ export async function loadMocks() {
   for (const session of unsavedSessions()) {
     if (session.kind === 'mock') add({ ...mockResultOf(session), session });
   }
-  setState({ mockList: { mocks: [...byId.values()], isWhole } });
+  const mockList = { mocks: [...byId.values()], isWhole };
+  setState({ mockList });
+  return mockList;
 }
 
 /** Resolves to null, with a toast, when they cannot be read. */

@@ -4,7 +4,6 @@ import {
   practise,
   progress,
   quiz,
-  readMocks,
   relaunch,
   scores,
   takeMock,
@@ -13,7 +12,7 @@ import {
 import { disk } from '../testing/fakeDisk';
 import { formatOneHistory } from '../testing/formatOne';
 import formatOne from '../testing/storedFormats/1.json';
-import { readMockAnswers } from './historyStore';
+import { loadMocks, readMockAnswers } from './historyStore';
 import { retryFailedReads } from './quizStore';
 
 const BROWSER_CAPACITY = 5_000_000;
@@ -26,7 +25,7 @@ async function open(values) {
 
 /** What the child can see, and what the disk holds. */
 async function outcome() {
-  const { mocks } = await readMocks();
+  const { mocks } = await loadMocks();
   const { questionIds, ...session } = quiz().session ?? {};
   return { progress: progress(), mocks, session, values: new Map(disk.values) };
 }
@@ -51,7 +50,7 @@ test.each([
   disk.heal();
   expect(progress().questions).toMatchObject(old.questions);
   expect(await scores()).toEqual(old.scores);
-  const { mocks } = await readMocks();
+  const { mocks } = await loadMocks();
   for (const day of [0, 6, days - 1]) {
     expect(await readMockAnswers(mocks[day])).toEqual(old.tests[4 * day + 3].answers);
   }

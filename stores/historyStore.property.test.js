@@ -1,19 +1,10 @@
 import fc from 'fast-check';
 import { Platform } from 'react-native';
-import {
-  history,
-  play,
-  practise,
-  progress,
-  quiz,
-  readMocks,
-  relaunch,
-  topic,
-} from '../testing/child';
+import { history, play, practise, progress, quiz, relaunch, topic } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { seededRandom } from '../testing/seededRandom.cjs';
 import formatOne from '../testing/storedFormats/1.json';
-import { readMockAnswers, resetHistory, retryFailedSave } from './historyStore';
+import { loadMocks, readMockAnswers, resetHistory, retryFailedSave } from './historyStore';
 import { abandon, resume, retryFailedReads, startMock, startPractice } from './quizStore';
 
 const SUMMARIES = ['progress', 'sessions', 'mocks'];
@@ -73,7 +64,7 @@ function expectedOf(tests) {
 }
 
 async function shown() {
-  const mocks = (await readMocks()).mocks.map(({ id, score }) => [id, score]);
+  const mocks = (await loadMocks()).mocks.map(({ id, score }) => [id, score]);
   return { questions: progress().questions, mocks, lastMockId: history().lastMock?.id };
 }
 
@@ -143,7 +134,7 @@ test.each([
         }
 
         expect(disk.values.get('entitlement')).toBe(formatOne.entitlement);
-        for (const mock of fragileKeys === SUMMARIES ? (await readMocks()).mocks : []) {
+        for (const mock of fragileKeys === SUMMARIES ? (await loadMocks()).mocks : []) {
           expect(await readMockAnswers(mock)).toEqual(
             tests.find(({ id }) => id === mock.id).answers,
           );

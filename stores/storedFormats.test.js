@@ -1,18 +1,9 @@
-import {
-  attempts,
-  history,
-  progress,
-  quiz,
-  readMocks,
-  relaunch,
-  scores,
-  toast,
-} from '../testing/child';
+import { attempts, history, progress, quiz, relaunch, scores, toast } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
 import formatTwo from '../testing/storedFormats/2.json';
 import { findQuestion } from './bankStore';
-import { readMockAnswers } from './historyStore';
+import { loadMocks, readMockAnswers } from './historyStore';
 import { useUnlockStore } from './unlockStore';
 
 function statusCounts(topicId) {
@@ -49,7 +40,7 @@ test.each([
   });
 
   expect([history().lastMock.score, await scores()]).toEqual([42, [31, 42]]);
-  for (const mock of (await readMocks()).mocks) {
+  for (const mock of (await loadMocks()).mocks) {
     const answers = await readMockAnswers(mock);
     expect(answers).toHaveLength(50);
     const rightAnswers = answers.filter(

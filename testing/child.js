@@ -11,8 +11,7 @@ export const quiz = useQuizStore.getState;
 export const progress = () => useHistoryStore.getState().progress;
 export const pie = (id) => countStatuses(topic(id).questions, progress());
 export const history = useHistoryStore.getState;
-export const readMocks = () => loadMocks().then(() => history().mockList);
-export const scores = async () => (await readMocks()).mocks.map(({ score }) => score);
+export const scores = async () => (await loadMocks()).mocks.map(({ score }) => score);
 export const toast = () => useToastStore.getState().toast?.message;
 
 export const currentQuestion = () => shownQuestion(quiz());

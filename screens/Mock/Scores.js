@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { useHistoryStore } from '../../stores/historyStore';
+import { CENTRE, SPACE } from '../../theme/metrics';
+import { ScoreChart } from './ScoreChart';
+
+function MessageCard({ icon, title, advice, children }) {
+  return (
+    <Card style={styles.message}>
+      <Icon name={icon} size="huge" tone="accent" />
+      <AppText variant="label" centred>
+        {title}
+      </AppText>
+      <AppText variant="caption" tone="secondary" centred>
+        {advice}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+/** The chart, or the reason that there is none. */
+export function Scores({ onRetry }) {
+  const mockList = useHistoryStore((state) => state.mockList);
+  const hasLostTests = useHistoryStore((state) => state.hasLostTests);
+  if (!mockList) return null;
+  const { mocks, isWhole } = mockList;
+  const isUnreadable = !isWhole || (hasLostTests && mocks.length === 0);
+  return (
+    <>
+      {isUnreadable && (
+        <MessageCard
+          icon="alert-circle"
+          title={`${mocks.length > 0 ? 'Some' : 'Your'} mock scores could not be read`}
+          advice="You can still take a new mock."
+        >
+          <View style={styles.retry}>
+            <Button label="Try again" kind="outline" onPress={onRetry} />
+          </View>
+        </MessageCard>
+      )}
+      {!isUnreadable && mocks.length === 0 && (
+        <MessageCard
+          icon="bar-chart"
+          title="No mock tests yet"
+          advice="Each one you finish adds a bar here."
+        />
+      )}
+      {/* A new mock starts the chart afresh, at the newest bar and with none chosen. */}
+      {mocks.length > 0 && <ScoreChart key={mocks.length} mocks={mocks} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { ...CENTRE, paddingVertical: 2 * SPACE.edge },
+  retry: { alignSelf: 'stretch' },
+});
