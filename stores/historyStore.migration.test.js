@@ -66,6 +66,8 @@ test.each(['kill', 'fail'])(
       disk.breakAfterChanges(allowed, fault);
       await open(fixture());
       disk.heal();
+      // On iOS this reads back the write that failed, as if it had worked.
+      if (fault === 'fail') await retryFailedReads();
       await relaunch();
       expect(await outcome()).toEqual(unbroken);
     }

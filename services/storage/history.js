@@ -1,4 +1,5 @@
-import { ACTIVE, activeSchema, packTest } from './format';
+import { ACTIVE } from './keys';
+import { activeSchema, packTest } from './records';
 import { openLog } from './log';
 import { hasJournal, migrate, oldActive } from './migration';
 import { openReset } from './reset';

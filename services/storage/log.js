@@ -1,11 +1,12 @@
-import { idOf, keyOf, LOG, packTest, pageSchema, pagesIn, unpackFinished } from './format';
+import { keyOf, LOG, pageSchema, pagesIn } from './keys';
+import { idOf, packTest, unpackFinished } from './records';
 
 const TESTS_PER_PAGE = 10;
 
 /** Every finished test, in order: the one truth that the summaries are made from. */
 export function openLog(vault, onDamage) {
   const unreadable = new Set();
-  // The page being added to is never read back: iOS would return a write that failed.
+  /** The page being added to, as last saved. */
   let tail = null;
   let lowestTail = 1;
 

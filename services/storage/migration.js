@@ -1,16 +1,7 @@
 import { z } from 'zod/v3';
 import { MOCK_LENGTH } from '../../rules/selection';
-import {
-  activeSchema,
-  count,
-  id,
-  keyOf,
-  LOG,
-  moment,
-  packTest,
-  pageSchema,
-  pagesIn,
-} from './format';
+import { keyOf, LOG, pageSchema, pagesIn } from './keys';
+import { activeSchema, count, id, moment, packQuestions, packTest } from './records';
 import { foldLog } from './summaries';
 import { PROGRESS } from './summaryKinds';
 import { nullIfOtherFormat } from './vault';
@@ -30,40 +21,21 @@ export const oldActive = oldTest.transform((test) => ({ test: packTest(test) }))
 const journalIn = (keys) => keys.filter((key) => key.startsWith('finished:'));
 export const hasJournal = (keys) => journalIn(keys).length > 0;
 const turnOf = (key) => Number(key.split(':')[1]);
+const byFinish = (a, b) => a[1] - b[1];
 const allOf = (pages) => [...pages.values()].flat();
 
-function joinTest([id, finishedAt, rows, score], details) {
-  const kindByLength = score >= 0 || rows.length === MOCK_LENGTH ? 'mock' : 'practice';
-  const [, kind = kindByLength, topicId = null, filter = 'all', startedAt = finishedAt] =
-    details.get(id) ?? [];
-  const questionIds = rows.map(([questionId]) => questionId);
-  const answers = rows.map(([, chosenIndex, isCorrect, timeMs]) => ({
-    chosenIndex,
-    isCorrect,
-    timeMs,
-  }));
-  return packTest({
-    id,
-    kind,
-    topicId,
-    filter,
-    startedAt,
-    finishedAt,
-    score,
-    questionIds,
-    answers,
-  });
+function joinTest([id, finishedAt, rows, score = null], details) {
+  const kindByLength = score !== null || rows.length === MOCK_LENGTH ? 'mock' : 'practice';
+  const sessionRow = details.get(id) ?? [id, kindByLength, null, 'all', finishedAt, finishedAt];
+  return [...sessionRow, score, packQuestions(rows)];
 }
 
 /** The old progress may have outlived a page of answers, and so know more than the log. */
 function mergeQuestion(logged, old) {
   const attempts = Math.max(old.attempts, logged?.attempts ?? 0);
   if (logged?.lastAnsweredAt >= old.lastAnsweredAt) return { ...logged, attempts };
-  return {
-    ...old,
-    attempts,
-    latest: logged?.latest.at > old.lastAnsweredAt ? logged.latest : null,
-  };
+  const isLatestKnown = logged?.latest.at > old.lastAnsweredAt;
+  return { ...old, attempts, latest: isLatestKnown ? logged.latest : null };
 }
 
 /**
@@ -77,8 +49,8 @@ export async function migrate(vault, log, keys) {
     const pages = new Map();
     for (const page of pagesIn(keys, name)) {
       const old = await readOld(keyOf(name, page), pageSchema);
-      if (old)
-        pages.set(page, old.records.map((row) => schema.safeParse(row).data).filter(Boolean));
+      const rows = old?.records.filter((row) => schema.safeParse(row).success);
+      if (rows) pages.set(page, rows);
     }
     return pages;
   }
@@ -91,10 +63,7 @@ export async function migrate(vault, log, keys) {
   for (const [id, takenAt, score, page] of allOf(mocks)) {
     const tests = answers.get(page) ?? [];
     if (converted.includes(page) || tests.some((test) => test[0] === id)) continue;
-    answers.set(
-      page,
-      [...tests, [id, takenAt, [], score]].sort((a, b) => a[1] - b[1]),
-    );
+    answers.set(page, [...tests, [id, takenAt, [], score]].sort(byFinish));
   }
   const details = new Map(allOf(sessions).map((row) => [row[0], row]));
   for (const [page, tests] of answers) {

@@ -1,4 +1,4 @@
-import { ACTIVE, LOG } from './format';
+import { ACTIVE, LOG } from './keys';
 import { SET_ASIDE } from './vault';
 
 const MARKER = 'resetting';

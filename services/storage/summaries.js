@@ -1,4 +1,4 @@
-import { idOf, unpackFinished } from './format';
+import { idOf, unpackFinished } from './records';
 
 // Ids are remembered from before a summary's page too, so a test handed in twice counts once.
 const EARLIER_IDS_KEPT = 10;

@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
 import { countSession, NO_PROGRESS, STATUSES } from '../../rules/progress';
 import { mockResultOf } from '../../rules/scoring';
-import { count, id, keyOf, LATEST_DATE_MS, LOG, moment, pagesIn } from './format';
+import { keyOf, LOG, pagesIn } from './keys';
+import { count, id, LATEST_DATE_MS, moment } from './records';
 
 const LOG_PAGES_PER_LIST_PAGE = 20;
 

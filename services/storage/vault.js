@@ -25,8 +25,15 @@ function parseJson(text) {
 export function openVault({ version = 1, onDamage = () => {} } = {}) {
   /** The schema of each key whose last read failed. */
   const unreadable = new Map();
+  const failedWrites = new Set();
   let queue = Promise.resolve();
   let storage = AsyncStorage;
+
+  async function store(key, text) {
+    failedWrites.add(key);
+    await storage.setItem(key, text);
+    failedWrites.delete(key);
+  }
 
   async function decode(key, text, schema, format) {
     const value = parseJson(text);
@@ -46,6 +53,8 @@ export function openVault({ version = 1, onDamage = () => {} } = {}) {
     const text = await storage.getItem(key).catch((cause) => {
       throw new Error(`Could not read ${key}`, { cause });
     });
+    // iOS reads back a write that failed, so the text is not known to be on the disk.
+    if (text !== null && failedWrites.has(key)) await store(key, text);
     const body = text === null ? null : await decode(key, text, schema, format);
     unreadable.delete(key);
     return body;
@@ -57,7 +66,7 @@ export function openVault({ version = 1, onDamage = () => {} } = {}) {
 
     async write(key, body) {
       if (unreadable.has(key)) await read(key, unreadable.get(key));
-      await storage.setItem(key, JSON.stringify({ v: version, ...body }));
+      await store(key, JSON.stringify({ v: version, ...body }));
     },
 
     /** Deletes whatever the keys hold, readable or not. */

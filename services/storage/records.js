@@ -2,38 +2,25 @@ import { z } from 'zod/v3';
 import { STATUSES } from '../../rules/progress';
 import { MOCK_LENGTH } from '../../rules/selection';
 
-export const ACTIVE = 'activeSession';
-export const LOG = 'answers';
-
 export const LATEST_DATE_MS = 8.64e15;
 export const id = z.string().min(1);
 export const count = z.number().int().min(0);
 export const moment = count.max(LATEST_DATE_MS);
 
-// A list without a cap is kept in pages: `name`, `name:2`, `name:3` and so on.
-export const keyOf = (name, page) => (page === 1 ? name : `${name}:${page}`);
-export const pagesIn = (keys, name) =>
-  keys
-    .filter((key) => key === name || key.startsWith(`${name}:`))
-    .map((key) => (key === name ? 1 : Number(key.slice(name.length + 1))))
-    .filter((page) => page >= 1)
-    .sort((a, b) => a - b);
-
-/** The records are checked one by one, when they are used. */
-export const pageSchema = z.object({ records: z.custom(Array.isArray) });
-
 // A test's questions are one text, which keeps a mock under way within the 1,024 characters
 // that iOS cannot forget. Each is `id`, or `id:option:0 or 1:milliseconds` once answered.
 const QUESTIONS = /^([^ :]+:\d?:[01]:\d+( |$))*([^ :]+( |$))*$/;
 
-export function packTest(test) {
-  const { id, kind, topicId, filter, startedAt, finishedAt = null, score = null } = test;
-  const questions = test.questionIds.map((questionId, position) => {
+export const packQuestions = (rows) => rows.map((fields) => fields.join(':')).join(' ');
+
+/** The null is a score, which a record holds only for a mock whose answers are lost. */
+export function packTest({ id, kind, topicId, filter, startedAt, finishedAt, ...test }) {
+  const rows = test.questionIds.map((questionId, position) => {
     const answer = test.answers[position];
-    if (!answer) return questionId;
-    return [questionId, answer.chosenIndex, Number(answer.isCorrect), answer.timeMs].join(':');
+    if (!answer) return [questionId];
+    return [questionId, answer.chosenIndex, Number(answer.isCorrect), answer.timeMs];
   });
-  return [id, kind, topicId, filter, startedAt, finishedAt, score, questions.join(' ')];
+  return [id, kind, topicId, filter, startedAt, finishedAt ?? null, null, packQuestions(rows)];
 }
 
 function unpackTest([id, kind, topicId, filter, startedAt, finishedAt, score, text]) {
