@@ -88,6 +88,16 @@ async function veteran(app, at) {
   await at('Mock hub', app.id('mock-row-14'));
   await app.tapId('mock-row-14');
   await at("a mock's Results", app.id('result-50'));
+
+  await app.page.reload();
+  await app.id('mock-card').waitFor();
+  await app.page.evaluate(() => {
+    Storage.prototype.getItem = () => {
+      throw new DOMException('The disk is unreadable', 'SecurityError');
+    };
+  });
+  await app.tapId('mock-card');
+  await at('Mock hub, unreadable', app.button('Try again'));
 }
 
 async function parent(app, at) {
