@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.mjs',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: true,
   timeout: 240_000,
   expect: { timeout: 10_000 },
