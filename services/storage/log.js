@@ -12,17 +12,17 @@ export function openLog(vault, onDamage) {
 
   async function read(page) {
     if (page === tail?.page) return tail.records;
-    const failedBefore = unreadable.has(page);
-    unreadable.add(page);
-    const stored = await vault.read(keyOf(LOG, page), pageSchema);
+    const key = keyOf(LOG, page);
+    const failedBefore = unreadable.has(key);
+    unreadable.add(key);
+    const stored = await vault.read(key, pageSchema);
     // iOS forgets a key whose file failed to read, and from then on calls it empty.
-    if (!stored && failedBefore) throw new Error(`Page ${page} of the log is still unreadable`);
-    unreadable.delete(page);
+    if (!stored && failedBefore) throw new Error(`${key} is still unreadable`);
+    unreadable.delete(key);
     return stored?.records ?? [];
   }
 
-  const pages = (keys) =>
-    [...new Set([...pagesIn(keys, LOG), ...unreadable])].sort((a, b) => a - b);
+  const pages = (keys) => pagesIn([...new Set([...keys, ...unreadable])], LOG);
 
   return {
     read,
