@@ -81,6 +81,9 @@ async function reachLastQuestion({ isMock, moves }) {
 async function take(step, tests) {
   const { action, fault, moves } = step;
   if (['finish', 'answer', 'quit'].includes(action)) await reachLastQuestion(step);
+  // Settings cannot be reached from inside a test.
+  if (action === 'reset') abandon();
+  await disk.idle();
   if ('allowed' in fault) disk.breakAfterChanges(fault.allowed, fault.kind);
   else disk.fail(fault.kind, fault.key);
   const isKilledFirst = fault.kind === 'kill' && fault.allowed === 0;
@@ -112,7 +115,7 @@ test.each([
   ['summaries', SUMMARIES],
   ['log', LOG_PAGES],
 ])(
-  'whatever is killed or fails, and as the %s rot, each test counts once',
+  'whatever is killed or fails, and with damage to the %s, each test counts once',
   async (_, fragileKeys) => {
     await fc.assert(
       fc.asyncProperty(anyLife(fragileKeys), async (episodes) => {
