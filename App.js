@@ -17,6 +17,9 @@ import { ThemeProvider } from './theme/theme';
 // Left alone, the splash would hide at the first frame, which is blank until storage has loaded.
 SplashScreen.preventAutoHideAsync();
 
+// Started at once, so that the fonts arrive while the rest of the app loads.
+const fontsLoaded = loadFonts();
+
 /** Good news waits until the test is over. */
 function AppToast() {
   const { toast } = useToastStore();
@@ -67,7 +70,7 @@ function FirstPage({ status, onRetry }) {
 export default function App() {
   const [hasFonts, setHasFonts] = useState(false);
   useEffect(() => {
-    loadFonts().then(() => setHasFonts(true));
+    fontsLoaded.then(() => setHasFonts(true));
   }, []);
   const [retries, setRetries] = useState(0);
   const status = useLaunch(retries);

@@ -26,7 +26,7 @@ const missingFromHermes = [{ property: 'toSorted' }, { property: 'groupBy' }].ma
 const heavyRoots = [
   { name: 'zod', message: 'Import zod/v3.' },
   { name: 'date-fns', message: 'Import date-fns/<function>.' },
-  { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
+  { name: '@expo/vector-icons', message: 'Use components/Icon.js.' },
 ];
 const fontWeight = {
   selector: ":matches(Property[key.name='fontWeight'], JSXAttribute[name.name='fontWeight'])",

@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { Text } from 'react-native';
 import { stylesByTone, themedStyles } from '../theme/theme';
 
@@ -26,7 +26,7 @@ export function Icon({ name, size = 'medium', tone = 'secondary', style }) {
   const styles = useStyles();
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles[size], styles[tone], style]}>
-      {String.fromCodePoint(Ionicons.glyphMap[name])}
+      {String.fromCodePoint(GLYPHS[name])}
     </Text>
   );
 }
@@ -36,7 +36,7 @@ export function StatusIcon({ status }) {
 }
 
 const glyph = (size) => ({
-  fontFamily: Ionicons.getFontFamily(),
+  fontFamily: 'ionicons',
   fontSize: size,
   lineHeight: size,
   width: size,

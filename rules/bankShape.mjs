@@ -4,16 +4,21 @@ import { FORMS } from './forms.mjs';
 
 const text = z.string().min(1);
 
+// A zod check for each of the bank's four thousand options and words would slow the launch.
+const isText = (value) => typeof value === 'string' && value !== '';
+const texts = (fewest, most, message) =>
+  z.custom((list) => list?.length >= fewest && list.length <= most && list.every?.(isText), message);
+
 export const questionShape = z.object({
   id: text,
   topicId: text,
   form: z.enum(Object.keys(FORMS)),
   prompt: text,
-  options: z.array(text).min(2).max(5),
+  options: texts(2, 5, 'Expected a list of 2 to 5 texts'),
   correctIndex: z.number().int().min(0),
   keyWord: text,
   explanation: text.nullable(),
-  words: z.array(text),
+  words: texts(0, Infinity, 'Expected a list of texts'),
 });
 
 export const topicShape = z.object({
