@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { Text } from 'react-native';
 import { LARGE_TYPE, LARGEST_SCALE, TYPE } from '../theme/metrics';
 import { stylesByTone, themedStyles } from '../theme/theme';
@@ -7,7 +7,13 @@ import { stylesByTone, themedStyles } from '../theme/theme';
 export const IsConfined = createContext(false);
 
 /** `variant` names a size in TYPE; `tone` is 'secondary', 'onFill' or a tone of the palette. */
-export function AppText({ variant = 'body', tone = 'text', centred, style, ...props }) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'text',
+  centred,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const isConfined = useContext(IsConfined) || LARGE_TYPE.includes(variant);
   return (
@@ -17,7 +23,7 @@ export function AppText({ variant = 'body', tone = 'text', centred, style, ...pr
       {...props}
     />
   );
-}
+});
 
 export function Heading({ level = 2, variant = 'eyebrow', tone = 'secondary', ...props }) {
   return <AppText role="heading" aria-level={level} variant={variant} tone={tone} {...props} />;

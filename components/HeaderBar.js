@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CENTRE, ROW, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
@@ -8,7 +9,7 @@ import { TopicMark } from './TopicMark';
 
 const TILE = 38;
 
-export function HeaderButton({ icon, label, onPress }) {
+export const HeaderButton = memo(function HeaderButton({ icon, label, onPress }) {
   const styles = useStyles();
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.slot}>
@@ -17,7 +18,7 @@ export function HeaderButton({ icon, label, onPress }) {
       </View>
     </Tappable>
   );
-}
+});
 
 export function HeaderMark({ topicId }) {
   return (

@@ -1,4 +1,5 @@
 import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { stylesByTone, themedStyles } from '../theme/theme';
 
@@ -22,14 +23,14 @@ export const STATUS_WORDS = {
  * Always decoration: the words beside an icon carry its meaning. The font is loaded before the
  * first screen, so one Text does the work of the library's slower component.
  */
-export function Icon({ name, size = 'medium', tone = 'secondary', style }) {
+export const Icon = memo(function Icon({ name, size = 'medium', tone = 'secondary', style }) {
   const styles = useStyles();
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles[size], styles[tone], style]}>
       {String.fromCodePoint(GLYPHS[name])}
     </Text>
   );
-}
+});
 
 export function StatusIcon({ status }) {
   return <Icon name={STATUS_ICONS[status]} tone={status} />;

@@ -8,6 +8,7 @@ import { HomeScreen } from '../screens/Home/HomeScreen';
 import { closeGate } from '../stores/gateStore';
 import { useTheme } from '../theme/theme';
 import { useReducedMotion } from '../theme/useReducedMotion';
+import { Rehearsal } from './Rehearsal';
 import { ResumePrompt } from './ResumePrompt';
 import { Stack } from './Stack';
 
@@ -25,6 +26,13 @@ const LATER_SCREENS = {
   Privacy: () => require('../screens/Settings/PrivacyScreen').PrivacyScreen,
 };
 
+const withRehearsal = ({ children, route, navigation }) => (
+  <>
+    {children}
+    <Rehearsal after={route.name} navigation={navigation} />
+  </>
+);
+
 /** There is no `linking` on purpose: no URL can name a screen, so none can get round the gate. */
 export function Navigator() {
   const { isDark, background } = useTheme();
@@ -41,6 +49,7 @@ export function Navigator() {
       <Stack.Navigator
         // From iOS 26, a swipe anywhere on the screen means Back unless that is turned off.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}
+        screenLayout={withRehearsal}
         screenListeners={{ focus: noteViewChange }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />

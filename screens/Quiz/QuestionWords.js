@@ -6,9 +6,10 @@ import { useViewChange } from '../../components/tapGuard';
 import { markInstructions } from '../../rules/marks';
 import { formatPlace } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { shownPosition, shownQuestion, useQuizStore } from '../../stores/quizStore';
+import { shownPosition, shownQuestion } from '../../stores/quizStore';
 import { useTheme } from '../../theme/theme';
 import { Prompt } from './Prompt';
+import { useQuiz } from './useShown';
 
 const Instructions = memo(function Instructions({ text }) {
   const variant = useTheme().fit.isShort ? 'caption' : 'body';
@@ -17,8 +18,8 @@ const Instructions = memo(function Instructions({ text }) {
 
 /** What to do, and the words to do it with. Calls `onShown` as each question appears. */
 export function QuestionWords({ onShown }) {
-  const question = useQuizStore(shownQuestion);
-  const place = useQuizStore((state) =>
+  const question = useQuiz(shownQuestion);
+  const place = useQuiz((state) =>
     formatPlace(shownPosition(state), state.session.questionIds.length),
   );
   const { instructions } = useBankStore.getState().topicsById.get(question.topicId);

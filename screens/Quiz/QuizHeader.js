@@ -2,12 +2,12 @@ import { Text, View } from 'react-native';
 import { HeaderBar, HeaderButton } from '../../components/HeaderBar';
 import { formatPlace } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { shownPosition, useQuizStore } from '../../stores/quizStore';
+import { shownPosition } from '../../stores/quizStore';
 import { themedStyles } from '../../theme/theme';
-import { useShown } from './useShown';
+import { useQuiz, useShown } from './useShown';
 
 function Place() {
-  const place = useQuizStore((state) =>
+  const place = useQuiz((state) =>
     formatPlace(shownPosition(state), state.session.questionIds.length),
   );
   return <Text aria-live="polite">{place}</Text>;
@@ -15,7 +15,7 @@ function Place() {
 
 function DoneSoFar() {
   const styles = useStyles();
-  const done = useQuizStore(({ session }) => session.answers.length / session.questionIds.length);
+  const done = useQuiz(({ session }) => session.answers.length / session.questionIds.length);
   return <View style={[styles.done, { width: `${done * 100}%` }]} />;
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -5,13 +6,14 @@ import { CENTRE, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 
 /** One of a set of pills. The chosen one has a tick as well as its colour. */
-export function Choice({ label, selected, style, ...props }) {
+export const Choice = memo(function Choice({ label, value, selected, style, onChoose, ...props }) {
   const styles = useStyles();
   return (
     <Tappable
       aria-label={label}
       selected={selected}
       style={[styles.pill, selected && styles.selected, style]}
+      onPress={() => onChoose(value)}
       {...props}
     >
       {selected && <Icon name="checkmark" size="small" tone="accent" />}
@@ -20,7 +22,7 @@ export function Choice({ label, selected, style, ...props }) {
       </AppText>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles(({ fit, ...colors }) => ({
   pill: {

@@ -12,7 +12,8 @@ export function CountPicker({ count, poolSize, onCount }) {
           label={choice === 'all' ? `All (${poolSize})` : String(choice)}
           selected={choice === count}
           disabled={!countFits(choice, poolSize)}
-          onPress={() => onCount(choice)}
+          value={choice}
+          onChoose={onCount}
           style={styles.choice}
         />
       ))}

@@ -11,6 +11,7 @@ import { formatPercent } from '../../rules/wording';
 import { CENTRE, RADIUS, ROW } from '../../theme/metrics';
 import { themedStyles, useTheme } from '../../theme/theme';
 import { Choice } from './Choice';
+import { usePracticeChoice } from './PracticeChoice';
 import { TapSurface } from './TapSurface';
 
 const SliceButton = memo(function SliceButton({ status, count, percent, selected, onFilter }) {
@@ -62,7 +63,8 @@ function TappablePie({ counts, filter, onFilter }) {
   );
 }
 
-export function ProgressCard({ counts, filter, onFilter }) {
+export function ProgressCard({ counts }) {
+  const { filter, chooseFilter: onFilter } = usePracticeChoice();
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -72,7 +74,8 @@ export function ProgressCard({ counts, filter, onFilter }) {
           testID="filter-all"
           label="All"
           selected={filter === 'all'}
-          onPress={() => onFilter('all')}
+          value="all"
+          onChoose={onFilter}
         />
       </View>
       <TappablePie counts={counts} filter={filter} onFilter={onFilter} />

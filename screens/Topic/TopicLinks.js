@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { LinkRow, ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { formatCount, formatSample } from '../../rules/wording';
 import { wordsToLearn } from '../../rules/wordsToLearn';
 
-export const TopicLinks = memo(function TopicLinks({ topic, progress, isNew, navigation }) {
+export function TopicLinks({ topic, progress, isNew, navigation }) {
   const words = wordsToLearn(topic, progress).map(({ question }) => question.keyWord);
   const open = (screen) => () => navigation.navigate(screen, { topicId: topic.id });
   const wordsLink = {
@@ -28,4 +27,4 @@ export const TopicLinks = memo(function TopicLinks({ topic, progress, isNew, nav
       renderRow={(link, style) => <LinkRow key={link.testID} style={style} {...link} />}
     />
   );
-});
+}

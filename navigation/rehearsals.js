@@ -1,0 +1,53 @@
+import { createStore } from 'zustand';
+import { NO_PROGRESS } from '../rules/progress';
+import { addAnswer } from '../rules/session';
+import { MockScreen } from '../screens/Mock/MockScreen';
+import { ScoreChart } from '../screens/Mock/ScoreChart';
+import { QuizScreen } from '../screens/Quiz/QuizScreen';
+import { QuizSource } from '../screens/Quiz/useShown';
+import { ResultsScreen } from '../screens/Results/ResultsScreen';
+import { ReviewScreen } from '../screens/Review/ReviewScreen';
+import { TopicScreen } from '../screens/Topic/TopicScreen';
+import { WordsScreen } from '../screens/Words/WordsScreen';
+import { useBankStore } from '../stores/bankStore';
+
+/** The screens that may follow each one, likeliest first. */
+const FOLLOWERS = {
+  Home: ['Topic', 'Mock', 'Words'],
+  Topic: ['Quiz'],
+  Mock: ['Results', 'Quiz'],
+  Words: ['Review', 'Quiz'],
+  Quiz: ['Results', 'Review'],
+  Results: ['Review'],
+};
+
+export const nextToRehearse = (after, rehearsed) =>
+  FOLLOWERS[after]?.find((screen) => !rehearsed.has(screen));
+
+/** The screen as it would be for a made-up test: the first two topics' first questions. */
+export function rehearsalOf(screen, navigation) {
+  const { topics } = useBankStore.getState();
+  const questions = topics.slice(0, 2).map((topic) => topic.questions[0]);
+  const session = questions.reduce((answered, question) => addAnswer(answered, question, 0, 0), {
+    questionIds: questions.map(({ id }) => id),
+    answers: [],
+  });
+  const { answers } = session;
+  const topicId = topics[0].id;
+  const opened = (Screen, params) => <Screen navigation={navigation} route={{ params }} />;
+  return {
+    Topic: () => opened(TopicScreen, { topicId }),
+    Quiz: () => (
+      <QuizSource value={createStore(() => ({ session }))}>{opened(QuizScreen)}</QuizSource>
+    ),
+    Results: () => opened(ResultsScreen, { answers, topicId, progressBefore: NO_PROGRESS }),
+    Review: () => opened(ReviewScreen, { answers, firstPage: 0 }),
+    Words: () => opened(WordsScreen),
+    Mock: () => (
+      <>
+        {opened(MockScreen)}
+        <ScoreChart mocks={[{ id: 'sample', takenAt: 0, score: 0 }]} />
+      </>
+    ),
+  }[screen]();
+}
