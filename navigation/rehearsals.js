@@ -24,10 +24,10 @@ const FOLLOWERS = {
 export const nextToRehearse = (after, rehearsed) =>
   FOLLOWERS[after]?.find((screen) => !rehearsed.has(screen));
 
-/** The screen as it would be for a made-up test: the first two topics' first questions. */
+/** The screen as it would be after a made-up test, of each topic's first question. */
 export function rehearsalOf(screen, navigation) {
   const { topics } = useBankStore.getState();
-  const questions = topics.slice(0, 2).map((topic) => topic.questions[0]);
+  const questions = topics.map((topic) => topic.questions[0]);
   const session = questions.reduce((answered, question) => addAnswer(answered, question, 0, 0), {
     questionIds: questions.map(({ id }) => id),
     answers: [],
@@ -40,8 +40,8 @@ export function rehearsalOf(screen, navigation) {
     Quiz: () => (
       <QuizSource value={createStore(() => ({ session }))}>{opened(QuizScreen)}</QuizSource>
     ),
-    Results: () => opened(ResultsScreen, { answers, topicId, progressBefore: NO_PROGRESS }),
-    Review: () => opened(ReviewScreen, { answers, firstPage: 0 }),
+    Results: () => opened(ResultsScreen, { answers, progressBefore: NO_PROGRESS }),
+    Review: () => opened(ReviewScreen, { answers, firstPage: answers.length - 1 }),
     Words: () => opened(WordsScreen),
     Mock: () => (
       <>

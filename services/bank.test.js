@@ -1,12 +1,13 @@
 import bundled from '../assets/questionBank.json';
-import { readBank } from './bank';
+import { indexBank, withoutInvalidQuestions } from './bank';
 
 let warn;
 beforeEach(() => (warn = jest.spyOn(console, 'warn').mockImplementation(() => {})));
 afterEach(() => warn.mockRestore());
 
 test('the bundled bank loads whole: nine topics of 40, three of them free', () => {
-  const { topics } = readBank();
+  const { topics } = indexBank();
+  expect(withoutInvalidQuestions()).toBeNull();
   expect(warn).not.toHaveBeenCalled();
   expect(topics.map(({ questions }) => questions.length)).toEqual(Array(9).fill(40));
   expect(topics.filter((topic) => topic.freeInLite).map(({ id }) => id)).toEqual([
@@ -29,7 +30,9 @@ test.each([
   [{ ...second, id: first.id }, 'its id is already taken'],
   [null, 'Expected object'],
 ])('a bad question is dropped and logged, and the rest play (%#)', (bad, cause) => {
-  const { topics } = readBank({ topics: bundled.topics, questions: [first, bad, third] });
+  const source = { topics: bundled.topics, questions: [first, bad, third] };
+  expect(indexBank(source).topics).toHaveLength(9);
+  const { topics } = withoutInvalidQuestions(source);
   expect(topics.flatMap(({ questions }) => questions)).toEqual([first, third]);
   expect(warn.mock.calls).toEqual([[expect.stringMatching(`question ${bad?.id}: .*${cause}`)]]);
 });

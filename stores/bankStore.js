@@ -1,10 +1,19 @@
 import { create } from 'zustand';
-import { findRetiredQuestion, readBank } from '../services/bank';
+import { findRetiredQuestion, indexBank, withoutInvalidQuestions } from '../services/bank';
 
 export { lookUp } from '../services/bank';
 
 /** The questions that a test can draw. */
-export const useBankStore = create(() => readBank());
+export const useBankStore = create(() => indexBank());
+
+/**
+ * Validates the bank. Home's first frame does not wait for this: it runs just after, while the tap
+ * guard still holds, or before a saved test is offered.
+ */
+export function dropInvalidQuestions() {
+  const mended = withoutInvalidQuestions();
+  if (mended) useBankStore.setState(mended);
+}
 
 /** A past test may hold a question that has since been retired. */
 export const findQuestion = (id) =>

@@ -10,6 +10,7 @@ import {
   relaunch,
   takeMock,
   topic,
+  summariesWritten,
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { loadMocks, readMockAnswers, useHistoryStore } from './historyStore';
@@ -72,7 +73,7 @@ test('425 mocks spill into small pages, which stay in order and are seldom touch
     await startMock();
     const steps = [...mockMoves(score)].map((move) => answer(indexFor(move), LONGEST_ANSWER_MS));
     sessions.push(steps.at(-1).session);
-    await loadMocks();
+    await summariesWritten();
   }
   const shown = progress();
   expect(Math.max(...[...disk.values.values()].map((text) => text.length))).toBeLessThan(40_000);

@@ -131,8 +131,8 @@ export function keepFinished(session) {
   outbox.setState(({ finished }) => ({ finished: [...finished, session], active: null }));
   setState(withTest(getState(), session));
   save();
-  // The screens are right already, and a summary that falls behind catches up at the next launch.
-  works(updateSummaries);
+  // Results is drawn first. A summary that falls behind catches up at the next launch.
+  setTimeout(() => works(updateSummaries));
 }
 
 export async function loadMocks() {

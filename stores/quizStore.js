@@ -4,7 +4,7 @@ import { canDrawMock, drawMock, drawPractice, filterPool } from '../rules/select
 import { addAnswer, isComplete, makeResumable } from '../rules/session';
 import { feelTap } from '../services/haptics';
 import { randomId } from '../services/randomId';
-import { useBankStore } from './bankStore';
+import { dropInvalidQuestions, useBankStore } from './bankStore';
 import {
   keepActive,
   keepFinished,
@@ -69,11 +69,7 @@ export async function startPractice(topic, filter, count) {
 export async function startWordsPractice(questions) {
   const topics = bank().topics.filter(({ id }) => questions.some(({ topicId }) => topicId === id));
   if (!topics.every((topic) => isPlayable(topic, isUnlocked()))) return false;
-  const details = {
-    kind: 'practice',
-    topicId: topics.length === 1 ? topics[0].id : null,
-    filter: 'all',
-  };
+  const details = { kind: 'practice', topicId: null, filter: 'all' };
   return start(details, drawPractice(questions, 'all', Math.random));
 }
 
@@ -111,6 +107,7 @@ export function resume() {
 }
 
 function offer(saved) {
+  dropInvalidQuestions();
   const { topics, topicsById, questionsById } = bank();
   const sources = saved.topicId
     ? [topicsById.get(saved.topicId)]

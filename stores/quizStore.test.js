@@ -64,10 +64,10 @@ test.each([
   expect(new Set(orders.map((ids) => String([...ids].sort()))).size).toBe(1);
 });
 
-test('a practice of words is named after its topic only if they share one', async () => {
+test('a practice of words is named for its list, also in one topic and after a relaunch', async () => {
   const [synonyms, antonyms] = ['synonyms', 'antonyms'].map((id) => topic(id).questions);
   await startWordsPractice(synonyms.slice(0, 2));
-  expect(titleOf(quiz().session)).toBe(topic('synonyms').title);
+  expect(titleOf(quiz().session)).toBe('Words to learn');
   abandon();
   await startWordsPractice([synonyms[0], antonyms[0]]);
   await play('r');

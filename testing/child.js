@@ -31,6 +31,14 @@ export async function relaunch() {
   await disk.idle();
 }
 
+/** The summaries follow a finished test in a later task, on the real clock or the fake one. */
+export async function summariesWritten() {
+  await (setTimeout.clock
+    ? jest.advanceTimersByTimeAsync(0)
+    : new Promise((resolve) => setTimeout(resolve)));
+  await disk.idle();
+}
+
 /** Answers through the stores, without screens. Resolves to the session if that finished it. */
 export async function play(moves) {
   let finished = null;
@@ -38,6 +46,7 @@ export async function play(moves) {
     finished = answer(indexFor(move), 1000 * (quiz().session.answers.length + 1));
     await disk.idle();
   }
+  if (finished) await summariesWritten();
   return finished?.session ?? null;
 }
 

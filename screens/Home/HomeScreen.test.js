@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import bundled from '../../assets/questionBank.json';
+import { useBankStore } from '../../stores/bankStore';
 import { practise, takeMock, topic } from '../../testing/child';
 import { openDevice } from '../../testing/device';
 import { control } from '../../testing/finger';
@@ -47,4 +49,16 @@ test('Home follows a test: the tally, the words waiting and a finished topic', a
   expect(control('topic-synonyms')).toHaveAccessibleName(/3\/40 correct$/);
   expect(control('topic-antonyms')).toHaveAccessibleName(/40\/40 correct, 100%$/);
   expect(control('words-card')).toHaveTextContent(/2 waiting/);
+});
+
+test('an invalid question is dropped and logged before a tap on Home can count', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const question = bundled.questions.find(({ topicId }) => topicId === 'synonyms');
+  const broken = jest.replaceProperty(question, 'correctIndex', 9);
+  await openDevice();
+  expect(screen.getByTestId('topic-synonyms')).toHaveTextContent(/0\/39 correct/);
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining(question.id));
+  broken.restore();
+  warn.mockRestore();
+  useBankStore.setState(useBankStore.getInitialState());
 });

@@ -46,8 +46,11 @@ export function QuizScreen({ navigation }) {
       const finished = answer(chosenIndex, clock.read());
       if (!finished) return;
       const { session, progressBefore } = finished;
-      const { answers, topicId } = session;
-      navigation.replace('Results', { title: titleOf(session), answers, topicId, progressBefore });
+      navigation.replace('Results', {
+        title: titleOf(session),
+        answers: session.answers,
+        progressBefore,
+      });
     },
     [clock, navigation],
   );

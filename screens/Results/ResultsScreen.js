@@ -18,8 +18,6 @@ import { AnswerRow } from './AnswerRow';
 import { ScoreCard } from './ScoreCard';
 import { TopicScores } from './TopicScores';
 
-const FIRST_ROWS = 5;
-
 function PaceCard({ summary: { timeMs, total } }) {
   const guide = formatRoughDuration(GUIDE_MS);
   const advice = isSlow(timeMs / total)
@@ -36,10 +34,10 @@ function PaceCard({ summary: { timeMs, total } }) {
   );
 }
 
-function AnswerList({ answers, onOpen }) {
+function AnswerList({ answers, rowsInView, onOpen }) {
   const rowStyle = useRowStyle();
   // The rows in view are drawn with the score, and the rest of a mock's fifty just after.
-  const drawn = useDeferredValue(answers, answers.slice(0, FIRST_ROWS));
+  const drawn = useDeferredValue(answers, answers.slice(0, rowsInView));
   return (
     <View>
       {drawn.map((answer, position) => (
@@ -74,10 +72,10 @@ function NextSteps({ mistakes, onReviewAll, onReviewMistakes, onDone }) {
   );
 }
 
-/** A practice in one topic comes with that `topicId` and with `progressBefore`, for its pie. */
+/** A test that has just ended comes with `progressBefore`, so that its pie can show the change. */
 export function ResultsScreen({ navigation, route }) {
-  const { title, answers, topicId, progressBefore } = route.params;
-  const { topics, topicsById } = useBankStore();
+  const { title, answers, progressBefore } = route.params;
+  const { topics } = useBankStore();
   const progress = useHistoryStore((state) => state.progress);
   const isUnsaved = useHistoryStore((state) => state.isUnsaved);
   const summary = summarise(answers);
@@ -86,8 +84,10 @@ export function ResultsScreen({ navigation, route }) {
     topics,
     ({ questionId }) => findQuestion(questionId)?.topicId,
   );
-  const countsIn = (each) => countStatuses(topicsById.get(topicId).questions, each);
-  const pie = topicId && { before: countsIn(progressBefore), after: countsIn(progress) };
+  const onlyTopic = scores.length === 1 ? scores[0].topic : null;
+  const countsIn = (each) => countStatuses(onlyTopic.questions, each);
+  const pie = onlyTopic &&
+    progressBefore && { before: countsIn(progressBefore), after: countsIn(progress) };
   const mistakes = answers.filter(({ isCorrect }) => !isCorrect);
 
   const reviewAll = (firstPage) =>
@@ -95,7 +95,7 @@ export function ResultsScreen({ navigation, route }) {
 
   return (
     <Page
-      header={<HeaderBar title="Results" subtitle={title} topicId={topicId} />}
+      header={<HeaderBar title="Results" subtitle={title} topicId={onlyTopic?.id} />}
       lead={
         <>
           {isUnsaved && <NotSavedNotice />}
@@ -115,7 +115,7 @@ export function ResultsScreen({ navigation, route }) {
         />
       }
     >
-      <AnswerList answers={answers} onOpen={reviewAll} />
+      <AnswerList answers={answers} rowsInView={onlyTopic ? 5 : 1} onOpen={reviewAll} />
     </Page>
   );
 }

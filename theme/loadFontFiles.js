@@ -1,0 +1,1 @@
+export { loadAsync as loadFontFiles } from 'expo-font';
