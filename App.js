@@ -77,13 +77,13 @@ export default function App() {
   const [retries, setRetries] = useState(0);
   const status = useLaunch(retries);
   return (
-    <ThemeProvider>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider>
         <StatusBar style="auto" />
         {hasFonts && (status !== 'loading' || retries > 0) && (
           <FirstPage status={status} onRetry={() => setRetries(retries + 1)} />
         )}
-      </SafeAreaProvider>
-    </ThemeProvider>
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }
