@@ -104,6 +104,30 @@ describe('a failed read', () => {
     expect(review?.length).toBe(Platform.OS === 'ios' ? undefined : 50);
   });
 
+  test('of the log, once, does not hide the next mock from the hub', async () => {
+    await takeMock(10);
+    await takeMock(20);
+    disk.failOnce('read', 'answers');
+    await relaunch();
+    await takeMock(30);
+    expect(await scores()).toEqual([10, 20, 30]);
+    await retryFailedReads();
+    expect(history()).toMatchObject({ isUnreadable: false, hasLostTests: Platform.OS === 'ios' });
+  });
+
+  test('of a page at every launch hides no later test, and skips none for good', async () => {
+    await practise('synonyms', 'r');
+    disk.fail('write', 'progress');
+    await practise('synonyms', 'rr');
+    disk.fail('read', 'answers');
+    await relaunch();
+    await takeMock(30);
+    await relaunch();
+    expect([attempts(), await scores(), history().isUnreadable]).toEqual([51, [30], true]);
+    await relaunchHealthy();
+    expect([attempts(), await scores()]).toEqual([53, [30]]);
+  });
+
   test('is not followed by more of the log, each page of which iOS would forget', async () => {
     for (let turn = 0; turn < 25; turn += 1) await takeMock(turn);
     disk.values.delete('progress');
@@ -237,6 +261,14 @@ describe('a failed write', () => {
     await disk.idle();
     await relaunch();
     expect(await readMockAnswers((await loadMocks()).mocks[1])).toEqual(answers);
+  });
+
+  test('of the log, the first since launch, does not make the hub unreadable', async () => {
+    await takeMock(10);
+    await relaunch();
+    disk.fail('write');
+    await takeMock(20);
+    expect(await loadMocks()).toMatchObject({ isWhole: true, mocks: { length: 2 } });
   });
 
   test('of the log leaves the test wholly uncounted, to be resumed', async () => {

@@ -29,6 +29,15 @@ test('a launch with nothing to save writes nothing', async () => {
   expect(disk.changedKeys()).toEqual([]);
 });
 
+test('the keys are listed at launch, and not again for a test or the hub', async () => {
+  await takeMock(20);
+  disk.log = [];
+  await relaunch();
+  await takeMock(30);
+  await loadMocks();
+  expect(disk.log.filter(({ type }) => type === 'list')).toHaveLength(1);
+});
+
 test('an answer is one write that no screen hears of, and quitting leaves nothing', async () => {
   const onChange = jest.fn();
   const unsubscribe = useHistoryStore.subscribe(onChange);

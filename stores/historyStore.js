@@ -36,7 +36,8 @@ const { getState, setState, getInitialState } = useHistoryStore;
 
 /**
  * What only memory holds so far. `active` is the session to keep for resume, null to erase it, and
- * undefined if the disk is up to date. It is apart so that an answer redraws no screen.
+ * undefined if the disk is up to date. It changes at every answer, so it is kept out of
+ * `useHistoryStore`, whose screens would redraw each time.
  */
 const outbox = createStore(() => ({ finished: [], active: undefined }));
 const unsavedSessions = () => outbox.getState().finished;
@@ -60,7 +61,7 @@ const works = (job) =>
     () => true,
     () => false,
   );
-const updateSummaries = (storage) => storage.updateSummaries();
+const updateSummaries = () => inTurn((storage) => storage.updateSummaries()).catch(() => false);
 
 async function writeChanges(storage) {
   while (unsavedSessions().length > 0) {
@@ -93,13 +94,13 @@ export async function loadHistory() {
   const storage = openHistory(reportDamage);
   setState({ ...getInitialState(), storage });
   outbox.setState(outbox.getInitialState());
-  const isWhole = await works(updateSummaries);
+  const isWhole = await updateSummaries();
   // A launch that was given up on may still answer.
   if (storage !== getState().storage) return;
   showStored(storage.overview());
   if (isWhole) return;
   setState({ isUnreadable: true });
-  announce('error', storage.reset.isUnfinished() ? PROBLEMS.reset : PROBLEMS.read);
+  announce('error', storage.isResetting() ? PROBLEMS.reset : PROBLEMS.read);
 }
 
 /** Nothing more is read or written until the next `loadHistory`. */
@@ -108,9 +109,9 @@ export const closeHistory = () => getState().storage?.close();
 export async function retryFailedRead() {
   if (!getState().isUnreadable) return;
   await works(async (storage) => {
-    await storage.updateSummaries();
+    const isWhole = await storage.updateSummaries();
     showStored(storage.overview());
-    setState({ isUnreadable: false });
+    setState({ isUnreadable: !isWhole });
   });
 }
 
@@ -132,13 +133,13 @@ export function keepFinished(session) {
   setState(withTest(getState(), session));
   save();
   // Results is drawn first. A summary that falls behind catches up at the next launch.
-  setTimeout(() => works(updateSummaries));
+  setTimeout(updateSummaries);
 }
 
 export async function loadMocks() {
   const byId = new Map();
   const add = (mock) => byId.set(mock.id, mock);
-  const isWhole = await works((storage) => storage.readMocks(add));
+  const isWhole = await inTurn((storage) => storage.readMocks(add)).catch(() => false);
   for (const session of unsavedSessions()) {
     if (session.kind === 'mock') add({ ...mockResultOf(session), session });
   }
@@ -156,12 +157,12 @@ export async function readMockAnswers(mock) {
 }
 
 export async function resetHistory() {
-  const isDone = await works(async (storage) => {
-    await storage.reset.begin();
-    outbox.setState(outbox.getInitialState());
-    setState({ ...getInitialState(), storage });
-    await storage.reset.settle();
-  });
+  const isDone = await works((storage) =>
+    storage.reset(() => {
+      outbox.setState(outbox.getInitialState());
+      setState({ ...getInitialState(), storage });
+    }),
+  );
   if (isDone) announce('success', 'Progress reset');
   else announce('error', PROBLEMS.reset);
 }

@@ -16,6 +16,7 @@ import { loadMocks, readMockAnswers } from './historyStore';
 import { retryFailedReads } from './quizStore';
 
 const BROWSER_CAPACITY = 5_000_000;
+const LOST_TESTS = 'Some past answers were damaged and could not be read';
 const fixture = () => new Map(Object.entries(formatOne));
 
 async function open(values) {
@@ -116,4 +117,25 @@ test('tests taken while format 1 cannot be read are added to it later', async ()
   await retryFailedReads();
   const oldAttempts = Object.values(old.questions).reduce((sum, each) => sum + each.attempts, 0);
   expect([attempts(), await scores()]).toEqual([oldAttempts + 52, [...old.scores, 9]]);
+});
+
+test('a page that fails to read once keeps its mock scores, though a new test comes first', async () => {
+  const old = formatOneHistory(10);
+  disk.failOnce('read', 'answers:2');
+  await open(old.values);
+  await takeMock(9);
+  await practise('synonyms', 'rr');
+  await relaunch();
+  expect(await scores()).toEqual([...old.scores, 9]);
+});
+
+test.each([
+  ['an answer with no time', (records) => (records[3][2][0][3] = null)],
+  ['a malformed row', (records) => (records[3] = null)],
+])('a mock with %s keeps its score, and the loss is told', async (_, spoil) => {
+  const old = formatOneHistory(2);
+  const page = JSON.parse(old.values.get('answers'));
+  spoil(page.records);
+  await open(old.values.set('answers', JSON.stringify(page)));
+  expect([toast(), await scores()]).toEqual([LOST_TESTS, old.scores]);
 });

@@ -12,7 +12,7 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
-import { resetHistory } from './historyStore';
+import { resetHistory, retryFailedSave } from './historyStore';
 import { answer, startPractice } from './quizStore';
 import { useUnlockStore } from './unlockStore';
 
@@ -101,4 +101,16 @@ test('that cannot finish is not called off by a second one that fails', async ()
   disk.heal();
   await relaunch();
   expect(storedKeys()).toEqual(['entitlement']);
+});
+
+test('that is finished by a later save does not bring the old tests back', async () => {
+  await practise('synonyms', 'r');
+  disk.fail('list');
+  await resetHistory();
+  await practise('antonyms', 'ww');
+  disk.heal();
+  retryFailedSave();
+  await disk.idle();
+  await relaunch();
+  expect([attempts(), await scores()]).toEqual([2, []]);
 });

@@ -10,63 +10,72 @@ import { nullIfOtherFormat, openVault } from './vault';
 /** What the disk holds of the child's tests. Each call belongs in a job given to `enqueue`. */
 export function openHistory(onDamage) {
   const vault = openVault({ version: 2, onDamage });
-  const reset = openReset(vault, forgetDisk);
-  let log, summaries;
-  forgetDisk();
+  const reset = openReset(vault);
+  let log = openLog(vault, onDamage);
+  let summaries = openSummaries(vault, log);
 
-  function forgetDisk() {
-    log = openLog(vault, onDamage);
-    summaries = openSummaries(vault, log);
+  /** The migration converts `progress` last, so it is over once that is in format 2. */
+  const needsMigration = async () =>
+    !(await summaries.read(PROGRESS).catch(nullIfOtherFormat)) || hasJournal(vault);
+
+  /** Stops quietly at a failure: Home needs neither list, and a page catches up when it is used. */
+  async function updateLists(firstChangedLogPage) {
+    const keys = vault.keys();
+    for (const kind of [...mockPages(keys), ...sessionPages(keys)]) {
+      const isBehind = kind.lastPage >= firstChangedLogPage || !keys.includes(kind.key);
+      if (isBehind && !(await summaries.update(kind).catch(() => false))) return;
+    }
   }
 
   return {
-    enqueue: vault.enqueue,
+    /** A reset left unfinished goes first, or it would later erase what the job writes. */
+    enqueue: (job) => vault.enqueue(() => reset.settle().then(job)),
     close: vault.close,
-    reset,
-    append: async (test) => log.append(await reset.listKeys(), test),
+    isResetting: reset.isUnfinished,
+    append: (test) => log.append(test),
     find: ({ logPage, id }) => log.find(logPage, id),
     /** `{ questions, lastMock }`, as of the last `updateSummaries`. */
     overview: () => summaries.known(PROGRESS),
 
-    async updateSummaries() {
-      let keys = await reset.listKeys();
-      if (!(await summaries.read(PROGRESS).catch(nullIfOtherFormat)) || hasJournal(keys)) {
-        await migrate(vault, log, keys);
-        keys = await vault.keys();
-      }
-      const before = await summaries.read(PROGRESS);
-      const hasChanged = (await summaries.update(keys, PROGRESS)) !== before;
-      const firstChange = hasChanged ? (before?.seen.page ?? 1) : Infinity;
-      for (const kind of [...mockPages(keys), ...sessionPages(keys)]) {
-        const isBehind = kind.lastPage >= firstChange || !keys.includes(kind.key);
-        // Home needs neither list, and a page of one catches up when it is next used.
-        if (isBehind && !(await summaries.update(keys, kind).catch(() => null))) return;
-      }
+    /** `onBegun` runs once the reset is sure to happen, even if erasing then fails. */
+    async reset(onBegun) {
+      await reset.begin();
+      log = openLog(vault, onDamage);
+      summaries = openSummaries(vault, log);
+      onBegun();
+      await reset.settle();
     },
 
-    /** Reports them oldest first, with what is known of a page that fails to catch up. */
+    /** Resolves to whether the overview is whole. */
+    async updateSummaries() {
+      if (await needsMigration()) await migrate(vault, log);
+      const before = await summaries.read(PROGRESS);
+      if (!(await summaries.update(PROGRESS))) return false;
+      const hasChanged = summaries.known(PROGRESS) !== before;
+      await updateLists(hasChanged ? (before?.seen.page ?? 1) : Infinity);
+      return true;
+    },
+
+    /** Reports them oldest first, as far as they are known. Resolves to whether that is all. */
     async readMocks(onMock) {
-      const keys = await reset.listKeys();
-      for (const kind of mockPages(keys)) {
+      let isWhole = true;
+      for (const kind of mockPages(vault.keys())) {
         const report = () => summaries.known(kind).records.map(unpackMock).forEach(onMock);
-        await summaries.update(keys, kind).finally(report);
+        if (!(await summaries.update(kind).finally(report))) isWhole = false;
       }
+      return isWhole;
     },
 
     async readActive() {
-      await reset.settle();
       const stored = await vault
         .read(ACTIVE, activeSchema)
         .catch((error) => nullIfOtherFormat(error) ?? vault.read(ACTIVE, oldActive, 1));
       // A kill can come between adding a test to the log and erasing it here.
-      return stored && !summaries.known(PROGRESS).seen.ids.includes(stored.test.id)
-        ? stored.test
-        : null;
+      const isFinished = summaries.known(PROGRESS).seen.ids.includes(stored?.test.id);
+      return stored && !isFinished ? stored.test : null;
     },
 
-    async writeActive(test) {
-      await reset.settle();
-      await (test ? vault.write(ACTIVE, { test: packTest(test) }) : vault.erase([ACTIVE]));
-    },
+    writeActive: (test) =>
+      test ? vault.write(ACTIVE, { test: packTest(test) }) : vault.erase([ACTIVE]),
   };
 }

@@ -1,12 +1,20 @@
 import { z } from 'zod/v3';
 import { MOCK_LENGTH } from '../../rules/selection';
 import { keyOf, LOG, pageSchema, pagesIn } from './keys';
-import { activeSchema, count, id, moment, packQuestions, packTest } from './records';
+import {
+  activeSchema,
+  count,
+  id,
+  moment,
+  packQuestions,
+  packTest,
+  unpackFinished,
+} from './records';
 import { foldLog } from './summaries';
 import { PROGRESS } from './summaryKinds';
 import { nullIfOtherFormat } from './vault';
 
-// Format 1. These check only what converting needs: format 2 checks the rest when it is read.
+// Format 1. These check only what converting needs: format 2's schemas check the result.
 const oldTest = z.object({ questionIds: z.array(id), answers: z.array(z.any()) }).passthrough();
 const oldAnswers = z.tuple([id, moment, z.array(z.array(z.any()))]);
 const oldMock = z.tuple([id, moment, count, count.min(1)]);
@@ -18,11 +26,25 @@ const oldProgress = z.object({ questions: z.record(oldQuestion.nullable().catch(
 /** A test under way is converted as it is read. Resuming it writes it as format 2. */
 export const oldActive = oldTest.transform((test) => ({ test: packTest(test) })).pipe(activeSchema);
 
-const journalIn = (keys) => keys.filter((key) => key.startsWith('finished:'));
-export const hasJournal = (keys) => journalIn(keys).length > 0;
+const journalKeys = (vault) => vault.keys().filter((key) => key.startsWith('finished:'));
+export const hasJournal = (vault) => journalKeys(vault).length > 0;
 const turnOf = (key) => Number(key.split(':')[1]);
-const byFinish = (a, b) => a[1] - b[1];
-const allOf = (pages) => [...pages.values()].flat();
+const byFinish = (a, b) => unpackFinished(a).finishedAt - unpackFinished(b).finishedAt;
+
+const readOld = async (vault, key, schema) =>
+  vault.keys().includes(key) ? vault.read(key, schema, 1).catch(nullIfOtherFormat) : null;
+
+/** The keys of a list that are still in format 1, and their good rows. */
+async function readOldList(vault, name, schema) {
+  const list = { keys: [], rows: [] };
+  for (const key of pagesIn(vault.keys(), name).map((page) => keyOf(name, page))) {
+    const old = await readOld(vault, key, pageSchema);
+    if (!old) continue;
+    list.keys.push(key);
+    list.rows.push(...old.records.filter((row) => schema.safeParse(row).success));
+  }
+  return list;
+}
 
 function joinTest([id, finishedAt, rows, score = null], details) {
   const kindByLength = score !== null || rows.length === MOCK_LENGTH ? 'mock' : 'practice';
@@ -38,52 +60,57 @@ function mergeQuestion(logged, old) {
   return { ...old, attempts, latest: isLatestKnown ? logged.latest : null };
 }
 
-/**
- * Turns format 1 into format 2 in place, a key at a time. Each step skips what is already done,
- * and `progress` goes last, so a migration that is cut short is simply run again.
- */
-export async function migrate(vault, log, keys) {
-  const readOld = (key, schema) =>
-    keys.includes(key) ? vault.read(key, schema, 1).catch(nullIfOtherFormat) : null;
-  async function readOldPages(name, schema) {
-    const pages = new Map();
-    for (const page of pagesIn(keys, name)) {
-      const old = await readOld(keyOf(name, page), pageSchema);
-      const rows = old?.records.filter((row) => schema.safeParse(row).success);
-      if (rows) pages.set(page, rows);
-    }
-    return pages;
-  }
+/** A mock whose answers are lost or bad enters the log with its score alone. */
+async function convertPage(vault, log, page, mocks, details) {
+  const old = await readOld(vault, keyOf(LOG, page), pageSchema);
+  const convert = (row) => oldAnswers.safeParse(row).success && joinTest(row, details);
+  const ownMocks = mocks.filter(([, , , logPage]) => logPage === page);
+  if (!old && ownMocks.length === 0) return;
+  const records = old ? old.records.map(convert) : await log.read(page);
+  const good = records.filter(unpackFinished);
+  if (good.length < records.length) log.reportLoss();
+  const scoresAlone = ownMocks
+    .filter(([id]) => !good.some((record) => record[0] === id))
+    .map(([id, takenAt, score]) => joinTest([id, takenAt, [], score], details))
+    .filter(unpackFinished);
+  if (scoresAlone.length > 0) await log.write(page, [...good, ...scoresAlone].sort(byFinish));
+  else if (old) await log.write(page, good);
+}
 
-  const sessions = await readOldPages('sessions', oldSession);
-  const mocks = await readOldPages('mocks', oldMock);
-  const answers = await readOldPages(LOG, oldAnswers);
-  const converted = pagesIn(await vault.keys(), LOG).filter((page) => !answers.has(page));
-  // A mock whose answers were lost enters the log with its score alone.
-  for (const [id, takenAt, score, page] of allOf(mocks)) {
-    const tests = answers.get(page) ?? [];
-    if (converted.includes(page) || tests.some((test) => test[0] === id)) continue;
-    answers.set(page, [...tests, [id, takenAt, [], score]].sort(byFinish));
-  }
-  const details = new Map(allOf(sessions).map((row) => [row[0], row]));
-  for (const [page, tests] of answers) {
-    await vault.write(keyOf(LOG, page), { records: tests.map((test) => joinTest(test, details)) });
-  }
-  await vault.erase([...sessions.keys()].map((page) => keyOf('sessions', page)));
-  await vault.erase([...mocks.keys()].map((page) => keyOf('mocks', page)));
+async function convertLists(vault, log) {
+  const sessions = await readOldList(vault, 'sessions', oldSession);
+  const mocks = await readOldList(vault, 'mocks', oldMock);
+  const details = new Map(sessions.rows.map((row) => [row[0], row]));
+  const pages = new Set([...log.pages(), ...mocks.rows.map(([, , , logPage]) => logPage)]);
+  for (const page of pages) await convertPage(vault, log, page, mocks.rows, details);
+  await vault.erase([...sessions.keys, ...mocks.keys]);
+}
 
-  for (const key of journalIn(keys).sort((a, b) => turnOf(a) - turnOf(b))) {
-    const test = await readOld(key, oldTest);
-    if (test) await log.append(await vault.keys(), test);
+async function emptyJournal(vault, log) {
+  for (const key of journalKeys(vault).sort((a, b) => turnOf(a) - turnOf(b))) {
+    const test = await readOld(vault, key, oldTest);
+    if (test) await log.append(test);
     await vault.erase([key]);
   }
+}
 
-  const progress = await readOld(PROGRESS.key, oldProgress);
+async function convertProgress(vault, log) {
+  const progress = await readOld(vault, PROGRESS.key, oldProgress);
   if (!progress) return;
-  const summary = await foldLog(log, await vault.keys(), PROGRESS, PROGRESS.empty);
+  const summary = await foldLog(log, PROGRESS, PROGRESS.empty);
   const questions = { ...summary.questions };
   for (const [id, old] of Object.entries(progress.questions)) {
     if (old) questions[id] = mergeQuestion(questions[id], old);
   }
   await vault.write(PROGRESS.key, PROGRESS.pack({ ...summary, questions }));
+}
+
+/**
+ * Turns format 1 into format 2 in place, a key at a time. Each step skips what is already done,
+ * and `progress` goes last, so a migration that is cut short is simply run again.
+ */
+export async function migrate(vault, log) {
+  await convertLists(vault, log);
+  await emptyJournal(vault, log);
+  await convertProgress(vault, log);
 }

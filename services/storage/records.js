@@ -7,20 +7,22 @@ export const id = z.string().min(1);
 export const count = z.number().int().min(0);
 export const moment = count.max(LATEST_DATE_MS);
 
-// A test's questions are one text, which keeps a mock under way within the 1,024 characters
-// that iOS cannot forget. Each is `id`, or `id:option:0 or 1:milliseconds` once answered.
+// A test's questions are one text: each is `id`, or `id:option:0 or 1:milliseconds` once answered.
+// That keeps a mock under way within 1,024 characters. iOS puts a longer value in a file of its
+// own, and forgets it for good if that file once fails to read.
 const QUESTIONS = /^([^ :]+:\d?:[01]:\d+( |$))*([^ :]+( |$))*$/;
 
 export const packQuestions = (rows) => rows.map((fields) => fields.join(':')).join(' ');
 
-/** The null is a score, which a record holds only for a mock whose answers are lost. */
 export function packTest({ id, kind, topicId, filter, startedAt, finishedAt, ...test }) {
   const rows = test.questionIds.map((questionId, position) => {
     const answer = test.answers[position];
     if (!answer) return [questionId];
     return [questionId, answer.chosenIndex, Number(answer.isCorrect), answer.timeMs];
   });
-  return [id, kind, topicId, filter, startedAt, finishedAt ?? null, null, packQuestions(rows)];
+  // A score is stored only by the migration, for a mock whose answers are lost.
+  const score = null;
+  return [id, kind, topicId, filter, startedAt, finishedAt ?? null, score, packQuestions(rows)];
 }
 
 function unpackTest([id, kind, topicId, filter, startedAt, finishedAt, score, text]) {

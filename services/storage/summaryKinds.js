@@ -6,7 +6,7 @@ import { count, id, LATEST_DATE_MS, moment } from './records';
 
 const LOG_PAGES_PER_LIST_PAGE = 20;
 
-/** How far into the log a summary has got: a page, and the tests that it has counted there. */
+/** A summary's bookmark: the page of the log that it has reached, and the last tests it counted. */
 const seen = z.object({ page: count.min(1), ids: z.array(z.string()) });
 
 // A zod tuple for each of a thousand rows would slow the launch and the Mock hub.

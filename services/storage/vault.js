@@ -26,6 +26,7 @@ export function openVault({ version = 1, onDamage = () => {} } = {}) {
   /** The schema of each key whose last read failed. */
   const unreadable = new Map();
   const failedWrites = new Set();
+  let keys = new Set();
   let queue = Promise.resolve();
   let storage = AsyncStorage;
 
@@ -33,6 +34,13 @@ export function openVault({ version = 1, onDamage = () => {} } = {}) {
     failedWrites.add(key);
     await storage.setItem(key, text);
     failedWrites.delete(key);
+    keys.add(key);
+  }
+
+  /** Deletes whatever the keys hold, readable or not. */
+  async function erase(doomed) {
+    if (doomed.length > 0) await storage.multiRemove(doomed);
+    for (const key of doomed) [keys, unreadable].forEach((record) => record.delete(key));
   }
 
   async function decode(key, text, schema, format) {
@@ -42,13 +50,14 @@ export function openVault({ version = 1, onDamage = () => {} } = {}) {
     const body = value?.v === format && schema.safeParse(value).data;
     if (body) return body;
     await storage.setItem(`${SET_ASIDE}:${key}:${Date.now()}`, text);
-    await storage.removeItem(key);
+    await erase([key]);
     onDamage(key);
     return null;
   }
 
   /** Resolves to null for an empty key, and for corrupt text once that is moved aside. */
   async function read(key, schema, format = version) {
+    // Asking for an older format fails on a value already converted, which must stay writable.
     if (format === version) unreadable.set(key, schema);
     const text = await storage.getItem(key).catch((cause) => {
       throw new Error(`Could not read ${key}`, { cause });
@@ -62,17 +71,17 @@ export function openVault({ version = 1, onDamage = () => {} } = {}) {
 
   return {
     read,
-    keys: () => storage.getAllKeys(),
+    erase,
+    /** The keys as of the last `listKeys`, with what this vault has written and erased since. */
+    keys: () => [...keys],
+
+    async listKeys() {
+      keys = new Set(await storage.getAllKeys());
+    },
 
     async write(key, body) {
       if (unreadable.has(key)) await read(key, unreadable.get(key));
       await store(key, JSON.stringify({ v: version, ...body }));
-    },
-
-    /** Deletes whatever the keys hold, readable or not. */
-    async erase(keys) {
-      if (keys.length > 0) await storage.multiRemove(keys);
-      keys.forEach((key) => unreadable.delete(key));
     },
 
     /** Runs jobs one at a time, in order. A failed job does not stop the next. */
