@@ -20,6 +20,21 @@ SplashScreen.preventAutoHideAsync();
 
 // Started at once, so that the fonts arrive while the rest of the app loads.
 const fontsLoaded = loadFonts();
+const FONT_PATIENCE_MS = 3000;
+
+/** True once the fonts have come, or are so late that the system's font will have to do. */
+function useFontsSettled() {
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    const patience = setTimeout(settle, FONT_PATIENCE_MS);
+    function settle() {
+      clearTimeout(patience);
+      setIsSettled(true);
+    }
+    fontsLoaded.then(settle);
+  }, []);
+  return isSettled;
+}
 
 /** Good news waits until the test is over. */
 function AppToast() {
@@ -33,17 +48,23 @@ function LaunchedApp() {
   useEffect(() => watchPurchases(), []);
   useEffect(() => watchStorage(), []);
   return (
-    <ErrorBoundary onGoHome={interrupt}>
+    <>
       <Navigator />
       <AppGate />
       <AppToast />
-    </ErrorBoundary>
+    </>
   );
 }
 
 function FirstPage({ status, onRetry }) {
   useEffect(() => SplashScreen.hide(), []);
-  if (status === 'ready') return <LaunchedApp />;
+  if (status === 'ready') {
+    return (
+      <ErrorBoundary onGoHome={interrupt}>
+        <LaunchedApp />
+      </ErrorBoundary>
+    );
+  }
   if (status === 'elsewhere') {
     return (
       <ProblemPage
@@ -70,17 +91,14 @@ function FirstPage({ status, onRetry }) {
 }
 
 export default function App() {
-  const [hasFonts, setHasFonts] = useState(false);
-  useEffect(() => {
-    fontsLoaded.then(() => setHasFonts(true));
-  }, []);
+  const areFontsSettled = useFontsSettled();
   const [retries, setRetries] = useState(0);
   const status = useLaunch(retries);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider>
         <StatusBar style="auto" />
-        {hasFonts && (status !== 'loading' || retries > 0) && (
+        {areFontsSettled && (status !== 'loading' || retries > 0) && (
           <FirstPage status={status} onRetry={() => setRetries(retries + 1)} />
         )}
       </ThemeProvider>

@@ -25,13 +25,17 @@ export function useLaunch(attempt) {
   useEffect(() => {
     let isCurrent = true;
     const report = (status) => isCurrent && setOutcome({ attempt, status });
-    const release = claimTab(() => {
-      closeHistory();
-      report('elsewhere');
-      isCurrent = false;
-    });
+    let release;
+    async function claimAndLaunch() {
+      release = claimTab(() => {
+        closeHistory();
+        report('elsewhere');
+        isCurrent = false;
+      });
+      await launch();
+    }
     const patience = setTimeout(report, PATIENCE_MS, 'failed');
-    launch()
+    claimAndLaunch()
       .then(
         () => 'ready',
         () => 'failed',
@@ -41,7 +45,7 @@ export function useLaunch(attempt) {
     return () => {
       isCurrent = false;
       clearTimeout(patience);
-      release();
+      release?.();
     };
   }, [attempt]);
   return outcome.attempt === attempt ? outcome.status : 'loading';

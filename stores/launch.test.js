@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { noteViewChange } from '../components/tapGuard';
 import * as liveTab from '../services/liveTab';
 import * as purchaseStore from '../services/purchases/purchaseStore';
 import { attempts, play as playUnseen, relaunch, takeMock } from '../testing/child';
@@ -14,6 +15,8 @@ import {
   wait,
 } from '../testing/phone';
 import { startMock } from './quizStore';
+import { announce } from './toastStore';
+import * as unlockStore from './unlockStore';
 
 const ERROR_PAGE = 'That was our mistake, not yours.';
 
@@ -24,17 +27,24 @@ async function changeAppState(state) {
 
 beforeEach(async () => {
   newPhone();
+  // The tap guard still holds a time from the last test's clock.
+  noteViewChange();
   await relaunch();
 });
 afterEach(() => jest.restoreAllMocks());
 
-test('a launch that throws shows the error page, and Try again opens the app', async () => {
-  jest.spyOn(purchaseStore, 'openPurchaseStore').mockImplementationOnce(() => {
+test.each([
+  ['openPurchaseStore', 'Try again', purchaseStore],
+  ['claimTab', 'Try again', liveTab],
+  ['watchPurchases', 'Go Home', unlockStore],
+])('a throw from %s shows the error page, and %s opens the app', async (call, wayOn, module) => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(module, call).mockImplementationOnce(() => {
     throw new Error('A native module failed');
   });
   await openApp();
   expect(screen.getByText(ERROR_PAGE)).toBeVisible();
-  await press('Try again');
+  await press(wayOn);
   expect(screen.getByTestId('mock-card')).toBeVisible();
 });
 
@@ -127,4 +137,13 @@ test('a tab that another has taken over from writes nothing, and can reload', as
   expect(screen.getByText('Open in another tab')).toBeVisible();
   await press('Use this tab');
   expect([disk.log, reloadTab.mock.calls.length]).toEqual([[], 1]);
+});
+
+test('good news that was showing when a test began does not come back on Results', async () => {
+  await openApp();
+  act(() => announce('success', 'Progress reset'));
+  await startPractice('synonyms', 5);
+  await play('rrrrr');
+  expect(button('Done')).toBeVisible();
+  expect(screen.queryByTestId('toast')).toBeNull();
 });

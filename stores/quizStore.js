@@ -12,13 +12,15 @@ import {
   retryFailedRead,
   useHistoryStore,
 } from './historyStore';
+import { hideToast, useToastStore } from './toastStore';
 import { useUnlockStore } from './unlockStore';
 
 /**
  * `phase` is 'running', 'interrupted' (waiting for "Resume or discard") or 'idle'. The last session
  * stays while idle, so that its page does not go blank as it slides away. `hasUnreadSession` is
- * set while the disk may hold a session that has not been offered, and `refusedStarts` counts the
- * Starts that an interrupted one has stopped.
+ * set while the disk may hold a session that has not been offered. `refusedStarts` goes up each
+ * time Start is pressed while a session is interrupted, which means that iOS failed to show
+ * "Resume or discard" and has to be asked again.
  */
 export const useQuizStore = create(() => ({
   phase: 'idle',
@@ -44,6 +46,9 @@ export function titleOf({ kind, topicId }) {
 }
 
 function run(session) {
+  // Good news is hidden during a test, so what is showing as one begins would return after it.
+  const isBeginning = getState().phase !== 'running';
+  if (isBeginning && useToastStore.getState().toast?.tone === 'success') hideToast();
   setState({ phase: 'running', session, hasUnreadSession: false });
   keepActive(session);
 }
