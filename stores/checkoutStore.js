@@ -48,11 +48,11 @@ export function loadPrice() {
 }
 
 export function buy() {
-  return askBilling('buy', async (isStillWanted) => {
+  return askBilling('buy', async (isLatest) => {
     if (!getState().price) await fetchPrice();
-    // By now the parent may have left, and handed the phone back.
-    if (!isStillWanted() || useUnlockStore.getState().fullUnlocked) return 'cancelled';
-    const outcome = await billing().buy(PRODUCT_ID);
+    // Before the payment sheet opens, the parent may have left and handed the phone back.
+    const isWanted = () => isLatest() && !useUnlockStore.getState().fullUnlocked;
+    const outcome = await billing().buy(PRODUCT_ID, isWanted);
     await recordStatus(outcome);
     return outcome;
   });
@@ -60,9 +60,10 @@ export function buy() {
 
 export function restore() {
   return askBilling('restore', async () => {
-    const isOwned = (await billing().restore()).includes(PRODUCT_ID);
+    const isListed = (await billing().restore()).includes(PRODUCT_ID);
+    if (isListed) await recordStatus('purchased');
     // A list of what is owned leaves out a refund, and a payment that is waiting or was declined.
-    await (isOwned ? recordStatus('purchased') : checkPurchase());
+    const isOwned = isListed || (await checkPurchase()) === 'purchased';
     return isOwned ? 'purchased' : 'nothing-found';
   });
 }

@@ -1,8 +1,8 @@
 import { PRODUCT_ID } from '../services/purchases/product';
-import { billing } from '../testing/fakeBilling';
+import { billing, SLOW_ANSWER_MS } from '../testing/fakeBilling';
 import { disk } from '../testing/fakeDisk';
 import { app, FINISH_CALL } from '../testing/unlockApp';
-import { buy, leaveCheckout, loadPrice } from './checkoutStore';
+import { buy, leaveCheckout, loadPrice, restore } from './checkoutStore';
 
 const UNLOCKED = 'success: All topics unlocked';
 const lockedQuietly = { fullUnlocked: false, busy: null, notices: [] };
@@ -108,6 +108,25 @@ test('the payment sheet does not open once the parent has left the screen', asyn
   leaveCheckout();
   await buyingWithNoPrice;
   expect(billing.count('requestPurchase')).toBe(0);
+});
+
+test('the payment sheet does not open if the parent leaves while billing connects', async () => {
+  billing.faults.initConnection = 'slow';
+  buy();
+  await app.wait();
+  leaveCheckout();
+  await app.wait(SLOW_ANSWER_MS);
+  expect(billing.count('requestPurchase')).toBe(0);
+});
+
+test('a purchase that only the check after Restore finds is called restored', async () => {
+  billing.faults.getAvailableItems = 'slow';
+  billing.faults.getAllTransactionsIOS = 'empty';
+  restore();
+  await app.wait();
+  billing.own();
+  await app.wait(2 * SLOW_ANSWER_MS);
+  expect(app.state()).toMatchObject({ fullUnlocked: true, notices: ['restored'] });
 });
 
 test('a payment counts though the parent has left the screen', async () => {

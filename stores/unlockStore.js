@@ -44,15 +44,17 @@ export function watchPurchases() {
   };
 }
 
-/** Brings the device, its disk and billing into step, with no sign-in. Never rejects. */
+/** Brings the device, its disk and billing into step, with no sign-in. Resolves to billing's word. */
 export async function checkPurchase() {
   if (!getState().purchase) await readCache();
   if (!getState().isSaved) await saveAndFinish();
 
   const before = getState();
   const status = await before.billing.checkOwnership(PRODUCT_ID).catch(retryOnReturn);
-  // A purchase made while billing was answering is newer than the answer.
+  // If anything changed while billing was answering, such as a new purchase, the answer may be out
+  // of date, and an old 'refunded' must not lock it again. Only 'purchased' is always safe.
   if (status === 'purchased' || getState() === before) await recordStatus(status);
+  return status;
 }
 
 /** Acts on billing's word. Real owners get 'none' too, so only a named refund locks. */
@@ -103,6 +105,7 @@ async function saveAndFinish() {
   } catch {
     return false;
   }
+  // A purchase or refund that came during the write is not in it, so still has to be saved.
   const latest = getState();
   setState({ isSaved: latest.purchase === purchase && latest.fullUnlocked === fullUnlocked });
   if (fullUnlocked) billing.finish(PRODUCT_ID).catch(retryOnReturn);

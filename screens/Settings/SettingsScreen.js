@@ -21,7 +21,7 @@ const RESET_CONFIRMATION = {
 };
 
 export function SettingsScreen({ navigation }) {
-  const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
+  const { fullUnlocked, billing } = useUnlockStore();
   const { busy, notices } = useCheckout();
   const rowStyle = useRowStyle();
 
@@ -29,9 +29,14 @@ export function SettingsScreen({ navigation }) {
     <Page header={<HeaderBar title="Settings" subtitle="For parents" onBack={navigation.goBack} />}>
       <Heading>Purchase</Heading>
       <Card>
-        {!fullUnlocked && (
+        {!fullUnlocked && billing.name !== 'none' && (
           <AppText>
             Already paid on this or another device? Get your topics back at no cost.
+          </AppText>
+        )}
+        {billing.note && (
+          <AppText variant="tag" centred>
+            {billing.note}
           </AppText>
         )}
         <RestoreButton busy={busy} onPress={restore} />

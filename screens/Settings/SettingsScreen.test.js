@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
+import { noBilling } from '../../services/purchases/noBilling';
+import * as purchaseStore from '../../services/purchases/purchaseStore';
 import { billing } from '../../testing/fakeBilling';
 import {
   button,
@@ -61,6 +63,15 @@ describe('Restore', () => {
     await press('Restore purchase');
     expect(notices()).toEqual(['Every topic stays open on this device']);
   });
+});
+
+test('a build without billing says so, and does not promise the topics back', async () => {
+  expect(screen.getByText(/Get your topics back/)).toBeVisible();
+  jest.spyOn(purchaseStore, 'openPurchaseStore').mockReturnValueOnce(noBilling);
+  await openApp();
+  await press('Settings');
+  expect(screen.getByText('Buying needs the phone app')).toBeVisible();
+  expect(screen.queryByText(/Get your topics back/)).toBeNull();
 });
 
 test('the version is shown', () => {

@@ -70,6 +70,11 @@ describe.each([
     expect(await billing.checkOwnership(PRODUCT_ID)).toBe('none');
   });
 
+  test('a purchase that is no longer wanted is not made', async () => {
+    expect(await billing.buy(PRODUCT_ID, () => false)).toBe('cancelled');
+    expect(await billing.checkOwnership(PRODUCT_ID)).toBe('none');
+  });
+
   test('a pending purchase is not owned until an update reports it', async () => {
     world.willAskForApproval();
     expect(await billing.buy(PRODUCT_ID)).toBe('pending');

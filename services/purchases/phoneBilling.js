@@ -100,8 +100,9 @@ export function openPhoneBilling() {
   }
 
   // The outcome comes as the call's result, as an event, or both; the first one counts.
-  async function buy(productId) {
+  async function buy(productId, isWanted = () => true) {
     await connect();
+    if (!isWanted()) return 'cancelled';
     let unsubscribe, errors;
     return new Promise((resolve, reject) => {
       unsubscribe = subscribe(productId, resolve);

@@ -9,7 +9,8 @@ import { openPhoneBilling } from './phoneBilling';
  * - `note`: a sentence to show beside Buy, or null
  * - `listsPending`: whether `checkOwnership` reports a purchase that is waiting for approval
  * - `getPrice(productId)`: the localised price, or null in a build that sells nothing
- * - `buy(productId)`: 'purchased', 'cancelled' or 'pending', however long the parent takes
+ * - `buy(productId, isWanted)`: 'purchased', 'cancelled' or 'pending', however long the parent
+ *   takes; cancels if `isWanted()` is false when the payment sheet is about to open
  * - `restore()`: the owned product ids; may ask for a sign-in
  * - `checkOwnership(productId)`: 'purchased', 'pending', 'refunded' or 'none'; asks for no sign-in
  * - `subscribe(productId, listener)`: reports a later 'purchased' or 'pending'; returns a stop
