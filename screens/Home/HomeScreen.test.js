@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import bundled from '../../assets/questionBank.json';
 import { useBankStore } from '../../stores/bankStore';
 import { practise, takeMock, topic } from '../../testing/child';
@@ -60,5 +60,5 @@ test('an invalid question is dropped and logged before a tap on Home can count',
   expect(warn).toHaveBeenCalledWith(expect.stringContaining(question.id));
   broken.restore();
   warn.mockRestore();
-  useBankStore.setState(useBankStore.getInitialState());
+  act(() => useBankStore.setState(useBankStore.getInitialState()));
 });
