@@ -1,7 +1,7 @@
 import { useRef, useState, useSyncExternalStore } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { secondsToWait } from '../rules/gate';
-import { LARGEST_SCALE, RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../theme/metrics';
+import { LARGEST_SCALE, RADIUS, ROW, SPACE, TOUCH_TARGET, TYPE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { Announced } from './Announced';
 import { AppText } from './AppText';
@@ -62,27 +62,30 @@ export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, on
         onPress: submit,
       }}
     >
-      <Announced message={question}>
-        <AppText testID="gate-question" variant="display">
-          {question}
-        </AppText>
-      </Announced>
-      <TextInput
-        ref={input}
-        testID="gate-input"
-        aria-label={question}
-        // Sideways, Android's full-screen keyboard would hide the sum.
-        disableFullscreenUI
-        maxFontSizeMultiplier={LARGEST_SCALE.confined}
-        autoComplete="off"
-        inputMode="numeric"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={submit}
-        style={styles.input}
-      />
+      <View style={styles.sum}>
+        <Announced message={question}>
+          <AppText testID="gate-question" variant="display">
+            {question}
+          </AppText>
+        </Announced>
+        <TextInput
+          ref={input}
+          testID="gate-input"
+          aria-label={question}
+          // Sideways, Android's full-screen keyboard would hide the sum.
+          disableFullscreenUI
+          maxFontSizeMultiplier={LARGEST_SCALE.confined}
+          autoComplete="off"
+          inputMode="numeric"
+          submitBehavior="submit"
+          // A browser knows only this older name for the line above.
+          blurOnSubmit={false}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={submit}
+          style={styles.input}
+        />
+      </View>
       <Announced message={complaint} occasion={attempt}>
         {complaint && (
           // A new key has Android say the same complaint again.
@@ -95,8 +98,13 @@ export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, on
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles(({ fit, ...colors }) => ({
+  // Side by side on a turned phone, where the keyboard leaves little height.
+  sum: fit.isTurned ? ROW : { gap: SPACE.gap },
   input: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
     fontFamily: TYPE.prompt.fontFamily,
     fontSize: TYPE.prompt.fontSize,
     minHeight: TOUCH_TARGET + 4,

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { CENTRE, ROW, TOUCH_TARGET } from '../theme/metrics';
+import { centredSquare, ROW, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { AppText, Heading } from './AppText';
 import { Icon } from './Icon';
@@ -51,8 +51,6 @@ export function HeaderBar({ title, subtitle, topicId, onBack, end }) {
   );
 }
 
-const square = (side) => ({ ...CENTRE, width: side, height: side });
-
 const useStyles = themedStyles(({ fit, ...colors }) => ({
   bar: {
     ...ROW,
@@ -60,9 +58,9 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     paddingVertical: fit.isShort ? 2 : 6,
     paddingHorizontal: fit.gutter - (TOUCH_TARGET - TILE) / 2,
   },
-  slot: square(TOUCH_TARGET * fit.scale),
+  slot: centredSquare(TOUCH_TARGET * fit.scale),
   tile: {
-    ...square(TILE * fit.scale),
+    ...centredSquare(TILE * fit.scale),
     borderRadius: 10,
     borderWidth: 1,
     borderColor: colors.border,

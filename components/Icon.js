@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import { stylesByTone, themedStyles } from '../theme/theme';
 
-const SIZES = { small: 16, medium: 22, large: 28, huge: 48 };
+const SIZES = { small: 16, medium: 22, huge: 48 };
 
 const STATUS_ICONS = {
   correct: 'checkmark-circle',

@@ -5,8 +5,8 @@ import { themedStyles } from '../theme/theme';
 import { Icon } from './Icon';
 import { LongList } from './LongList';
 
-// No more than the padding is out of sight.
-const SLACK = 20;
+// With no more than this out of sight, all that is hidden is padding.
+const SLACK = 8;
 
 function reachOf({ viewHeight, contentHeight, offset }) {
   if (viewHeight === 0 || contentHeight <= viewHeight + 1) return 'fits';
@@ -52,6 +52,7 @@ export function Scroller({ ref, list, style, children }) {
         <ScrollView {...props}>{children}</ScrollView>
       )}
       {reach === 'more-below' && (
+        // It takes touches, so that a child who taps it does not answer the option under it.
         <View testID="more-below" style={styles.arrow}>
           <Icon name="chevron-down" size="small" tone="text" />
         </View>

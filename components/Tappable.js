@@ -12,6 +12,7 @@ export function Tappable({ onPress, selected, disabled, style, ...props }) {
       role="button"
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      // A browser would otherwise report the touch's start 50 ms late, or not at all.
       delayPressIn={0}
       {...handlers}
       {...{ [SELECTED_PROP]: selected }}

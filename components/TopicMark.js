@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { CENTRE } from '../theme/metrics';
+import { centredSquare } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { APP_LOOK, TOPIC_LOOKS } from '../theme/topicLooks';
 import { Icon } from './Icon';
@@ -15,10 +15,10 @@ export function TopicMark({ topicId, size = 'medium', isQuiet }) {
   );
 }
 
-const square = (side) => ({ ...CENTRE, width: side, height: side, borderRadius: side * 0.28 });
+const tile = (side) => ({ ...centredSquare(side), borderRadius: side * 0.28 });
 
 const useStyles = themedStyles(({ fit }) => ({
-  small: square(26 * fit.scale),
-  medium: square(38 * fit.scale),
+  small: tile(26 * fit.scale),
+  medium: tile(38 * fit.scale),
   quiet: { opacity: 0.55 },
 }));

@@ -15,7 +15,9 @@ const ROOMY = [...SMALL, 'her answer and Why'];
 const SCREENS = [
   { width: 320, height: 568, inView: SMALL, offsets: RIGHT },
   { width: 844, height: 390, inView: SMALL, offsets: RIGHT },
-  { width: 390, height: 800, inView: ROOMY, offsets: EVERY_WRONG },
+  // The least room that gets the roomy layout, and what the system's bars leave of a 390×844 phone.
+  { width: 360, height: 700, inView: SMALL, offsets: RIGHT },
+  { width: 390, height: 763, inView: ROOMY, offsets: EVERY_WRONG },
   { width: 768, height: 1024, inView: ROOMY, offsets: WRONG },
   { width: 1024, height: 768, inView: ROOMY, offsets: WRONG },
   { width: 320, height: 568, inView: [], offsets: WRONG, hasLargestText: true },

@@ -19,7 +19,7 @@ export function ResumePrompt({ navigation }) {
   const refusedStarts = useQuizStore((state) => state.refusedStarts);
   // iOS shows one dialog at a time.
   const isGateOpen = useGateStore((state) => state.request !== null);
-  // It may also never present one that is in the first screen's first render.
+  // iOS may never present a dialog that is part of the first screen's first render.
   const [isReady, setReady] = useState(false);
   useEffect(() => navigation.addListener('ready', () => setReady(true)), [navigation]);
   if (!session || isGateOpen || !isReady) return null;

@@ -24,5 +24,9 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // The first use of localStorage reads all of it from disk. Do that while the app downloads.
+      localStorage.length;
+    </script>
   </body>
 </html>

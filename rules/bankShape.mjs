@@ -7,7 +7,10 @@ const text = z.string().min(1);
 // A zod check for each of the bank's four thousand options and words would slow the launch.
 const isText = (value) => typeof value === 'string' && value !== '';
 const texts = (fewest, most, message) =>
-  z.custom((list) => list?.length >= fewest && list.length <= most && list.every?.(isText), message);
+  z.custom(
+    (list) => list?.length >= fewest && list.length <= most && list.every?.(isText),
+    message,
+  );
 
 export const questionShape = z.object({
   id: text,

@@ -3,7 +3,9 @@ import bank from '../assets/questionBank.json';
 import retired from '../assets/retiredQuestions.json';
 import { FORMS, wordsIn } from './forms.mjs';
 import { lessonFor } from './lesson';
-import { marked, plainText } from './marks';
+import { marked } from './marks';
+
+const plainText = (pieces) => pieces.map((piece) => piece.text ?? piece).join('');
 
 const LIVE = [...bank.questions, ...bank.topics.map(({ example }) => example)];
 const PLACES = ['first', 'second', 'third', 'fourth', 'fifth'];

@@ -2,8 +2,6 @@
 
 export const marked = (mark, text) => ({ text, mark });
 
-export const plainText = (pieces) => pieces.map((piece) => piece.text ?? piece).join('');
-
 /** Cuts `text` at each match of `pattern`'s one group, and lets `markMatch` turn that into a piece. */
 function markMatches(text, pattern, markMatch) {
   const pieces = [];

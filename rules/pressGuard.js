@@ -1,6 +1,6 @@
 const GUARD_MS = 400;
 
-// Phones and browsers report the release before the press that it completes.
+// A press belongs to a touch that is still down, or that was released no longer ago than this.
 const RELEASE_TO_PRESS_MS = 200;
 
 export const NO_TOUCH = { downAt: -Infinity, upAt: -Infinity };

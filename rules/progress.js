@@ -20,6 +20,10 @@ export function totalOf({ correct, incorrect, unattempted }) {
   return correct + incorrect + unattempted;
 }
 
+export function isUntried(counts) {
+  return counts.unattempted === totalOf(counts);
+}
+
 export function isMastered(counts) {
   return counts.correct > 0 && counts.correct === totalOf(counts);
 }

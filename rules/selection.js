@@ -1,4 +1,4 @@
-import { statusOf, totalOf } from './progress';
+import { isUntried, statusOf } from './progress';
 
 export const MOCK_LENGTH = 50;
 export const COUNT_CHOICES = [5, 10, 20, 'all'];
@@ -19,7 +19,7 @@ export function filterPool(questions, progress, filter) {
 
 /** The slice to offer first, so that Start meets every question and then clears the mistakes. */
 export function mostUsefulFilter(counts) {
-  if (counts.unattempted === totalOf(counts)) return 'all';
+  if (isUntried(counts)) return 'all';
   return ['unattempted', 'incorrect'].find((status) => counts[status] > 0) ?? 'all';
 }
 

@@ -7,8 +7,8 @@ export { lookUp } from '../services/bank';
 export const useBankStore = create(() => indexBank());
 
 /**
- * Validates the bank. Home's first frame does not wait for this: it runs just after, while the tap
- * guard still holds, or before a saved test is offered.
+ * Validates the bank. To keep it off Home's first frame, it is called just after that, before any
+ * tap counts, and also before a saved test is offered.
  */
 export function dropInvalidQuestions() {
   const mended = withoutInvalidQuestions();

@@ -2,8 +2,8 @@ import { startTransition, useEffect, useState } from 'react';
 import { useHistoryStore } from './historyStore';
 
 /**
- * The child's progress, for a screen that lies under the quiz. Its redraw after a test waits until
- * Results is on screen, where the store's own hook would redraw it first.
+ * The child's progress, for a screen that stays mounted under the quiz. When a test ends, such a
+ * screen is redrawn at low priority, so that Results appears first.
  */
 export function useProgress() {
   const [progress, setProgress] = useState(useHistoryStore.getState().progress);

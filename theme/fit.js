@@ -4,11 +4,14 @@ const TABLET_SIDE = 600;
 const TURNED_PHONE_WIDTH = 560;
 const ROOMY_HEIGHT = 700;
 
-/** What a window of this size has room for. `scale` enlarges type and pictures on a tablet. */
-export function fitFor({ width, height, fontScale }) {
+/**
+ * What a window of this size has room for, when the status and home bars take `systemBars` of its
+ * height. `scale` enlarges type and pictures on a tablet.
+ */
+export function fitFor({ width, height, fontScale }, systemBars = 0) {
   const isTablet = Math.min(width, height) >= TABLET_SIDE;
   const isTurned = width > height && width >= TURNED_PHONE_WIDTH;
-  const isShort = !isTablet && height < ROOMY_HEIGHT;
+  const isShort = !isTablet && height - systemBars < ROOMY_HEIGHT;
   return {
     isTablet,
     isTurned,

@@ -12,3 +12,8 @@ test.each([
   const fit = fitFor({ width, height });
   expect(Object.keys(fit).filter((name) => fit[name] === true)).toEqual(traits);
 });
+
+test("the system's bars count against a phone's height", () => {
+  const window = { width: 360, height: 740 };
+  expect([0, 72].map((systemBars) => fitFor(window, systemBars).isShort)).toEqual([false, true]);
+});

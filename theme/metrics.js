@@ -3,6 +3,7 @@ export const RADIUS = { control: 12, card: 16, sheet: 20, pill: 999 };
 export const TOUCH_TARGET = 48;
 
 export const CENTRE = { alignItems: 'center', justifyContent: 'center' };
+export const centredSquare = (side) => ({ ...CENTRE, width: side, height: side });
 export const ROW = { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap };
 
 /** A row whose end drops to a second line when large text leaves no room for it. */

@@ -4,7 +4,12 @@
  */
 const tone = (fill, text, tint, edge, onFill = '#FFFFFF') => ({ fill, text, tint, edge, onFill });
 
-const shared = { onFill: '#FFFFFF', danger: '#DC2626', scrim: '#000000A6' };
+// Red means an incorrect answer, so a button that deletes something is `danger`, a dark slate.
+const shared = {
+  danger: '#4A5270',
+  onFill: '#FFFFFF',
+  scrim: '#000000A6',
+};
 
 export const LIGHT = {
   ...shared,

@@ -1,22 +1,24 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitFor } from './fit';
 import { DARK, LIGHT, TONES } from './palettes';
 
 const themes = new Map();
 
 // One object for each look, so that resizing a window redraws nothing until the layout changes.
-function themeFor(palette, window) {
-  const fit = fitFor(window);
+function themeFor(palette, fit) {
   const key = JSON.stringify([palette.isDark, fit]);
   if (!themes.has(key)) themes.set(key, { ...palette, fit });
   return themes.get(key);
 }
 
-const ThemeContext = createContext(themeFor(LIGHT, { width: 390, height: 800 }));
+const ThemeContext = createContext(themeFor(LIGHT, fitFor({ width: 390, height: 800 })));
 
 export function ThemeProvider({ children }) {
-  const theme = themeFor(useColorScheme() === 'dark' ? DARK : LIGHT, useWindowDimensions());
+  const { top, bottom } = useSafeAreaInsets();
+  const fit = fitFor(useWindowDimensions(), top + bottom);
+  const theme = themeFor(useColorScheme() === 'dark' ? DARK : LIGHT, fit);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

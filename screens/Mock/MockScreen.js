@@ -36,7 +36,7 @@ export function MockScreen({ navigation }) {
     // The chart is drawn first, and the rows follow it.
     loadMocks().then(({ mocks }) => startTransition(() => setNewestFirst([...mocks].reverse())));
   }, []);
-  // Not as soon as a mock ends: its Results would wait for the hub under them to redraw.
+  // On coming into view, and not when a mock ends: redrawing the hidden hub would delay Results.
   useFocusEffect(refresh);
   const rowStyle = useRowStyle();
 

@@ -4,12 +4,11 @@ import { MarkedText } from '../../components/MarkedText';
 import { QuestionCard } from '../../components/QuestionCard';
 import { useViewChange } from '../../components/tapGuard';
 import { markInstructions } from '../../rules/marks';
-import { formatPlace } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { shownPosition, shownQuestion } from '../../stores/quizStore';
+import { shownQuestion } from '../../stores/quizStore';
 import { useTheme } from '../../theme/theme';
 import { Prompt } from './Prompt';
-import { useQuiz } from './useShown';
+import { usePlace, useQuiz } from './useShown';
 
 const Instructions = memo(function Instructions({ text }) {
   const variant = useTheme().fit.isShort ? 'caption' : 'body';
@@ -19,16 +18,19 @@ const Instructions = memo(function Instructions({ text }) {
 /** What to do, and the words to do it with. Calls `onShown` as each question appears. */
 export function QuestionWords({ onShown }) {
   const question = useQuiz(shownQuestion);
-  const place = useQuiz((state) =>
-    formatPlace(shownPosition(state), state.session.questionIds.length),
-  );
+  const place = usePlace();
   const { instructions } = useBankStore.getState().topicsById.get(question.topicId);
   const card = useRef(null);
   useViewChange(question);
   useLayoutEffect(() => onShown(question), [onShown, question]);
   useEffect(() => {
     // A phone's screen reader would stay on the option just pressed. A browser's follows aria-live.
-    if (Platform.OS !== 'web') AccessibilityInfo.sendAccessibilityEvent(card.current, 'focus');
+    if (Platform.OS === 'web') return undefined;
+    // The native view has its new words only by the next frame.
+    const frame = requestAnimationFrame(() =>
+      AccessibilityInfo.sendAccessibilityEvent(card.current, 'focus'),
+    );
+    return () => cancelAnimationFrame(frame);
   }, [question]);
 
   return (

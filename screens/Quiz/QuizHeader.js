@@ -1,22 +1,18 @@
 import { Text, View } from 'react-native';
 import { HeaderBar, HeaderButton } from '../../components/HeaderBar';
-import { formatPlace } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { shownPosition } from '../../stores/quizStore';
 import { themedStyles } from '../../theme/theme';
-import { useQuiz, useShown } from './useShown';
+import { usePlace, useQuiz, useShown } from './useShown';
 
 function Place() {
-  const place = useQuiz((state) =>
-    formatPlace(shownPosition(state), state.session.questionIds.length),
-  );
+  const place = usePlace();
   return <Text aria-live="polite">{place}</Text>;
 }
 
 function DoneSoFar() {
   const styles = useStyles();
   const done = useQuiz(({ session }) => session.answers.length / session.questionIds.length);
-  return <View style={[styles.done, { width: `${done * 100}%` }]} />;
+  return <View style={[styles.done, { transform: [{ scaleX: done }] }]} />;
 }
 
 export function QuizHeader({ onQuit }) {
@@ -35,5 +31,13 @@ export function QuizHeader({ onQuit }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  done: { position: 'absolute', bottom: -1, height: 3, backgroundColor: colors.accent.fill },
+  // Scaled and not resized, so that an answer does not lay the header out again.
+  done: {
+    width: '100%',
+    transformOrigin: 'left',
+    position: 'absolute',
+    bottom: -1,
+    height: 3,
+    backgroundColor: colors.accent.fill,
+  },
 }));

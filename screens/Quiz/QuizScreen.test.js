@@ -6,7 +6,7 @@ import { wordsIn } from '../../rules/forms.mjs';
 import { attempts, currentQuestion, progress, topic } from '../../testing/child';
 import { openDevice, pressSystemBack } from '../../testing/device';
 import { control } from '../../testing/finger';
-import { button, openApp, play, press, startPractice } from '../../testing/phone';
+import { button, openApp, play, press, startPractice, wait } from '../../testing/phone';
 import { BOLD } from '../../theme/metrics';
 
 test("each question of a mock has its own topic's instructions, and nothing gives it away", async () => {
@@ -61,8 +61,10 @@ describe('a practice', () => {
   });
 
   test("moves a screen reader's focus to each new question, which is a live region", async () => {
+    await wait(20);
     AccessibilityInfo.sendAccessibilityEvent.mockClear();
     await play('r');
+    await wait(20);
     const { calls } = AccessibilityInfo.sendAccessibilityEvent.mock;
     expect(calls.map(([{ props }, event]) => [props.testID, event])).toEqual([['prompt', 'focus']]);
     expect(control('prompt')).toHaveAccessibleName(

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import { shownQuestion, useQuizStore } from '../../stores/quizStore';
+import { formatPlace } from '../../rules/wording';
+import { shownPosition, shownQuestion, useQuizStore } from '../../stores/quizStore';
 
 /** The store that the quiz draws. Only a rehearsal, which has no test under way, gives another. */
 export const QuizSource = createContext(useQuizStore);
@@ -13,3 +14,6 @@ export const useQuiz = (pick) => useStore(useContext(QuizSource), pick);
 
 /** Picks one value from the question on screen. */
 export const useShown = (pick) => useQuiz((state) => pick(shownQuestion(state)));
+
+export const usePlace = () =>
+  useQuiz((state) => formatPlace(shownPosition(state), state.session.questionIds.length));

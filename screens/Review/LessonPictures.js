@@ -68,5 +68,5 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     borderColor: 'transparent',
   },
   answerRow: { borderColor: colors.accent.fill, backgroundColor: colors.card },
-  letters: { flexGrow: 1 },
+  letters: { marginRight: 'auto' },
 }));

@@ -6,7 +6,7 @@ import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
 import { isPlayable } from '../../rules/locks';
 import { usualTimeMs } from '../../rules/pace';
-import { countStatuses, isMastered, totalOf } from '../../rules/progress';
+import { countStatuses, isMastered, isUntried } from '../../rules/progress';
 import { formatCorrect, formatPractice, formatRoughDuration } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
 import { startPractice } from '../../stores/quizStore';
@@ -79,7 +79,7 @@ export function TopicScreen({ navigation, route }) {
         <TopicLinks
           topic={topic}
           progress={progress}
-          isNew={counts.unattempted === totalOf(counts)}
+          isNew={isUntried(counts)}
           navigation={navigation}
         />
       </Page>

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
 import { Page } from '../../components/Page';
@@ -45,7 +45,11 @@ export function UnlockScreen({ navigation }) {
         <>
           {/* Once unlocked, the screen is on its way out and a toast has the news. */}
           <PurchaseNotices notices={fullUnlocked ? [] : notices} />
-          {hasFailed && !price && <Button label="Try again" kind="outline" onPress={loadPrice} />}
+          {hasFailed && !price && (
+            <ButtonRow>
+              <Button label="Try again" kind="outline" onPress={loadPrice} />
+            </ButtonRow>
+          )}
           <OfferCard topicsForSale={topicsForSale} topicCount={topics.length} />
         </>
       }
