@@ -10,6 +10,7 @@ import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { TopicScreen } from '../screens/Topic/TopicScreen';
 import { WordsScreen } from '../screens/Words/WordsScreen';
 import { useBankStore } from '../stores/bankStore';
+import { newSession } from '../stores/quizStore';
 
 /** The screens that may follow each one, likeliest first. */
 const FOLLOWERS = {
@@ -28,10 +29,10 @@ export const nextToRehearse = (after, rehearsed) =>
 export function rehearsalOf(screen, navigation) {
   const { topics } = useBankStore.getState();
   const questions = topics.map((topic) => topic.questions[0]);
-  const session = questions.reduce((answered, question) => addAnswer(answered, question, 0, 0), {
-    questionIds: questions.map(({ id }) => id),
-    answers: [],
-  });
+  const session = questions.reduce(
+    (answered, question) => addAnswer(answered, question, 0, 0),
+    newSession({}, questions),
+  );
   const { answers } = session;
   const topicId = topics[0].id;
   const opened = (Screen, params) => <Screen navigation={navigation} route={{ params }} />;

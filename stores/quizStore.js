@@ -45,6 +45,11 @@ export function titleOf({ kind, topicId }) {
   return topicId ? bank().topicsById.get(topicId).title : 'Words to learn';
 }
 
+export function newSession(details, questions) {
+  const questionIds = questions.map(({ id }) => id);
+  return { id: randomId(), ...details, questionIds, startedAt: Date.now(), answers: [] };
+}
+
 function run(session) {
   // Good news is hidden during a test, so what is showing as one begins would return after it.
   const isBeginning = getState().phase !== 'running';
@@ -58,8 +63,7 @@ async function start(details, questions) {
   const { phase, refusedStarts } = getState();
   if (phase === 'interrupted') setState({ refusedStarts: refusedStarts + 1 });
   if (phase !== 'idle' || questions.length === 0) return false;
-  const questionIds = questions.map(({ id }) => id);
-  run({ id: randomId(), ...details, questionIds, startedAt: Date.now(), answers: [] });
+  run(newSession(details, questions));
   return true;
 }
 

@@ -1,6 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -28,10 +27,16 @@ export function QuizScreen({ navigation }) {
   const page = useRef(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  usePreventRemove(true, ({ data }) => {
-    if (useQuizStore.getState().phase === 'running') setQuitting(true);
-    else navigation.dispatch(data.action);
-  });
+  // Back asks the same question as Quit. The iOS swipe, which this could not stop, is turned off.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (useQuizStore.getState().phase !== 'running') return;
+        event.preventDefault();
+        setQuitting(true);
+      }),
+    [navigation],
+  );
 
   const beginQuestion = useCallback(
     (question) => {

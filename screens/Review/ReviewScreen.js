@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
@@ -10,6 +10,15 @@ import { useViewChange } from '../../components/tapGuard';
 import { formatDuration, MISSING_QUESTION } from '../../rules/wording';
 import { findQuestion, useBankStore } from '../../stores/bankStore';
 import { LessonPage } from './LessonPage';
+
+const PageButtons = memo(function PageButtons({ isFirst, isLast, onTurn, onFinish }) {
+  return (
+    <ButtonRow>
+      <Button label="Previous" kind="outline" disabled={isFirst} onPress={() => onTurn(-1)} />
+      <Button label={isLast ? 'Finish' : 'Next'} onPress={isLast ? onFinish : () => onTurn(1)} />
+    </ButtonRow>
+  );
+});
 
 /** Pages through `answers`. `unit` names a page: 'question', 'mistake' or 'word'. */
 export function ReviewScreen({ navigation, route }) {
@@ -24,15 +33,14 @@ export function ReviewScreen({ navigation, route }) {
     .filter(Boolean)
     .join(' · ');
 
-  function turnTo(index) {
-    setPageIndex(index);
-    page.current.scrollToTop();
-  }
+  const turn = useCallback(
+    (step) => {
+      setPageIndex((index) => (answers[index + step] ? index + step : index));
+      page.current.scrollToTop();
+    },
+    [answers],
+  );
 
-  const forward =
-    pageIndex < answers.length - 1
-      ? { label: 'Next', onPress: () => turnTo(pageIndex + 1) }
-      : { label: 'Finish', onPress: navigation.goBack };
   const frame = {
     ref: page,
     header: (
@@ -50,15 +58,12 @@ export function ReviewScreen({ navigation, route }) {
       </Announced>
     ),
     footer: (
-      <ButtonRow>
-        <Button
-          label="Previous"
-          kind="outline"
-          disabled={pageIndex === 0}
-          onPress={() => turnTo(pageIndex - 1)}
-        />
-        <Button {...forward} />
-      </ButtonRow>
+      <PageButtons
+        isFirst={pageIndex === 0}
+        isLast={pageIndex === answers.length - 1}
+        onTurn={turn}
+        onFinish={navigation.goBack}
+      />
     ),
   };
 
