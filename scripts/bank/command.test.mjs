@@ -120,7 +120,7 @@ test('explains a file that is missing or has the wrong shape', () => {
   save(draftFile, null);
   assertFails(run(draftFile), /draft.json has the wrong shape:\n {2}top level: Expected object/);
   save(draftFile, bankChanging('qsyn1', { options: 'start' }));
-  assertFails(run(draftFile), /questions.qsyn1.options: Expected array/);
+  assertFails(run(draftFile), /questions.qsyn1.options: Expected a list of 2 to 5 texts/);
   save(files.released, []);
   assertFails(run(), /released.json has the wrong shape/);
   save(files.glossary, { begin: { partOfSpeech: 'verb' } });
