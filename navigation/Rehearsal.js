@@ -1,5 +1,5 @@
 import { startTransition, Suspense, use, useEffect, useState } from 'react';
-import { nextToRehearse, rehearsalOf } from './rehearsals';
+import { loadDataFor, nextToRehearse, rehearsalOf } from './rehearsals';
 
 // Long enough for the screen in view to be painted first.
 const PAUSE_MS = 30;
@@ -31,7 +31,7 @@ export function Rehearsal({ after, navigation }) {
       const next = nextToRehearse(after, rehearsed);
       if (!next) return;
       rehearsed.add(next);
-      startTransition(() => setScreen(next));
+      loadDataFor(next).then(() => startTransition(() => setScreen(next)));
     }, PAUSE_MS);
     return () => clearTimeout(pause);
   }, [after, screen]);

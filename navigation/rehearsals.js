@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 import { NO_PROGRESS } from '../rules/progress';
 import { addAnswer } from '../rules/session';
 import { MockScreen } from '../screens/Mock/MockScreen';
-import { ScoreChart } from '../screens/Mock/ScoreChart';
 import { QuizScreen } from '../screens/Quiz/QuizScreen';
 import { QuizSource } from '../screens/Quiz/useShown';
 import { ResultsScreen } from '../screens/Results/ResultsScreen';
@@ -10,6 +9,7 @@ import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { TopicScreen } from '../screens/Topic/TopicScreen';
 import { WordsScreen } from '../screens/Words/WordsScreen';
 import { useBankStore } from '../stores/bankStore';
+import { loadMocks } from '../stores/historyStore';
 import { newSession } from '../stores/quizStore';
 
 /** The screens that may follow each one, likeliest first. */
@@ -24,6 +24,11 @@ const FOLLOWERS = {
 
 export const nextToRehearse = (after, rehearsed) =>
   FOLLOWERS[after]?.find((screen) => !rehearsed.has(screen));
+
+/** Only the Mock hub draws something that the launch has not read. */
+export async function loadDataFor(screen) {
+  if (screen === 'Mock') await loadMocks();
+}
 
 /** The screen as it would be after a made-up test, of each topic's first question. */
 export function rehearsalOf(screen, navigation) {
@@ -44,11 +49,6 @@ export function rehearsalOf(screen, navigation) {
     Results: () => opened(ResultsScreen, { answers, progressBefore: NO_PROGRESS }),
     Review: () => opened(ReviewScreen, { answers, firstPage: answers.length - 1 }),
     Words: () => opened(WordsScreen),
-    Mock: () => (
-      <>
-        {opened(MockScreen)}
-        <ScoreChart mocks={[{ id: 'sample', takenAt: 0, score: 0 }]} />
-      </>
-    ),
+    Mock: () => opened(MockScreen),
   }[screen]();
 }

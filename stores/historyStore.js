@@ -1,4 +1,5 @@
 import { create, createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { countSession, NO_PROGRESS } from '../rules/progress';
 import { mockResultOf } from '../rules/scoring';
 import { openHistory } from '../services/storage/history';
@@ -144,7 +145,9 @@ export async function loadMocks() {
     if (session.kind === 'mock') add({ ...mockResultOf(session), session });
   }
   const mockList = { mocks: [...byId.values()], isWhole };
-  setState({ mockList });
+  // The same list is kept if nothing has changed, so that the hub does not draw its chart twice.
+  const outline = (list) => list && [list.isWhole, list.mocks.length, list.mocks.at(-1)?.id];
+  if (!shallow(outline(mockList), outline(getState().mockList))) setState({ mockList });
   return mockList;
 }
 
