@@ -31,10 +31,11 @@ export function pieChange(before, after) {
 
 /** The score in each topic that was asked, weakest first. `topicIdOf` takes an answer. */
 export function topicScores(answers, topics, topicIdOf) {
+  const topicIds = answers.map((answer) => topicIdOf(answer));
   return topics
     .map((topic) => ({
       topic,
-      ...summarise(answers.filter((each) => topicIdOf(each) === topic.id)),
+      ...summarise(answers.filter((_, position) => topicIds[position] === topic.id)),
     }))
     .filter(({ total }) => total > 0)
     .sort((a, b) => a.correct / a.total - b.correct / b.total);

@@ -51,11 +51,14 @@ export function newSession(details, questions) {
 }
 
 function run(session) {
-  // Good news is hidden during a test, so what is showing as one begins would return after it.
-  const isBeginning = getState().phase !== 'running';
-  if (isBeginning && useToastStore.getState().toast?.tone === 'success') hideToast();
   setState({ phase: 'running', session, hasUnreadSession: false });
   keepActive(session);
+}
+
+function begin(session) {
+  // Good news is hidden during a test, so what is showing as one begins would return after it.
+  if (useToastStore.getState().toast?.tone === 'success') hideToast();
+  run(session);
 }
 
 async function start(details, questions) {
@@ -63,7 +66,7 @@ async function start(details, questions) {
   const { phase, refusedStarts } = getState();
   if (phase === 'interrupted') setState({ refusedStarts: refusedStarts + 1 });
   if (phase !== 'idle' || questions.length === 0) return false;
-  run(newSession(details, questions));
+  begin(newSession(details, questions));
   return true;
 }
 
@@ -112,7 +115,7 @@ export function abandon() {
 }
 
 export function resume() {
-  run(getState().session);
+  begin(getState().session);
 }
 
 function offer(saved) {

@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
-import { Card, RowWords, useRowStyle } from '../../components/Card';
+import { Card, ListCard, RowWords } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
 import { Icon } from '../../components/Icon';
 import { NotSavedNotice } from '../../components/NotSavedNotice';
@@ -35,21 +35,21 @@ function PaceCard({ summary: { timeMs, total } }) {
 }
 
 function AnswerList({ answers, rowsInView, onOpen }) {
-  const rowStyle = useRowStyle();
   // The rows in view are drawn with the score, and the rest of a mock's fifty just after.
   const drawn = useDeferredValue(answers, answers.slice(0, rowsInView));
   return (
-    <View>
-      {drawn.map((answer, position) => (
+    <ListCard
+      items={drawn}
+      renderRow={(answer, style, position) => (
         <AnswerRow
           key={position}
           number={position + 1}
           answer={answer}
-          style={rowStyle(position, answers.length)}
+          style={style}
           onPress={() => onOpen(position)}
         />
-      ))}
-    </View>
+      )}
+    />
   );
 }
 
