@@ -1,8 +1,8 @@
-import { outcomeOf } from './scoring';
+import { mockResultOf, outcomeOf } from './scoring';
 
 export const STATUSES = ['correct', 'incorrect', 'unattempted'];
 
-export const NO_PROGRESS = { questions: {} };
+export const NO_PROGRESS = { questions: {}, lastMock: null };
 
 const UNATTEMPTED = { status: 'unattempted', lastAnsweredAt: null, attempts: 0 };
 
@@ -29,7 +29,8 @@ export function isMastered(counts) {
 }
 
 /** Adds a finished session. A skip becomes a question's latest answer, and changes nothing else. */
-export function countSession(progress, { finishedAt, answers }) {
+export function countSession(progress, session) {
+  const { kind, finishedAt, answers } = session;
   const questions = { ...progress.questions };
   for (const { questionId, ...answer } of answers) {
     const before = questions[questionId] ?? UNATTEMPTED;
@@ -38,5 +39,5 @@ export function countSession(progress, { finishedAt, answers }) {
     const latest = { ...answer, at: finishedAt };
     questions[questionId] = { ...(status === 'skipped' ? before : attempt), latest };
   }
-  return { questions };
+  return { questions, lastMock: kind === 'mock' ? mockResultOf(session) : progress.lastMock };
 }

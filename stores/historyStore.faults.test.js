@@ -201,6 +201,8 @@ describe('a failed read', () => {
 
   test('of a past mock says so', async () => {
     await takeMock(40);
+    // The last page of the log is read at launch, so the mock has to be on an earlier one.
+    for (let turn = 0; turn < 10; turn += 1) await practise('synonyms', 'r');
     await relaunch();
     const mock = await firstMock();
     disk.fail('read');

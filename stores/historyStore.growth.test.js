@@ -1,6 +1,5 @@
 import {
   attempts,
-  history,
   indexFor,
   mockMoves,
   pie,
@@ -94,12 +93,12 @@ test('425 mocks spill into small pages, which stay in order and are seldom touch
       .filter((key) => key !== 'gate')
       .sort(),
   ).toEqual(['activeSession', 'answers:43', 'entitlement', 'progress']);
-  expect(history().lastMock.score).toBe(scores.at(-1));
+  expect(progress().lastMock.score).toBe(scores.at(-1));
   expect(attempts()).toBe(425 * 50);
 
   disk.log = [];
   const { mocks } = await loadMocks();
-  expect(keysRead()).toEqual(['mocks', 'mocks:2', 'mocks:3', 'answers:43']);
+  expect(keysRead()).toEqual(['mocks', 'mocks:2', 'mocks:3']);
   expect(mocks.map(({ score }) => score)).toEqual(scores);
   for (const index of [0, 9, 10, 200, 424]) {
     expect(await readMockAnswers(mocks[index])).toEqual(sessions[index].answers);

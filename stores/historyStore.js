@@ -1,5 +1,4 @@
 import { create, createStore } from 'zustand';
-import { shallow } from 'zustand/shallow';
 import { countSession, NO_PROGRESS } from '../rules/progress';
 import { mockResultOf } from '../rules/scoring';
 import { openHistory } from '../services/storage/history';
@@ -17,16 +16,15 @@ const PROBLEMS = {
 /**
  * - `progress.questions[id]` is `{ status, lastAnsweredAt, attempts, latest }`, once met. `latest`
  *   is `{ chosenIndex, isCorrect, timeMs, at }`, or null if an earlier release lost that answer.
- * - `lastMock` is `{ id, takenAt, score }` or null.
+ * - `progress.lastMock` is `{ id, takenAt, score }` or null.
  * - `mockList` is `{ mocks, isWhole }`, oldest first, or null until `loadMocks` has been called.
  * - `isUnsaved`: something is held only in memory.
- * - `isUnreadable`: `progress` and `lastMock` may leave out tests, because a read has failed.
+ * - `isUnreadable`: `progress` may leave out tests, because a read has failed.
  * - `hasLostTests`: damage was found since launch. While this or `isUnreadable` is set, a null
  *   `lastMock` does not mean that no mock was taken.
  */
 export const useHistoryStore = create(() => ({
   progress: NO_PROGRESS,
-  lastMock: null,
   mockList: null,
   isUnsaved: false,
   isUnreadable: false,
@@ -62,7 +60,6 @@ const works = (job) =>
     () => true,
     () => false,
   );
-const updateSummaries = () => inTurn((storage) => storage.updateSummaries()).catch(() => false);
 
 async function writeChanges(storage) {
   while (unsavedSessions().length > 0) {
@@ -74,33 +71,30 @@ async function writeChanges(storage) {
   if (active === outbox.getState().active) outbox.setState({ active: undefined });
 }
 
+/** A job from before a reset, or from a launch that was given up on, may still answer. */
+const isStale = (storage) => storage !== getState().storage;
+
 async function save() {
+  const { storage } = getState();
   const isUnsaved = !(await works(writeChanges));
-  if (isUnsaved === getState().isUnsaved) return;
+  if (isStale(storage) || isUnsaved === getState().isUnsaved) return;
   setState({ isUnsaved });
   if (isUnsaved) announce('error', PROBLEMS.write);
 }
 
-const withTest = ({ progress, lastMock }, session) => ({
-  progress: countSession(progress, session),
-  lastMock: session.kind === 'mock' ? mockResultOf(session) : lastMock,
-});
-
-function showStored({ questions, lastMock }) {
-  setState(unsavedSessions().reduce(withTest, { progress: { questions }, lastMock }));
+async function showStored(storage) {
+  const { questions, lastMock, isWhole } = await storage.updateSummaries();
+  const progress = unsavedSessions().reduce(countSession, { questions, lastMock });
+  if (!isStale(storage)) setState({ progress, isUnreadable: !isWhole });
 }
 
 export async function loadHistory() {
   closeHistory();
   const storage = openHistory(reportDamage);
-  setState({ ...getInitialState(), storage });
+  setState({ ...getInitialState(), storage, isUnreadable: true });
   outbox.setState(outbox.getInitialState());
-  const isWhole = await updateSummaries();
-  // A launch that was given up on may still answer.
-  if (storage !== getState().storage) return;
-  showStored(storage.overview());
-  if (isWhole) return;
-  setState({ isUnreadable: true });
+  await works(showStored);
+  if (isStale(storage) || !getState().isUnreadable) return;
   announce('error', storage.isResetting() ? PROBLEMS.reset : PROBLEMS.read);
 }
 
@@ -108,12 +102,7 @@ export async function loadHistory() {
 export const closeHistory = () => getState().storage?.close();
 
 export async function retryFailedRead() {
-  if (!getState().isUnreadable) return;
-  await works(async (storage) => {
-    const isWhole = await storage.updateSummaries();
-    showStored(storage.overview());
-    setState({ isUnreadable: !isWhole });
-  });
+  if (getState().isUnreadable) await works(showStored);
 }
 
 export function retryFailedSave() {
@@ -131,13 +120,15 @@ export function keepActive(session) {
 
 export function keepFinished(session) {
   outbox.setState(({ finished }) => ({ finished: [...finished, session], active: null }));
-  setState(withTest(getState(), session));
+  setState({ progress: countSession(getState().progress, session) });
   save();
   // Results is drawn first. A summary that falls behind catches up at the next launch.
-  setTimeout(updateSummaries);
+  setTimeout(works, 0, (storage) => storage.updateSummaries());
 }
 
 export async function loadMocks() {
+  const { mockList: known, progress } = getState();
+  if (known?.isWhole && known.mocks.at(-1)?.id === progress.lastMock?.id) return known;
   const byId = new Map();
   const add = (mock) => byId.set(mock.id, mock);
   const isWhole = await inTurn((storage) => storage.readMocks(add)).catch(() => false);
@@ -145,9 +136,7 @@ export async function loadMocks() {
     if (session.kind === 'mock') add({ ...mockResultOf(session), session });
   }
   const mockList = { mocks: [...byId.values()], isWhole };
-  // The same list is kept if nothing has changed, so that the hub does not draw its chart twice.
-  const outline = (list) => list && [list.isWhole, list.mocks.length, list.mocks.at(-1)?.id];
-  if (!shallow(outline(mockList), outline(getState().mockList))) setState({ mockList });
+  setState({ mockList });
   return mockList;
 }
 
@@ -160,12 +149,8 @@ export async function readMockAnswers(mock) {
 }
 
 export async function resetHistory() {
-  const isDone = await works((storage) =>
-    storage.reset(() => {
-      outbox.setState(outbox.getInitialState());
-      setState({ ...getInitialState(), storage });
-    }),
-  );
-  if (isDone) announce('success', 'Progress reset');
+  const isBegun = await works((storage) => storage.beginReset());
+  if (isBegun) await loadHistory();
+  if (isBegun && !getState().isUnreadable) announce('success', 'Progress reset');
   else announce('error', PROBLEMS.reset);
 }

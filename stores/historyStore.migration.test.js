@@ -102,7 +102,7 @@ test.each(['answers', 'answers:2', 'progress', 'mocks', 'sessions'])(
     await open(old.values);
     await relaunch();
     expect(progress().questions).toMatchObject(old.questions);
-    expect([history().lastMock.score, await scores()]).toEqual([old.scores.at(-1), old.scores]);
+    expect([progress().lastMock.score, await scores()]).toEqual([old.scores.at(-1), old.scores]);
   },
 );
 

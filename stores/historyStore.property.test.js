@@ -65,7 +65,7 @@ function expectedOf(tests) {
 
 async function shown() {
   const mocks = (await loadMocks()).mocks.map(({ id, score }) => [id, score]);
-  return { questions: progress().questions, mocks, lastMockId: history().lastMock?.id };
+  return { questions: progress().questions, mocks, lastMockId: progress().lastMock?.id };
 }
 
 async function reachLastQuestion({ isMock, moves }) {

@@ -4,6 +4,7 @@ import {
   indexFor,
   pie,
   practise,
+  progress,
   relaunch,
   scores,
   takeMock,
@@ -17,19 +18,20 @@ import { answer, startPractice } from './quizStore';
 import { useUnlockStore } from './unlockStore';
 
 const storedKeys = () => [...disk.values.keys()];
+const storedValues = () => new Map(storedKeys().map((key) => [key, disk.json(key)]));
 
 beforeEach(async () => {
   disk.values.set('entitlement', formatOne.entitlement);
   await relaunch();
   await takeMock(25);
-  disk.values.set('answers:2', '{"v":2,"records":[]}').set('corrupt:progress:1', 'text');
+  disk.values.set('answers:2', '{"v":2,"records":[]}').set('corrupt:progress:1', '[]');
   disk.values.set('gate', '{"v":1,"misses":1,"waitUntil":0}');
 });
 
 test('leaves only the purchase, and keys that are not ours', async () => {
   disk.values.set('another-app', 'kept');
   await resetHistory();
-  expect([attempts(), history().lastMock, await scores()]).toEqual([0, null, []]);
+  expect([attempts(), progress().lastMock, await scores()]).toEqual([0, null, []]);
   await relaunch();
   expect(storedKeys()).toEqual(['entitlement', 'another-app']);
   expect(useUnlockStore.getState().fullUnlocked).toBe(true);
@@ -47,6 +49,21 @@ test.each(['queued', 'failed'])('is not undone by a %s write', async (kind) => {
   await relaunch();
   expect(attempts()).toBe(1);
   expect(pie('antonyms').incorrect).toBe(1);
+});
+
+test('leaves no "not saved" from a retry that was queued behind it', async () => {
+  disk.fail('write');
+  await practise('synonyms', 'r');
+  disk.heal();
+  const reset = resetHistory();
+  retryFailedSave();
+  await reset;
+  await disk.idle();
+  expect([history().isUnsaved, toast(), storedKeys()]).toEqual([
+    false,
+    'Progress reset',
+    ['entitlement'],
+  ]);
 });
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
@@ -69,14 +86,15 @@ test('frees a disk too full for its marker', async () => {
 });
 
 test('that cannot begin says so, and has deleted nothing that is not rebuilt', async () => {
-  const before = new Map(disk.values);
+  await relaunch();
+  const before = storedValues();
   disk.fail('write');
   await resetHistory();
   expect(toast()).toMatch(/^The reset did not finish/);
   disk.heal();
   expect([attempts(), await scores()]).toEqual([50, [25]]);
   await relaunch();
-  expect(disk.values).toEqual(before);
+  expect(storedValues()).toEqual(before);
 });
 
 test('that cannot finish says so, and finishing it later spares newer work', async () => {

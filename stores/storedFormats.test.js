@@ -1,4 +1,4 @@
-import { attempts, history, progress, quiz, relaunch, scores, toast } from '../testing/child';
+import { attempts, progress, quiz, relaunch, scores, toast } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
 import formatTwo from '../testing/storedFormats/2.json';
@@ -39,7 +39,7 @@ test.each([
     at: 1799217497051,
   });
 
-  expect([history().lastMock.score, await scores()]).toEqual([42, [31, 42]]);
+  expect([progress().lastMock.score, await scores()]).toEqual([42, [31, 42]]);
   for (const mock of (await loadMocks()).mocks) {
     const answers = await readMockAnswers(mock);
     expect(answers).toHaveLength(50);

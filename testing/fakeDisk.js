@@ -8,8 +8,10 @@ const IOS_INLINE_LIMIT = 1024;
 
 const isChange = (type) => type === 'write' || type === 'remove';
 
+// Taken before any test fakes the clock.
+const { nextTick } = process;
+
 let appRun = 0;
-let callsInFlight = 0;
 /** On iOS a value whose write failed reads back, as if saved, until the app is closed. */
 const failedWrites = new Map();
 
@@ -59,12 +61,10 @@ export const disk = {
   changedKeys: () => disk.log.filter(({ type }) => isChange(type)).map(({ key }) => key),
   size: () => [...disk.values].reduce((sum, [key, text]) => sum + key.length + text.length, 0),
   json: (key) => JSON.parse(disk.values.get(key) ?? 'null'),
-  /** Resolves once the app has stopped using the disk. Works under fake timers too. */
+  /** Resolves once the app has stopped using the disk: a tick waits for every promise before it. */
   async idle() {
-    for (let quietTurns = 0; quietTurns < 100; quietTurns += 1) {
-      if (callsInFlight > 0) quietTurns = 0;
-      await null;
-    }
+    await null;
+    await new Promise((resolve) => nextTick(resolve));
   },
 };
 
@@ -72,9 +72,7 @@ export const disk = {
 async function perform(type, keys, step, answer) {
   const caller = appRun;
   const errors = [];
-  callsInFlight += 1;
   await null;
-  callsInFlight -= 1;
   for (const key of keys) {
     if (caller !== appRun) return;
     const fault = disk.fault({ type, key });

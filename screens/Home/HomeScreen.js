@@ -28,7 +28,7 @@ function Shortcut({ icon, title, detail, ...props }) {
   );
 }
 
-function mockLine({ lastMock, isUnreadable, hasLostTests }) {
+function mockLine({ progress: { lastMock }, isUnreadable, hasLostTests }) {
   if (lastMock) return `Last score ${formatMockScore(lastMock.score)}`;
   return isUnreadable || hasLostTests ? 'Scores could not be read' : 'No mock tests yet';
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod/v3';
 import { openVault } from './vault';
 
@@ -17,9 +18,12 @@ const schema = z.object({
  * failure. `onDamage` hears that a corrupt one was moved aside.
  */
 export function openEntitlement(onDamage) {
-  const vault = openVault({ version: 1, onDamage });
+  const vault = openVault(1, onDamage);
+  const inTurn = pLimit(1);
+  const read = () => vault.read(KEY, schema);
   return {
-    read: () => vault.enqueue(() => vault.read(KEY, schema)),
-    save: (entitlement) => vault.enqueue(() => vault.write(KEY, entitlement)),
+    read: () => inTurn(read),
+    // A purchase that cannot be read is never written over.
+    save: (entitlement) => inTurn(() => read().then(() => vault.write(KEY, entitlement))),
   };
 }

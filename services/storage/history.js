@@ -1,78 +1,76 @@
-import { ACTIVE } from './keys';
-import { activeSchema, packTest } from './records';
-import { openLog } from './log';
-import { hasJournal, migrate, oldActive } from './migration';
-import { openReset } from './reset';
-import { openSummaries } from './summaries';
+import pLimit from 'p-limit';
+import { append, readPage } from './log';
+import { migrate, readOldActive } from './migration';
+import { activeSchema, idOf, packTest, unpackFinished } from './records';
+import { beginReset, finishReset, isResetting } from './reset';
+import { catchUp } from './summaries';
 import { mockPages, PROGRESS, sessionPages, unpackMock } from './summaryKinds';
-import { nullIfOtherFormat, openVault } from './vault';
+import { openVault } from './vault';
+
+const ACTIVE = 'activeSession';
 
 /** What the disk holds of the child's tests. Each call belongs in a job given to `enqueue`. */
 export function openHistory(onDamage) {
-  const vault = openVault({ version: 2, onDamage });
-  const reset = openReset(vault);
-  let log = openLog(vault, onDamage);
-  let summaries = openSummaries(vault, log);
+  const vault = openVault(2, onDamage);
+  const inTurn = pLimit(1);
+  let isOpen = false;
+  let countedIds = [];
+  // If the log has lost its last pages, a test added before a bookmark would never be counted.
+  let furthestBookmark = 1;
 
-  /** The migration converts `progress` last, so it is over once that is in format 2. */
-  const needsMigration = async () =>
-    !(await summaries.read(PROGRESS).catch(nullIfOtherFormat)) || hasJournal(vault);
+  async function openThen(job) {
+    if (!isOpen) await vault.listKeys().then(() => finishReset(vault));
+    isOpen = true;
+    return job();
+  }
 
-  /** Stops quietly at a failure: Home needs neither list, and a page catches up when it is used. */
-  async function updateLists(firstChangedLogPage) {
-    const keys = vault.keys();
-    for (const kind of [...mockPages(keys), ...sessionPages(keys)]) {
-      const isBehind = kind.lastPage >= firstChangedLogPage || !keys.includes(kind.key);
-      if (isBehind && !(await summaries.update(kind).catch(() => false))) return;
+  async function update(kind) {
+    const summary = await catchUp(vault, kind);
+    furthestBookmark = Math.max(furthestBookmark, summary.seen.page);
+    return summary;
+  }
+
+  async function updateLists(changedFrom) {
+    for (const kind of [...mockPages(vault), ...sessionPages(vault)]) {
+      if (kind.lastPage >= changedFrom || !vault.has(kind.key)) await update(kind);
     }
   }
 
   return {
-    /** A reset left unfinished goes first, or it would later erase what the job writes. */
-    enqueue: (job) => vault.enqueue(() => reset.settle().then(job)),
+    enqueue: (job) => inTurn(openThen, job),
     close: vault.close,
-    isResetting: reset.isUnfinished,
-    append: (test) => log.append(test),
-    find: ({ logPage, id }) => log.find(logPage, id),
-    /** `{ questions, lastMock }`, as of the last `updateSummaries`. */
-    overview: () => summaries.known(PROGRESS),
+    isResetting: () => isResetting(vault),
+    beginReset: () => beginReset(vault).then(vault.close),
+    append: (test) => append(vault, test, furthestBookmark),
+    find: async ({ logPage, id }) =>
+      unpackFinished((await readPage(vault, logPage)).find((record) => idOf(record) === id)),
 
-    /** `onBegun` runs once the reset is sure to happen, even if erasing then fails. */
-    async reset(onBegun) {
-      await reset.begin();
-      log = openLog(vault, onDamage);
-      summaries = openSummaries(vault, log);
-      onBegun();
-      await reset.settle();
-    },
-
-    /** Resolves to whether the overview is whole. */
+    /** Resolves to `{ questions, lastMock, isWhole }`. */
     async updateSummaries() {
-      if (await needsMigration()) await migrate(vault, log);
-      const before = await summaries.read(PROGRESS);
-      if (!(await summaries.update(PROGRESS))) return false;
-      const hasChanged = summaries.known(PROGRESS) !== before;
-      await updateLists(hasChanged ? (before?.seen.page ?? 1) : Infinity);
-      return true;
+      await migrate(vault);
+      const progress = await update(PROGRESS);
+      countedIds = progress.seen.ids;
+      // Home needs neither list, and a page that fails here catches up when it is used.
+      if (progress.isWhole) await updateLists(progress.changedFrom).catch(() => {});
+      return progress;
     },
 
-    /** Reports them oldest first, as far as they are known. Resolves to whether that is all. */
+    /** Reports them oldest first, as far as they can be read. Resolves to whether that is all. */
     async readMocks(onMock) {
       let isWhole = true;
-      for (const kind of mockPages(vault.keys())) {
-        const report = () => summaries.known(kind).records.map(unpackMock).forEach(onMock);
-        if (!(await summaries.update(kind).finally(report))) isWhole = false;
+      for (const kind of mockPages(vault)) {
+        const page = await update(kind);
+        page.records.map(unpackMock).forEach(onMock);
+        isWhole &&= page.isWhole;
       }
       return isWhole;
     },
 
     async readActive() {
-      const stored = await vault
-        .read(ACTIVE, activeSchema)
-        .catch((error) => nullIfOtherFormat(error) ?? vault.read(ACTIVE, oldActive, 1));
+      const stored =
+        (await readOldActive(vault, ACTIVE)) ?? (await vault.read(ACTIVE, activeSchema));
       // A kill can come between adding a test to the log and erasing it here.
-      const isFinished = summaries.known(PROGRESS).seen.ids.includes(stored?.test.id);
-      return stored && !isFinished ? stored.test : null;
+      return stored && !countedIds.includes(stored.test.id) ? stored.test : null;
     },
 
     writeActive: (test) =>

@@ -1,52 +1,32 @@
-import { keyOf, LOG, pageSchema, pagesIn } from './keys';
-import { idOf, packTest, unpackFinished } from './records';
-
-const TESTS_PER_PAGE = 10;
+import { z } from 'zod/v3';
+import { idOf, packTest } from './records';
 
 /** Every finished test, in order: the one truth that the summaries are made from. */
-export function openLog(vault, onDamage) {
-  /** The page being added to, as last saved. */
-  let tail = null;
-  let lowestTail = 1;
+export const LOG = 'answers';
+const TESTS_PER_PAGE = 10;
 
-  const pages = () => pagesIn(vault.keys(), LOG);
-  const reportLoss = () => onDamage(LOG);
-  const appendNoEarlierThan = (page) => (lowestTail = Math.max(lowestTail, page));
+// A list without a cap is kept in pages: `name`, `name:2`, `name:3` and so on.
+export const keyOf = (name, page) => (page === 1 ? name : `${name}:${page}`);
+export const pageOf = (key) => Number(key.split(':')[1]) || 1;
+export const keysOf = (vault, name) =>
+  vault.keys(new RegExp(`^${name}(:|$)`)).sort((a, b) => pageOf(a) - pageOf(b));
+export const lastPageOf = (vault, name) => Math.max(0, ...keysOf(vault, name).map(pageOf));
 
-  async function read(page) {
-    if (page === tail?.page) return tail.records;
-    if (!pages().includes(page)) return [];
-    const stored = await vault.read(keyOf(LOG, page), pageSchema).catch((error) => {
-      appendNoEarlierThan(page + 1);
-      throw error;
-    });
-    // The page was there at launch: iOS forgets a value that once failed to read.
-    if (!stored) reportLoss();
-    return stored?.records ?? [];
-  }
+/** The records are checked one by one, when they are used. */
+export const pageSchema = z.object({ records: z.custom(Array.isArray) });
 
-  async function write(page, records) {
-    await vault.write(keyOf(LOG, page), { records });
-    tail = { page, records };
-  }
+export async function readPage(vault, page) {
+  const key = keyOf(LOG, page);
+  return (vault.has(key) && (await vault.read(key, pageSchema))?.records) || [];
+}
 
-  return {
-    pages,
-    read,
-    write,
-    reportLoss,
-    appendNoEarlierThan,
-    find: async (page, id) => unpackFinished((await read(page)).find((each) => idOf(each) === id)),
+export const writePage = (vault, page, records) => vault.write(keyOf(LOG, page), { records });
 
-    /** The one write at which a test counts. After a failure it can simply be called again. */
-    async append(test) {
-      const page = Math.max(lowestTail, ...pages());
-      const records = await read(page).catch(() => null);
-      // Kept in case the write fails, as iOS would then read back the page that it did not save.
-      if (records) tail = { page, records };
-      if (records?.some((record) => idOf(record) === test.id)) return;
-      if (records?.length < TESTS_PER_PAGE) await write(page, [...records, packTest(test)]);
-      else await write(page + 1, [packTest(test)]);
-    },
-  };
+/** The one write at which a test counts. A page that cannot be read is left alone. */
+export async function append(vault, test, earliestPage = 1) {
+  const page = Math.max(earliestPage, lastPageOf(vault, LOG));
+  const records = await readPage(vault, page).catch(() => null);
+  if (records?.some((record) => idOf(record) === test.id)) return;
+  if (records?.length < TESTS_PER_PAGE) await writePage(vault, page, [...records, packTest(test)]);
+  else await writePage(vault, page + 1, [packTest(test)]);
 }

@@ -10,9 +10,9 @@ export const moment = count.max(LATEST_DATE_MS);
 // A test's questions are one text: each is `id`, or `id:option:0 or 1:milliseconds` once answered.
 // That keeps a mock under way within 1,024 characters. iOS puts a longer value in a file of its
 // own, and forgets it for good if that file once fails to read.
-const QUESTIONS = /^([^ :]+:\d?:[01]:\d+( |$))*([^ :]+( |$))*$/;
+const questionsText = z.string().regex(/^([^ :]+:\d?:[01]:\d+( |$))*([^ :]+( |$))*$/);
 
-export const packQuestions = (rows) => rows.map((fields) => fields.join(':')).join(' ');
+export const packRows = (rows) => rows.map((fields) => fields.join(':')).join(' ');
 
 export function packTest({ id, kind, topicId, filter, startedAt, finishedAt, ...test }) {
   const rows = test.questionIds.map((questionId, position) => {
@@ -20,9 +20,7 @@ export function packTest({ id, kind, topicId, filter, startedAt, finishedAt, ...
     if (!answer) return [questionId];
     return [questionId, answer.chosenIndex, Number(answer.isCorrect), answer.timeMs];
   });
-  // A score is stored only by the migration, for a mock whose answers are lost.
-  const score = null;
-  return [id, kind, topicId, filter, startedAt, finishedAt ?? null, score, packQuestions(rows)];
+  return [id, kind, topicId, filter, startedAt, finishedAt ?? null, null, packRows(rows)];
 }
 
 function unpackTest([id, kind, topicId, filter, startedAt, finishedAt, score, text]) {
@@ -39,18 +37,13 @@ function unpackTest([id, kind, topicId, filter, startedAt, finishedAt, score, te
   return { id, kind, topicId, filter, startedAt, finishedAt, score, questionIds, answers };
 }
 
+const kind = z.enum(['practice', 'mock']);
+const filter = z.enum(['all', ...STATUSES]);
+// Stored only by the migration, for a mock whose answers are lost.
+const score = count.max(MOCK_LENGTH).nullable();
 const testSchema = (finishedAt) =>
   z
-    .tuple([
-      id,
-      z.enum(['practice', 'mock']),
-      id.nullable(),
-      z.enum(['all', ...STATUSES]),
-      moment,
-      finishedAt,
-      count.max(MOCK_LENGTH).nullable(),
-      z.string().regex(QUESTIONS),
-    ])
+    .tuple([id, kind, id.nullable(), filter, moment, finishedAt, score, questionsText])
     .transform(unpackTest)
     .refine(({ questionIds }) => new Set(questionIds).size === questionIds.length)
     .refine(({ kind, questionIds }) => kind !== 'mock' || questionIds.length <= MOCK_LENGTH);

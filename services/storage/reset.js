@@ -1,45 +1,25 @@
-import { ACTIVE, LOG } from './keys';
-import { SET_ASIDE } from './vault';
+import { keysOf } from './log';
 
 const MARKER = 'resetting';
-const ERASED = [LOG, 'progress', 'mocks', 'sessions', ACTIVE, 'finished', 'gate', SET_ASIDE];
+const ERASED = /^(answers|progress|mocks|sessions|activeSession|finished|gate|corrupt)(:|$)/;
 
-const within = (families, keys) => keys.filter((key) => families.includes(key.split(':')[0]));
+export const isResetting = (vault) => vault.has(MARKER);
 
-/** Erases all but the purchase, and survives a kill: a marker is written first and removed last. */
-export function openReset(vault) {
-  let isSettled = false;
-  const isUnfinished = () => vault.keys().includes(MARKER);
-
-  // A full disk has no room even for the marker, so a list that the log can rebuild goes first.
-  async function makeRoomAndMark() {
-    await vault.erase(within(['sessions'], vault.keys()));
-    await vault.write(MARKER, {});
+/** Once the marker is written the reset is sure: the next opening of the history carries it out. */
+export async function beginReset(vault) {
+  const mark = () => vault.write(MARKER, {});
+  try {
+    // A full disk has no room even for the marker, so a list that the log can rebuild goes first.
+    await mark().catch(() => vault.erase(keysOf(vault, 'sessions')).then(mark));
+  } catch (error) {
+    // iOS keeps the marker that it failed to write, and might save it later.
+    await vault.erase([MARKER]);
+    throw error;
   }
+}
 
-  return {
-    isUnfinished,
-
-    async begin() {
-      try {
-        await vault.write(MARKER, {}).catch(makeRoomAndMark);
-      } catch (error) {
-        // iOS would go on listing the marker that it failed to write.
-        await vault.erase([MARKER]);
-        throw error;
-      }
-      isSettled = false;
-    },
-
-    /** Lists the keys, once a launch or reset, and finishes any reset that was begun. */
-    async settle() {
-      if (isSettled) return;
-      await vault.listKeys();
-      if (isUnfinished()) {
-        await vault.erase(within(ERASED, vault.keys()));
-        await vault.erase([MARKER]);
-      }
-      isSettled = true;
-    },
-  };
+export async function finishReset(vault) {
+  if (!isResetting(vault)) return;
+  await vault.erase(vault.keys(ERASED));
+  await vault.erase([MARKER]);
 }

@@ -1,12 +1,11 @@
 import { z } from 'zod/v3';
 import { countSession, NO_PROGRESS, STATUSES } from '../../rules/progress';
 import { mockResultOf } from '../../rules/scoring';
-import { keyOf, LOG, pagesIn } from './keys';
+import { keyOf, lastPageOf, LOG } from './log';
 import { count, id, LATEST_DATE_MS, moment } from './records';
 
 const LOG_PAGES_PER_LIST_PAGE = 20;
 
-/** A summary's bookmark: the page of the log that it has reached, and the last tests it counted. */
 const seen = z.object({ page: count.min(1), ids: z.array(z.string()) });
 
 // A zod tuple for each of a thousand rows would slow the launch and the Mock hub.
@@ -35,11 +34,8 @@ const questionRows = rowsOf(isText, isStatus, ...Array(6).fill(isCountOrNull));
 export const PROGRESS = {
   key: 'progress',
   lastPage: Infinity,
-  empty: { seen: { page: 1, ids: [] }, ...NO_PROGRESS, lastMock: null },
-  add: (summary, test) => ({
-    ...countSession(summary, test),
-    lastMock: test.kind === 'mock' ? mockResultOf(test) : summary.lastMock,
-  }),
+  empty: { seen: { page: 1, ids: [] }, ...NO_PROGRESS },
+  add: countSession,
   pack: (summary) => ({
     ...summary,
     questions: Object.entries(summary.questions).map(packQuestion),
@@ -62,9 +58,9 @@ function list(name, records, rowsFor) {
     pack: (summary) => summary,
     schema,
   });
-  return (keys) => {
-    const needed = Math.ceil(Math.max(0, ...pagesIn(keys, LOG)) / LOG_PAGES_PER_LIST_PAGE);
-    const length = Math.max(needed, ...pagesIn(keys, name));
+  return (vault) => {
+    const needed = Math.ceil(lastPageOf(vault, LOG) / LOG_PAGES_PER_LIST_PAGE);
+    const length = Math.max(needed, lastPageOf(vault, name));
     return Array.from({ length }, (_, index) => listPage(index + 1));
   };
 }
