@@ -38,7 +38,7 @@ function useFontsSettled() {
 
 /** Good news waits until the test is over. */
 function AppToast() {
-  const { toast } = useToastStore();
+  const toast = useToastStore(({ toasts }) => toasts[0]);
   const isInTest = useQuizStore(({ phase }) => phase === 'running');
   return <Toast toast={isInTest && toast?.tone === 'success' ? null : toast} onDone={hideToast} />;
 }

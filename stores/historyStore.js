@@ -2,7 +2,7 @@ import { create, createStore } from 'zustand';
 import { countSession, NO_PROGRESS } from '../rules/progress';
 import { mockResultOf } from '../rules/scoring';
 import { openHistory } from '../services/storage/history';
-import { announce } from './toastStore';
+import { announce, announceLoss } from './toastStore';
 
 const PROBLEMS = {
   read: 'Some saved progress could not be read',
@@ -43,10 +43,10 @@ const unsavedSessions = () => outbox.getState().finished;
 
 /** Damage to a summary is mended from the log, so is not worth a word. */
 function reportDamage(key) {
-  if (key === 'activeSession') announce('error', PROBLEMS.lostActive);
+  if (key === 'activeSession') announceLoss(PROBLEMS.lostActive);
   if (/^(answers|finished)/.test(key) && !getState().hasLostTests) {
     setState({ hasLostTests: true });
-    announce('error', PROBLEMS.lostTests);
+    announceLoss(PROBLEMS.lostTests);
   }
 }
 

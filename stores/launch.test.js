@@ -99,6 +99,18 @@ test('a history that is wholly damaged is not called empty', async () => {
   expect(screen.getByText('Your mock scores could not be read')).toBeVisible();
 });
 
+test('each thing that is found damaged at launch has its turn on the screen', async () => {
+  await takeMock(50);
+  for (const key of ['answers', 'activeSession', 'entitlement']) disk.values.set(key, '{"v":');
+  await openApp();
+  act(() => announce('error', 'Later news'));
+  for (const words of [/saved purchase/, /past answers/, /test you had started/, /Later news/]) {
+    expect(screen.getByTestId('toast')).toHaveTextContent(words);
+    await wait(4500);
+  }
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
 describe('a saved mock that could not be read at launch', () => {
   beforeEach(async () => {
     await startMock();

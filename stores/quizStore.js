@@ -12,7 +12,7 @@ import {
   retryFailedRead,
   useHistoryStore,
 } from './historyStore';
-import { hideToast, useToastStore } from './toastStore';
+import { dropGoodNews } from './toastStore';
 import { useUnlockStore } from './unlockStore';
 
 /**
@@ -57,7 +57,7 @@ function run(session) {
 
 function begin(session) {
   // Good news is hidden during a test, so what is showing as one begins would return after it.
-  if (useToastStore.getState().toast?.tone === 'success') hideToast();
+  dropGoodNews();
   run(session);
 }
 

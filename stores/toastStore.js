@@ -1,12 +1,23 @@
 import { create } from 'zustand';
 
-export const useToastStore = create(() => ({ toast: null }));
+/** The first of `toasts` is the one on show. */
+export const useToastStore = create(() => ({ toasts: [] }));
+const { setState } = useToastStore;
 
-/** `tone` is 'success' or 'error'. */
-export function announce(tone, message) {
-  useToastStore.setState({ toast: { tone, message } });
+function show(toast) {
+  setState(({ toasts }) => ({ toasts: [...toasts.filter(({ isLoss }) => isLoss), toast] }));
 }
 
+/** `tone` is 'success' or 'error'. Later news takes its place. */
+export const announce = (tone, message) => show({ tone, message });
+
+/** A loss is told only once, so later news waits for it. */
+export const announceLoss = (message) => show({ tone: 'error', message, isLoss: true });
+
 export function hideToast() {
-  useToastStore.setState({ toast: null });
+  setState(({ toasts }) => ({ toasts: toasts.slice(1) }));
+}
+
+export function dropGoodNews() {
+  setState(({ toasts }) => ({ toasts: toasts.filter(({ tone }) => tone !== 'success') }));
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { PRODUCT_ID } from '../services/purchases/product';
 import { openPurchaseStore } from '../services/purchases/purchaseStore';
 import { openEntitlement } from '../services/storage/entitlement';
-import { announce } from './toastStore';
+import { announce, announceLoss } from './toastStore';
 
 /** What this device owns. The disk and billing feed it; nothing else says what is unlocked. */
 export const useUnlockStore = create(() => ({
@@ -25,7 +25,7 @@ const retryOnReturn = () => null;
 /** Reads the cached entitlement only: billing is not called on the way to the first screen. */
 export async function loadUnlock() {
   const cache = openEntitlement(() =>
-    announce('error', 'The saved purchase was damaged. Use Restore purchase in Settings.'),
+    announceLoss('The saved purchase was damaged. Use Restore purchase in Settings.'),
   );
   setState({ ...useUnlockStore.getInitialState(), billing: openPurchaseStore(), cache });
   await readCache();
@@ -93,7 +93,7 @@ async function unlock() {
 
 async function lockAfterRefund() {
   setState({ fullUnlocked: false, isSaved: false });
-  announce('error', 'The purchase was refunded, so its topics are locked again');
+  announceLoss('The purchase was refunded, so its topics are locked again');
   await saveAndFinish();
 }
 

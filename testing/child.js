@@ -3,7 +3,7 @@ import { useBankStore } from '../stores/bankStore';
 import { loadMocks, useHistoryStore } from '../stores/historyStore';
 import { launch } from '../stores/launch';
 import { answer, shownQuestion, startMock, startPractice, useQuizStore } from '../stores/quizStore';
-import { hideToast, useToastStore } from '../stores/toastStore';
+import { useToastStore } from '../stores/toastStore';
 import { disk } from './fakeDisk';
 
 export const topic = (id) => useBankStore.getState().topicsById.get(id);
@@ -12,7 +12,8 @@ export const progress = () => useHistoryStore.getState().progress;
 export const pie = (id) => countStatuses(topic(id).questions, progress());
 export const history = useHistoryStore.getState;
 export const scores = async () => (await loadMocks()).mocks.map(({ score }) => score);
-export const toast = () => useToastStore.getState().toast?.message;
+export const toast = () => useToastStore.getState().toasts[0]?.message;
+export const clearToasts = () => useToastStore.setState({ toasts: [] });
 
 export const currentQuestion = () => shownQuestion(quiz());
 
@@ -26,7 +27,7 @@ export function indexFor(move) {
 export async function relaunch() {
   disk.kill();
   disk.wasKilled = false;
-  hideToast();
+  clearToasts();
   launch();
   await disk.idle();
 }

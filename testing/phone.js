@@ -1,7 +1,6 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
-import { hideToast } from '../stores/toastStore';
-import { indexFor } from './child';
+import { clearToasts, indexFor } from './child';
 import { app } from './unlockApp';
 
 export const wait = (ms = 0) => act(() => app.wait(ms));
@@ -18,7 +17,7 @@ export function newPhone() {
 export async function openApp() {
   await cleanupAsync();
   app.kill();
-  hideToast();
+  clearToasts();
   render(<App />);
   await wait();
 }

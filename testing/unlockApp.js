@@ -68,4 +68,7 @@ export const app = {
   wait: (ms = 0) => jest.advanceTimersByTimeAsync(ms),
 };
 
-useToastStore.subscribe(({ toast }) => toast && app.toasts.push(`${toast.tone}: ${toast.message}`));
+useToastStore.subscribe(({ toasts }, before) => {
+  const added = toasts.filter((toast) => !before.toasts.includes(toast));
+  app.toasts.push(...added.map(({ tone, message }) => `${tone}: ${message}`));
+});
