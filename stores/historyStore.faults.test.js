@@ -117,8 +117,9 @@ describe('a failed read', () => {
 
   test('of a page at every launch hides no later test, and skips none for good', async () => {
     await practise('synonyms', 'r');
-    disk.fail('write', 'progress');
+    const behind = disk.values.get('progress');
     await practise('synonyms', 'rr');
+    disk.values.set('progress', behind);
     disk.fail('read', 'answers');
     await relaunch();
     await takeMock(30);
@@ -128,15 +129,17 @@ describe('a failed read', () => {
     expect([attempts(), await scores()]).toEqual([53, [30]]);
   });
 
-  test('is not followed by more of the log, each page of which iOS would forget', async () => {
-    for (let turn = 0; turn < 25; turn += 1) await takeMock(turn);
-    disk.values.delete('progress');
-    await relaunch();
-    disk.fail('read');
-    await relaunch();
-    for (let turn = 0; turn < 3; turn += 1) await retryFailedReads();
-    expect([disk.values.has('answers:2'), disk.values.has('answers:3')]).toEqual([true, true]);
-  });
+  test.each(['progress', 'mocks'])(
+    'stops a rebuild of %s, or iOS would forget every page of the log',
+    async (key) => {
+      for (let turn = 0; turn < 35; turn += 1) await takeMock(turn);
+      disk.values.delete(key);
+      disk.fault = (op) =>
+        op.type === 'read' && /^answers(:[23])?$/.test(op.key) ? 'fail' : undefined;
+      await relaunch();
+      expect([disk.values.has('answers:2'), disk.values.has('answers:3')]).toEqual([true, true]);
+    },
+  );
 
   test('shows empty pies and a message, then counts new work on top', async () => {
     await practise('antonyms', 'rrrrr');

@@ -88,6 +88,16 @@ test('a test that was filed but is still in the journal and saved for resume cou
   expect([await scores(), quiz().phase]).toEqual([taken, 'idle']);
 });
 
+test('mocks waiting in the journal are filed in the order they were taken', async () => {
+  const { tests, scores: taken } = formatOneHistory(12);
+  const entries = tests.map((test, turn) => [
+    `finished:${turn + 1}:${test.id}`,
+    JSON.stringify({ v: 1, ...test, questionIds: test.answers.map((each) => each.questionId) }),
+  ]);
+  await open(entries);
+  expect(await scores()).toEqual(taken);
+});
+
 test('a reset under way is completed', async () => {
   await open(fixture().set('resetting', '{"v":1}'));
   expect([...disk.values.keys()]).toEqual(['entitlement']);

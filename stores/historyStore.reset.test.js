@@ -97,6 +97,15 @@ test('that cannot begin says so, and has deleted nothing that is not rebuilt', a
   expect(storedValues()).toEqual(before);
 });
 
+test('that cannot begin is not carried out by the next write that works', async () => {
+  disk.fail('write');
+  await resetHistory();
+  disk.heal();
+  await practise('synonyms', 'r');
+  await relaunch();
+  expect([attempts(), await scores()]).toEqual([51, [25]]);
+});
+
 test('that cannot finish says so, and finishing it later spares newer work', async () => {
   disk.fail('remove', 'progress');
   await resetHistory();

@@ -90,6 +90,13 @@ function canRead(key, fails) {
   return !fails && !(Platform.OS === 'android' && length > ANDROID_READ_LIMIT);
 }
 
+/** iOS keeps its small values in one file, so writing one saves those that failed before. */
+function saveSmallFailedWrites() {
+  for (const [key, text] of failedWrites) {
+    if (text.length <= IOS_INLINE_LIMIT) disk.values.set(key, text);
+  }
+}
+
 export const nativeStorage = {
   multiGet(keys, callback) {
     const pairs = () =>
@@ -105,6 +112,7 @@ export const nativeStorage = {
         return false;
       }
       failedWrites.delete(key);
+      if (texts.get(key).length <= IOS_INLINE_LIMIT) saveSmallFailedWrites();
       return disk.values.set(key, texts.get(key));
     };
     perform('write', [...texts.keys()], write, callback);

@@ -40,7 +40,7 @@ export function openHistory(onDamage) {
     enqueue: (job) => inTurn(openThen, job),
     close: vault.close,
     isResetting: () => isResetting(vault),
-    beginReset: () => beginReset(vault).then(vault.close),
+    beginReset: () => beginReset(vault),
     append: (test) => append(vault, test, furthestBookmark),
     find: async ({ logPage, id }) =>
       unpackFinished((await readPage(vault, logPage)).find((record) => idOf(record) === id)),
