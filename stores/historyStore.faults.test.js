@@ -129,17 +129,22 @@ describe('a failed read', () => {
     expect([attempts(), await scores()]).toEqual([53, [30]]);
   });
 
-  test.each(['progress', 'mocks'])(
-    'stops a rebuild of %s, or iOS would forget every page of the log',
-    async (key) => {
-      for (let turn = 0; turn < 35; turn += 1) await takeMock(turn);
-      disk.values.delete(key);
+  describe.each(['progress', 'mocks'])('does not let iOS forget every page, when %s', (key) => {
+    test.each([
+      ['is rebuilt', () => disk.values.delete(key), 'answers:2'],
+      ['is far behind', (early) => disk.values.set(key, early), 'answers:3'],
+    ])('%s', async (_, damage, firstSpared) => {
+      await takeMock(0);
+      const early = disk.values.get(key);
+      for (let turn = 1; turn < 45; turn += 1) await takeMock(turn);
+      damage(early);
       disk.fault = (op) =>
-        op.type === 'read' && /^answers(:[23])?$/.test(op.key) ? 'fail' : undefined;
+        op.type === 'read' && /^answers(:[2-4])?$/.test(op.key) ? 'fail' : undefined;
       await relaunch();
-      expect([disk.values.has('answers:2'), disk.values.has('answers:3')]).toEqual([true, true]);
-    },
-  );
+      if (key === 'mocks') expect(await loadMocks()).toMatchObject({ isWhole: false });
+      expect([...disk.values.keys()]).toEqual(expect.arrayContaining([firstSpared, 'answers:4']));
+    });
+  });
 
   test('shows empty pies and a message, then counts new work on top', async () => {
     await practise('antonyms', 'rrrrr');

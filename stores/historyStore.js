@@ -50,10 +50,13 @@ function reportDamage(key) {
   }
 }
 
+/** A reset opens the history afresh, and so does trying a slow launch again. */
+const isStale = (storage) => storage !== getState().storage;
+
 /** Disk work runs one job at a time. */
 function inTurn(job) {
   const { storage } = getState();
-  return storage.enqueue(() => job(storage));
+  return storage.enqueue(() => (isStale(storage) ? inTurn(job) : job(storage)));
 }
 const works = (job) =>
   inTurn(job).then(
@@ -71,13 +74,9 @@ async function writeChanges(storage) {
   if (active === outbox.getState().active) outbox.setState({ active: undefined });
 }
 
-/** A job from before a reset, or from a launch that was given up on, may still answer. */
-const isStale = (storage) => storage !== getState().storage;
-
 async function save() {
-  const { storage } = getState();
   const isUnsaved = !(await works(writeChanges));
-  if (isStale(storage) || isUnsaved === getState().isUnsaved) return;
+  if (isUnsaved === getState().isUnsaved) return;
   setState({ isUnsaved });
   if (isUnsaved) announce('error', PROBLEMS.write);
 }
@@ -91,10 +90,12 @@ async function showStored(storage) {
 export async function loadHistory() {
   closeHistory();
   const storage = openHistory(reportDamage);
-  setState({ ...getInitialState(), storage, isUnreadable: true });
+  setState({ ...getInitialState(), storage });
   outbox.setState(outbox.getInitialState());
-  await works(showStored);
-  if (isStale(storage) || !getState().isUnreadable) return;
+  const isRead = await works(showStored);
+  if (isStale(storage) || (isRead && !getState().isUnreadable)) return;
+  // Behind an unfinished reset there is nothing to read.
+  setState({ isUnreadable: !storage.isResetting() });
   announce('error', storage.isResetting() ? PROBLEMS.reset : PROBLEMS.read);
 }
 
@@ -149,8 +150,8 @@ export async function readMockAnswers(mock) {
 }
 
 export async function resetHistory() {
-  const isBegun = await works((storage) => storage.beginReset());
-  if (isBegun) await loadHistory();
-  if (isBegun && !getState().isUnreadable) announce('success', 'Progress reset');
+  const isBegun = await works((storage) => storage.beginReset().then(loadHistory));
+  // No job runs until the reset is finished, so an empty one tells whether it is.
+  if (isBegun && (await works(() => {}))) announce('success', 'Progress reset');
   else announce('error', PROBLEMS.reset);
 }

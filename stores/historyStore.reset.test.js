@@ -13,7 +13,7 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
-import { resetHistory, retryFailedSave } from './historyStore';
+import { loadMocks, resetHistory, retryFailedSave, useHistoryStore } from './historyStore';
 import { answer, startPractice } from './quizStore';
 import { useUnlockStore } from './unlockStore';
 
@@ -66,6 +66,21 @@ test('leaves no "not saved" from a retry that was queued behind it', async () =>
   ]);
 });
 
+test('is seen by a hub that opens while it runs, and nothing looks unreadable', async () => {
+  const onUnreadable = jest.fn();
+  const unsubscribe = useHistoryStore.subscribe((state) => state.isUnreadable && onUnreadable());
+  const [, mockList] = await Promise.all([resetHistory(), loadMocks()]);
+  unsubscribe();
+  expect(mockList).toEqual({ mocks: [], isWhole: true });
+  expect(onUnreadable).not.toHaveBeenCalled();
+});
+
+test('that erased everything says so, though reads fail', async () => {
+  disk.fail('read');
+  await resetHistory();
+  expect([storedKeys(), toast()]).toEqual([['entitlement'], 'Progress reset']);
+});
+
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   'killed after %i changes, is completed at launch',
   async (allowed) => {
@@ -112,7 +127,7 @@ test('that cannot finish says so, and finishing it later spares newer work', asy
   expect(toast()).toMatch(/^The reset did not finish/);
   await relaunch();
   expect(toast()).toMatch(/^The reset did not finish/);
-  expect(attempts()).toBe(0);
+  expect([attempts(), history().isUnreadable]).toEqual([0, false]);
 
   disk.heal();
   await practise('synonyms', 'rr');

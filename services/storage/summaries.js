@@ -33,8 +33,8 @@ export async function catchUp(vault, kind) {
   const start = stored ?? kind.empty;
   let isWhole = true;
   function passOver(error) {
-    // A rebuild stops instead, or iOS could forget every page of the log in turn.
-    if (!stored) throw error;
+    // A rebuild or a second failure stops it, or iOS could forget every page of the log in turn.
+    if (!stored || !isWhole) throw error;
     isWhole = false;
     return [];
   }
