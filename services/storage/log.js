@@ -8,8 +8,7 @@ const TESTS_PER_PAGE = 10;
 // A list without a cap is kept in pages: `name`, `name:2`, `name:3` and so on.
 export const keyOf = (name, page) => (page === 1 ? name : `${name}:${page}`);
 export const pageOf = (key) => Number(key.split(':')[1]) || 1;
-export const keysOf = (vault, name) =>
-  vault.keys(new RegExp(`^${name}(:|$)`)).sort((a, b) => pageOf(a) - pageOf(b));
+export const keysOf = (vault, name) => vault.keys(new RegExp(`^${name}(:|$)`));
 export const lastPageOf = (vault, name) => Math.max(0, ...keysOf(vault, name).map(pageOf));
 
 /** The records are checked one by one, when they are used. */

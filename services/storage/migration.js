@@ -15,6 +15,7 @@ const status = z.enum(['correct', 'incorrect']);
 const oldQuestion = z.object({ status, lastAnsweredAt: moment, attempts: count });
 const oldProgress = z.object({ questions: z.record(oldQuestion.nullable().catch(null)) });
 
+const keysInOrder = (vault, name) => keysOf(vault, name).sort((a, b) => pageOf(a) - pageOf(b));
 const readOld = async (vault, key, schema) =>
   (await vault.isCurrent(key)) ? null : vault.read(key, schema, 1);
 
@@ -24,7 +25,7 @@ export const readOldActive = (vault, key) => readOld(vault, key, oldActive);
 /** The keys of a list that are still in format 1, and their good rows. */
 async function readOldList(vault, name, schema) {
   const list = { keys: [], rows: [] };
-  for (const key of keysOf(vault, name)) {
+  for (const key of keysInOrder(vault, name)) {
     const old = await readOld(vault, key, pageSchema);
     if (old) list.keys.push(key);
     if (old) list.rows.push(...old.records.filter((row) => schema.safeParse(row).success));
@@ -43,7 +44,10 @@ async function convertLog(vault) {
   const convert = (row) => oldAnswers.safeParse(row).success && join(row);
   const byFinish = (a, b) => unpackFinished(a).finishedAt - unpackFinished(b).finishedAt;
 
-  const pages = new Set([...keysOf(vault, LOG).map(pageOf), ...mocks.rows.map((row) => row[3])]);
+  const pages = new Set([
+    ...keysInOrder(vault, LOG).map(pageOf),
+    ...mocks.rows.map((row) => row[3]),
+  ]);
   for (const page of pages) {
     const old = await readOld(vault, keyOf(LOG, page), pageSchema);
     if (!old && mocks.rows.length === 0) continue;
@@ -71,7 +75,7 @@ function mergeQuestion(logged, old) {
 
 /** Converts format 1 in place. Each step skips what is done, and `progress` goes last. */
 export async function migrate(vault) {
-  const journal = keysOf(vault, 'finished');
+  const journal = keysInOrder(vault, 'finished');
   if ((await vault.isCurrent(PROGRESS.key)) && journal.length === 0) return;
   await convertLog(vault);
   for (const key of journal) {
