@@ -1,11 +1,17 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A named import runs its module when it is first used, not at launch. A default import is not put
-// off, and in a browser every import from react-native becomes one.
+// With inlineRequires, a named import runs its module when it is first used, not at launch. The
+// screens are exempt, so that loading one ahead of its use also loads everything that it imports.
+const screens = join(__dirname, 'screens');
+const blockList = Object.fromEntries(
+  readdirSync(screens, { recursive: true }).map((file) => [join(screens, file), true]),
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 // The benchmark builds its floor page in App's place, so that both get the same toolchain.

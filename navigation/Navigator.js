@@ -8,36 +8,16 @@ import { HomeScreen } from '../screens/Home/HomeScreen';
 import { closeGate } from '../stores/gateStore';
 import { useTheme } from '../theme/theme';
 import { useReducedMotion } from '../theme/useReducedMotion';
-import { Rehearsal } from './Rehearsal';
+import { LATER_SCREENS, useLoadAhead } from './laterScreens';
 import { ResumePrompt } from './ResumePrompt';
 import { Stack } from './Stack';
-
-// Loaded when first opened, which keeps them off the launch.
-const LATER_SCREENS = {
-  Topic: () => require('../screens/Topic/TopicScreen').TopicScreen,
-  Quiz: () => require('../screens/Quiz/QuizScreen').QuizScreen,
-  Results: () => require('../screens/Results/ResultsScreen').ResultsScreen,
-  Review: () => require('../screens/Review/ReviewScreen').ReviewScreen,
-  Example: () => require('../screens/Review/ExampleScreen').ExampleScreen,
-  Words: () => require('../screens/Words/WordsScreen').WordsScreen,
-  Mock: () => require('../screens/Mock/MockScreen').MockScreen,
-  Unlock: () => require('../screens/Unlock/UnlockScreen').UnlockScreen,
-  Settings: () => require('../screens/Settings/SettingsScreen').SettingsScreen,
-  Privacy: () => require('../screens/Settings/PrivacyScreen').PrivacyScreen,
-};
-
-const withRehearsal = ({ children, route, navigation }) => (
-  <>
-    {children}
-    <Rehearsal after={route.name} navigation={navigation} />
-  </>
-);
 
 /** There is no `linking` on purpose: no URL can name a screen, so none can get round the gate. */
 export function Navigator() {
   const { isDark, background } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   const navigation = useNavigationContainerRef();
+  useLoadAhead();
 
   return (
     <NavigationContainer
@@ -49,7 +29,6 @@ export function Navigator() {
       <Stack.Navigator
         // From iOS 26, a swipe anywhere on the screen means Back unless that is turned off.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}
-        screenLayout={withRehearsal}
         screenListeners={{ focus: noteViewChange }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />

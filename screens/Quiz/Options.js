@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
 import { FORMS } from '../../rules/forms.mjs';
-import { spellOut } from '../../rules/marks';
+import { spellOut } from '../../rules/marks.mjs';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 import { useShown } from './useShown';

@@ -3,12 +3,12 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { MarkedText } from '../../components/MarkedText';
 import { QuestionCard } from '../../components/QuestionCard';
 import { useViewChange } from '../../components/tapGuard';
-import { markInstructions } from '../../rules/marks';
+import { markInstructions } from '../../rules/marks.mjs';
 import { useBankStore } from '../../stores/bankStore';
-import { shownQuestion } from '../../stores/quizStore';
+import { shownQuestion, useQuizStore } from '../../stores/quizStore';
 import { useTheme } from '../../theme/theme';
 import { Prompt } from './Prompt';
-import { usePlace, useQuiz } from './useShown';
+import { usePlace } from './useShown';
 
 const Instructions = memo(function Instructions({ text }) {
   const variant = useTheme().fit.isShort ? 'caption' : 'body';
@@ -17,7 +17,7 @@ const Instructions = memo(function Instructions({ text }) {
 
 /** What to do, and the words to do it with. Calls `onShown` as each question appears. */
 export function QuestionWords({ onShown }) {
-  const question = useQuiz(shownQuestion);
+  const question = useQuizStore(shownQuestion);
   const place = usePlace();
   const { instructions } = useBankStore.getState().topicsById.get(question.topicId);
   const card = useRef(null);

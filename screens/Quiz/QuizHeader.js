@@ -1,8 +1,9 @@
 import { Text, View } from 'react-native';
 import { HeaderBar, HeaderButton } from '../../components/HeaderBar';
 import { useBankStore } from '../../stores/bankStore';
+import { useQuizStore } from '../../stores/quizStore';
 import { themedStyles } from '../../theme/theme';
-import { usePlace, useQuiz, useShown } from './useShown';
+import { usePlace, useShown } from './useShown';
 
 function Place() {
   const place = usePlace();
@@ -11,7 +12,7 @@ function Place() {
 
 function DoneSoFar() {
   const styles = useStyles();
-  const done = useQuiz(({ session }) => session.answers.length / session.questionIds.length);
+  const done = useQuizStore(({ session }) => session.answers.length / session.questionIds.length);
   return <View style={[styles.done, { transform: [{ scaleX: done }] }]} />;
 }
 
