@@ -7,7 +7,6 @@ import { ProblemPage } from './components/ProblemPage';
 import { Toast } from './components/Toast';
 import { AppGate } from './navigation/AppGate';
 import { Navigator } from './navigation/Navigator';
-import { dropInvalidQuestions } from './stores/bankStore';
 import { reloadTab, useLaunch, watchStorage } from './stores/launch';
 import { interrupt, useQuizStore } from './stores/quizStore';
 import { hideToast, useToastStore } from './stores/toastStore';
@@ -44,7 +43,6 @@ function AppToast() {
 }
 
 function LaunchedApp() {
-  useEffect(() => dropInvalidQuestions(), []);
   useEffect(() => watchPurchases(), []);
   useEffect(() => watchStorage(), []);
   return (

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { FORMS } from '../rules/forms.mjs';
 import { useBankStore } from '../stores/bankStore';
-import { startWordsPractice } from '../stores/quizStore';
+import { startWordsPractice } from '../stores/starts';
 import { play as playUnseen } from '../testing/child';
 import { contrast } from '../testing/contrast';
 import { openDevice } from '../testing/device';

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Dialog } from '../components/Dialog';
+import { originOf } from '../rules/session';
 import { formatPlace } from '../rules/wording';
+import { useBankStore } from '../stores/bankStore';
 import { useGateStore } from '../stores/gateStore';
 import { abandon, resume, titleOf, useQuizStore } from '../stores/quizStore';
 
@@ -8,9 +10,12 @@ import { abandon, resume, titleOf, useQuizStore } from '../stores/quizStore';
 const stayOpen = () => {};
 
 /** The screen that Quit and Done return to. */
-function originOf({ kind, topicId }) {
-  if (kind === 'mock') return { name: 'Mock' };
-  return topicId ? { name: 'Topic', params: { topicId } } : { name: 'Words' };
+function routeUnder(session) {
+  const { place, topicId } = originOf(session);
+  if (place === 'mock') return { name: 'Mock' };
+  // The topic is missing if it was dropped from the bank as invalid.
+  if (!useBankStore.getState().topicsById.has(topicId)) return { name: 'Words' };
+  return { name: place === 'topic' ? 'Topic' : 'Words', params: { topicId } };
 }
 
 /** Offers an interrupted test, over whichever screen is open. */
@@ -24,10 +29,10 @@ export function ResumePrompt({ navigation }) {
   useEffect(() => navigation.addListener('ready', () => setReady(true)), [navigation]);
   if (!session || isGateOpen || !isReady) return null;
 
-  function carryOn() {
+  function resumeTest() {
     const [home] = navigation.getRootState().routes;
     resume();
-    navigation.reset({ routes: [home, originOf(session), { name: 'Quiz' }] });
+    navigation.reset({ routes: [home, routeUnder(session), { name: 'Quiz' }] });
   }
 
   const place = formatPlace(session.answers.length, session.questionIds.length).toLowerCase();
@@ -38,7 +43,7 @@ export function ResumePrompt({ navigation }) {
       title="Resume or discard"
       message={`You stopped at ${place} in ${titleOf(session)}. Would you like to carry on?`}
       cancel={{ label: 'Discard', onPress: abandon }}
-      confirm={{ label: 'Resume', onPress: carryOn }}
+      confirm={{ label: 'Resume', onPress: resumeTest }}
       onEscape={stayOpen}
     />
   );

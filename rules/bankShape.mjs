@@ -1,4 +1,3 @@
-// An .mjs file, so that the bank's checks can import it in Node as well.
 import { z } from 'zod/v3';
 import { FORMS } from './forms.mjs';
 
@@ -27,12 +26,13 @@ export const questionShape = z.object({
 export const topicShape = z.object({
   id: text,
   title: text,
-  order: z.number().int().min(1).max(9),
+  order: z.number().int().min(1),
   freeInLite: z.boolean(),
   instructions: text,
   summary: text,
   tip: text,
-  example: questionShape,
+  guideSeconds: z.number().positive(),
+  examples: z.array(questionShape),
 });
 
 export const glossaryEntryShape = z.object({

@@ -1,17 +1,16 @@
-// An .mjs file, so that the bank's checks can import it in Node as well.
-
 const backwards = (word) => [...word].reverse().join('');
 
 /**
  * Every form that a question can take. `groups` gives the sizes of the word groups in its prompt;
  * a form with none asks a fixed question about the options. The three that ask for an order say
- * how a word is `read` and which way the list runs.
+ * how a word is `read` and which way the list runs. A child can solve one marked `isPuzzle` without
+ * knowing its words, so a slip there is no gap in her vocabulary.
  */
 export const FORMS = {
-  order: { groups: [], read: (word) => word, direction: 1 },
-  'order-reversed': { groups: [], read: (word) => word, direction: -1 },
-  'order-backwards': { groups: [], read: backwards, direction: 1 },
-  anagram: { groups: [] },
+  order: { groups: [], isPuzzle: true, read: (word) => word, direction: 1 },
+  'order-reversed': { groups: [], isPuzzle: true, read: (word) => word, direction: -1 },
+  'order-backwards': { groups: [], isPuzzle: true, read: backwards, direction: 1 },
+  anagram: { groups: [], isPuzzle: true },
   'opposite-pair': { groups: [3, 3] },
   opposite: { groups: [1] },
   join: { groups: [3, 3] },

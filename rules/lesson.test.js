@@ -2,12 +2,12 @@ import glossary from '../assets/glossary.json';
 import bank from '../assets/questionBank.json';
 import retired from '../assets/retiredQuestions.json';
 import { FORMS, wordsIn } from './forms.mjs';
-import { lessonFor } from './lesson';
-import { marked } from './marks';
+import { lessonFor } from './lesson.mjs';
+import { marked } from './marks.mjs';
 
 const plainText = (pieces) => pieces.map((piece) => piece.text ?? piece).join('');
 
-const LIVE = [...bank.questions, ...bank.topics.map(({ example }) => example)];
+const LIVE = [...bank.questions, ...bank.topics.flatMap(({ examples }) => examples)];
 const PLACES = ['first', 'second', 'third', 'fourth', 'fifth'];
 
 const answerOf = ({ options, correctIndex }) => options[correctIndex];

@@ -1,4 +1,4 @@
-import { decidingPositions, mendedPositions, unmatchedPositions } from './letters';
+import { decidingPositions, mendedPositions, unmatchedPositions } from './letters.mjs';
 
 const inCapitals = (word, positions) =>
   [...word].map((letter, at) => (positions.includes(at) ? letter.toUpperCase() : letter)).join('');

@@ -1,4 +1,4 @@
-import { marked, markExplanation, markInstructions } from './marks';
+import { marked, markExplanation, markInstructions } from './marks.mjs';
 
 test('instructions stress the words in capitals, but not a capital letter', () => {
   expect(markInstructions('A word that is NOT the SAME.')).toEqual([

@@ -3,6 +3,8 @@ import { isUntried, statusOf } from './progress';
 export const MOCK_LENGTH = 50;
 export const COUNT_CHOICES = [5, 10, 20, 'all'];
 export const DEFAULT_COUNT = 10;
+/** The most questions in a practice that the app chooses: Check, a second try or words to learn. */
+export const SHORT_PRACTICE = 10;
 
 export function shuffle(items, random) {
   const shuffled = [...items];

@@ -1,5 +1,3 @@
-import { shuffle } from './selection';
-
 export function isComplete(session) {
   return session.answers.length === session.questionIds.length;
 }
@@ -11,16 +9,19 @@ export function addAnswer(session, question, chosenIndex, timeMs) {
   return { ...session, answers: [...session.answers, answer] };
 }
 
+/** Skips questions until the session reaches one that `canShow(id)` allows, or its end. */
+export function skipUnshowable(session, canShow) {
+  const id = session.questionIds[session.answers.length];
+  if (isComplete(session) || canShow(id)) return session;
+  return skipUnshowable(addAnswer(session, { id }, null, 0), canShow);
+}
+
 /**
- * Readies a saved session for today's bank. Its answers stay; an unanswered question that is not
- * `isInBank` gives way to one of the `spareIds`. Null if that leaves nothing to answer.
+ * Where Quit and Done return to: `place` is 'topic', 'words' or 'mock'. A session names its `origin`
+ * only when its kind and topic do not tell.
  */
-export function makeResumable(session, isInBank, spareIds, random) {
-  const unused = spareIds.filter((id) => !session.questionIds.includes(id));
-  const spares = shuffle(unused, random);
-  const questionIds = session.questionIds
-    .map((id, position) => (position < session.answers.length || isInBank(id) ? id : spares.pop()))
-    .filter(Boolean);
-  const resumable = { ...session, questionIds };
-  return isComplete(resumable) ? null : resumable;
+export function originOf({ origin, kind, topicId }) {
+  if (origin) return origin;
+  if (kind === 'mock') return { place: 'mock', topicId };
+  return { place: topicId ? 'topic' : 'words', topicId };
 }

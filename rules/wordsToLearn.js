@@ -1,4 +1,4 @@
-const PRACTICE_LENGTH = 10;
+import { SHORT_PRACTICE } from './selection';
 
 const longestWaitingFirst = (a, b) => a.answer.at - b.answer.at;
 
@@ -15,6 +15,6 @@ export function wordsToLearn(topic, progress) {
 
 /** The questions that "Practise these" asks. */
 export function longestWaiting(words) {
-  const oldest = [...words].sort(longestWaitingFirst).slice(0, PRACTICE_LENGTH);
+  const oldest = [...words].sort(longestWaitingFirst).slice(0, SHORT_PRACTICE);
   return oldest.map(({ question }) => question);
 }

@@ -1,46 +1,63 @@
+import { z } from 'zod/v3';
 import bundledBank from '../assets/questionBank.json';
 import { questionShape, topicShape } from '../rules/bankShape.mjs';
 
-const byId = (items) => new Map(items.map((item) => [item?.id, item]));
+// Examples are checked one by one, so that a bad one does not cost its topic.
+const topicApartFromExamples = topicShape.extend({ examples: z.array(z.unknown()) });
 
-/** Topics in order, each with its questions. Nothing is checked. */
-export function indexBank({ topics, questions } = bundledBank) {
-  const ordered = topics
-    .map((topic) => ({
-      ...topic,
-      questions: questions.filter((each) => each?.topicId === topic.id),
-    }))
-    .sort((a, b) => a.order - b.order);
-  return { topics: ordered, topicsById: byId(ordered), questionsById: byId(questions) };
+const byId = (items) => new Map(items.map((item) => [item.id, item]));
+
+function shapeFault(shape, item) {
+  const [issue] = shape.safeParse(item).error?.issues ?? [];
+  return issue && `${issue.path.join('.')}: ${issue.message}`;
 }
 
-function faultOf(question, topicIds, takenIds) {
-  const [issue] = questionShape.safeParse(question).error?.issues ?? [];
-  if (issue) return `${issue.path.join('.')}: ${issue.message}`;
+function questionFault(question, topicIds) {
+  const fault = shapeFault(questionShape, question);
+  if (fault) return fault;
   if (question.correctIndex >= question.options.length) return 'correctIndex is past the options';
-  if (!topicIds.includes(question.topicId)) return `there is no topic "${question.topicId}"`;
-  if (takenIds.has(question.id)) return 'its id is already taken';
-  return null;
+  return topicIds.includes(question.topicId) ? null : `there is no topic "${question.topicId}"`;
 }
 
-/** Logs each invalid question, and returns the bank indexed without them. Null if there is none. */
-export function withoutInvalidQuestions({ topics, questions } = bundledBank) {
-  const topicIds = topics.map((topic) => topicShape.parse(topic).id);
+/** Returns the items that have no fault, and logs each of the others as a dropped `noun`. */
+function keepValid(noun, items, faultOf) {
   const takenIds = new Set();
-  const valid = questions.filter((question) => {
-    const fault = faultOf(question, topicIds, takenIds);
-    if (fault) console.warn(`Dropped question ${question?.id}: ${fault}`);
-    else takenIds.add(question.id);
+  return items.filter((item) => {
+    const fault = faultOf(item) || (takenIds.has(item.id) && 'its id is already taken');
+    if (fault) console.warn(`Dropped ${noun} ${item?.id}: ${fault}`);
+    else takenIds.add(item.id);
     return !fault;
   });
-  return valid.length < questions.length ? indexBank({ topics, questions: valid }) : null;
 }
 
-// These two files are required when first needed. Metro would evaluate a default import at launch.
-export const findRetiredQuestion = (id) =>
-  require('../assets/retiredQuestions.json').find((question) => question.id === id);
+/** Topics in order, each with its questions. Whatever is invalid is dropped and logged. */
+export function loadBank(source = bundledBank) {
+  const listed = keepValid('topic', source.topics, (topic) =>
+    shapeFault(topicApartFromExamples, topic),
+  );
+  const topicIds = listed.map(({ id }) => id);
+  const faultOf = (question) => questionFault(question, topicIds);
+  const questions = keepValid('question', source.questions, faultOf);
+  const filled = listed.map((topic) => ({
+    ...topic,
+    examples: keepValid('example', topic.examples, faultOf),
+    questions: questions.filter(({ topicId }) => topicId === topic.id),
+  }));
+  const topics = keepValid(
+    'topic',
+    filled,
+    (topic) => topic.questions.length === 0 && 'it has no valid question',
+  ).sort((a, b) => a.order - b.order);
+  return { topics, topicsById: byId(topics), questionsById: byId(questions) };
+}
+
+// These two large files are required when first needed. An import would load them at launch.
+const loadRetired = () => require('../assets/retiredQuestions.json');
+export const loadGlossary = () => require('../assets/glossary.json');
+
+export const findRetiredQuestion = (id) => loadRetired().find((question) => question.id === id);
 
 export function lookUp(word) {
-  const glossary = require('../assets/glossary.json');
+  const glossary = loadGlossary();
   return Object.hasOwn(glossary, word) ? glossary[word] : undefined;
 }

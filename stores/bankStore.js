@@ -1,20 +1,16 @@
 import { create } from 'zustand';
-import { findRetiredQuestion, indexBank, withoutInvalidQuestions } from '../services/bank';
+import { findRetiredQuestion, loadBank } from '../services/bank';
 
-export { lookUp } from '../services/bank';
+export { loadGlossary, lookUp } from '../services/bank';
 
 /** The questions that a test can draw. */
-export const useBankStore = create(() => indexBank());
+export const useBankStore = create(() => loadBank());
 
-/**
- * Validates the bank. To keep it off Home's first frame, it is called just after that, before any
- * tap counts, and also before a saved test is offered.
- */
-export function dropInvalidQuestions() {
-  const mended = withoutInvalidQuestions();
-  if (mended) useBankStore.setState(mended);
+export const isRetired = ({ id }) => !useBankStore.getState().questionsById.has(id);
+
+/** A live or a retired question. Undefined if it, or its topic, was dropped as invalid. */
+export function findQuestion(id) {
+  const { questionsById, topicsById } = useBankStore.getState();
+  const question = questionsById.get(id) ?? findRetiredQuestion(id);
+  return topicsById.has(question?.topicId) ? question : undefined;
 }
-
-/** A past test may hold a question that has since been retired. */
-export const findQuestion = (id) =>
-  useBankStore.getState().questionsById.get(id) ?? findRetiredQuestion(id);

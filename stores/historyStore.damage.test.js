@@ -12,7 +12,7 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { loadMocks, readMockAnswers } from './historyStore';
-import { startMock } from './quizStore';
+import { startMock } from './starts';
 
 const LOST_TESTS = 'Some past answers were damaged and could not be read';
 const TAKEN = Array.from({ length: 23 }, (_, index) => 2 * index);

@@ -17,7 +17,8 @@ import {
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
 import { loadMocks, readMockAnswers, retryFailedSave } from './historyStore';
-import { abandon, resume, retryFailedReads, startMock, startPractice } from './quizStore';
+import { abandon, resume, retryFailedReads } from './quizStore';
+import { startMock, startPractice } from './starts';
 import { hideToast } from './toastStore';
 
 const firstMock = async () => (await loadMocks()).mocks[0];

@@ -13,7 +13,8 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { loadMocks, readMockAnswers, useHistoryStore } from './historyStore';
-import { abandon, answer, startMock, startPractice } from './quizStore';
+import { abandon, answer } from './quizStore';
+import { startMock, startPractice } from './starts';
 
 const LONGEST_ANSWER_MS = 600_000;
 const keysRead = () => disk.log.filter(({ type }) => type === 'read').map(({ key }) => key);

@@ -5,7 +5,8 @@ import { disk } from '../testing/fakeDisk';
 import { seededRandom } from '../testing/seededRandom.cjs';
 import formatOne from '../testing/storedFormats/1.json';
 import { loadMocks, readMockAnswers, resetHistory, retryFailedSave } from './historyStore';
-import { abandon, resume, retryFailedReads, startMock, startPractice } from './quizStore';
+import { abandon, resume, retryFailedReads } from './quizStore';
+import { startMock, startPractice } from './starts';
 
 const SUMMARIES = ['progress', 'sessions', 'mocks'];
 const LOG_PAGES = ['answers', 'answers:2'];

@@ -14,7 +14,8 @@ import {
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
 import { loadMocks, resetHistory, retryFailedSave, useHistoryStore } from './historyStore';
-import { answer, startPractice } from './quizStore';
+import { answer } from './quizStore';
+import { startPractice } from './starts';
 import { useUnlockStore } from './unlockStore';
 
 const storedKeys = () => [...disk.values.keys()];

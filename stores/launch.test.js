@@ -14,7 +14,7 @@ import {
   startPractice,
   wait,
 } from '../testing/phone';
-import { startMock } from './quizStore';
+import { startMock } from './starts';
 import { announce } from './toastStore';
 import * as unlockStore from './unlockStore';
 

@@ -1,10 +1,8 @@
 import { create } from 'zustand';
-import { isPlayable, playableTopics } from '../rules/locks';
-import { canDrawMock, drawMock, drawPractice, filterPool } from '../rules/selection';
-import { addAnswer, isComplete, makeResumable } from '../rules/session';
+import { addAnswer, isComplete, skipUnshowable } from '../rules/session';
 import { feelTap } from '../services/haptics';
 import { randomId } from '../services/randomId';
-import { dropInvalidQuestions, useBankStore } from './bankStore';
+import { findQuestion, useBankStore } from './bankStore';
 import {
   keepActive,
   keepFinished,
@@ -13,11 +11,10 @@ import {
   useHistoryStore,
 } from './historyStore';
 import { dropGoodNews } from './toastStore';
-import { useUnlockStore } from './unlockStore';
 
 /**
- * `phase` is 'running', 'interrupted' (waiting for "Resume or discard") or 'idle'. The last session
- * stays while idle, so that its page does not go blank as it slides away. `hasUnreadSession` is
+ * `phase` is 'running', 'interrupted' (waiting for "Resume or discard") or 'idle'. While idle,
+ * `session` stays as it was at its last question, so that the page does not go blank as it slides away. `hasUnreadSession` is
  * set while the disk may hold a session that has not been offered. `refusedStarts` goes up each
  * time Start is pressed while a session is interrupted, which means that iOS failed to show
  * "Resume or discard" and has to be asked again.
@@ -30,24 +27,20 @@ export const useQuizStore = create(() => ({
 }));
 
 const { getState, setState, getInitialState } = useQuizStore;
-const bank = useBankStore.getState;
-const isUnlocked = () => useUnlockStore.getState().fullUnlocked;
 
-/** The first question not yet answered, or the last one once they all are. */
-export const shownPosition = ({ session }) =>
-  Math.min(session.answers.length, session.questionIds.length - 1);
+/** The first question not yet answered. */
+export const shownPosition = ({ session }) => session.answers.length;
 
 export const shownQuestion = (state) =>
-  bank().questionsById.get(state.session.questionIds[shownPosition(state)]);
+  findQuestion(state.session.questionIds[shownPosition(state)]);
 
-export function titleOf({ kind, topicId }) {
+// A practice that has no one topic is told apart by the questions that it draws on.
+const TITLES_BY_FILTER = { correct: 'Check', incorrect: 'Second try' };
+
+export function titleOf({ kind, topicId, filter }) {
   if (kind === 'mock') return 'Mock Test';
-  return topicId ? bank().topicsById.get(topicId).title : 'Words to learn';
-}
-
-export function newSession(details, questions) {
-  const questionIds = questions.map(({ id }) => id);
-  return { id: randomId(), ...details, questionIds, startedAt: Date.now(), answers: [] };
+  const topic = useBankStore.getState().topicsById.get(topicId);
+  return topic?.title ?? TITLES_BY_FILTER[filter] ?? 'Words to learn';
 }
 
 function run(session) {
@@ -61,34 +54,23 @@ function begin(session) {
   run(session);
 }
 
-async function start(details, questions) {
+/** Resolves to whether the test began. `details` are its kind, topicId, filter and any origin. */
+export async function start(details, questions) {
   if (getState().hasUnreadSession) await retryFailedReads();
   const { phase, refusedStarts } = getState();
   if (phase === 'interrupted') setState({ refusedStarts: refusedStarts + 1 });
   if (phase !== 'idle' || questions.length === 0) return false;
-  begin(newSession(details, questions));
+  const questionIds = questions.map(({ id }) => id);
+  begin({ id: randomId(), ...details, questionIds, startedAt: Date.now(), answers: [] });
   return true;
 }
 
-// Each of the three resolves to whether a test began.
-
-export async function startPractice(topic, filter, count) {
-  const pool = filterPool(topic.questions, useHistoryStore.getState().progress, filter);
-  const details = { kind: 'practice', topicId: topic.id, filter };
-  return isPlayable(topic, isUnlocked()) && start(details, drawPractice(pool, count, Math.random));
-}
-
-export async function startWordsPractice(questions) {
-  const topics = bank().topics.filter(({ id }) => questions.some(({ topicId }) => topicId === id));
-  if (!topics.every((topic) => isPlayable(topic, isUnlocked()))) return false;
-  const details = { kind: 'practice', topicId: null, filter: 'all' };
-  return start(details, drawPractice(questions, 'all', Math.random));
-}
-
-export async function startMock() {
-  const topics = playableTopics(bank().topics, isUnlocked());
-  const details = { kind: 'mock', topicId: null, filter: 'all' };
-  return canDrawMock(topics) && start(details, drawMock(topics, Math.random));
+function finish(complete) {
+  const session = { ...complete, finishedAt: Date.now() };
+  const progressBefore = useHistoryStore.getState().progress;
+  setState({ phase: 'idle' });
+  keepFinished(session);
+  return { session, progressBefore };
 }
 
 /** A `chosenIndex` of null is a skip. After the last answer, returns `{ session, progressBefore }`. */
@@ -97,15 +79,10 @@ export function answer(chosenIndex, timeMs) {
   if (state.phase !== 'running') return null;
   const answered = addAnswer(state.session, shownQuestion(state), chosenIndex, Math.round(timeMs));
   if (chosenIndex !== null) feelTap();
-  if (!isComplete(answered)) {
-    run(answered);
-    return null;
-  }
-  const session = { ...answered, finishedAt: Date.now() };
-  const progressBefore = useHistoryStore.getState().progress;
-  setState({ phase: 'idle', session });
-  keepFinished(session);
-  return { session, progressBefore };
+  const session = skipUnshowable(answered, findQuestion);
+  if (isComplete(session)) return finish(session);
+  run(session);
+  return null;
 }
 
 /** Quit and Discard alike: the test leaves no trace. */
@@ -118,16 +95,11 @@ export function resume() {
   begin(getState().session);
 }
 
+/** If none of its remaining questions can be shown, the answers so far count as a finished test. */
 function offer(saved) {
-  dropInvalidQuestions();
-  const { topics, topicsById, questionsById } = bank();
-  const sources = saved.topicId
-    ? [topicsById.get(saved.topicId)]
-    : playableTopics(topics, isUnlocked());
-  if (sources.includes(undefined)) return;
-  const spareIds = sources.flatMap((topic) => topic.questions.map(({ id }) => id));
-  const session = makeResumable(saved, (id) => questionsById.has(id), spareIds, Math.random);
-  if (session) setState({ phase: 'interrupted', session });
+  const session = skipUnshowable(saved, findQuestion);
+  if (isComplete(session)) finish(session);
+  else setState({ phase: 'interrupted', session });
 }
 
 export const forgetSession = () => setState({ ...getInitialState(), hasUnreadSession: true });

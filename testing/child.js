@@ -2,7 +2,8 @@ import { countStatuses } from '../rules/progress';
 import { useBankStore } from '../stores/bankStore';
 import { loadMocks, useHistoryStore } from '../stores/historyStore';
 import { launch } from '../stores/launch';
-import { answer, shownQuestion, startMock, startPractice, useQuizStore } from '../stores/quizStore';
+import { answer, shownQuestion, useQuizStore } from '../stores/quizStore';
+import { startMock, startPractice } from '../stores/starts';
 import { useToastStore } from '../stores/toastStore';
 import { disk } from './fakeDisk';
 

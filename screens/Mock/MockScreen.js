@@ -11,7 +11,7 @@ import { canDrawMock, MOCK_LENGTH } from '../../rules/selection';
 import { formatList, formatMockScore } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
 import { loadMocks, readMockAnswers } from '../../stores/historyStore';
-import { startMock } from '../../stores/quizStore';
+import { startMock } from '../../stores/starts';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { SPACE } from '../../theme/metrics';
 import { dateOf } from './mockWording';

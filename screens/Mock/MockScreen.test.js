@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import bundled from '../../assets/questionBank.json';
 import { MISSING_QUESTION } from '../../rules/wording';
-import { indexBank } from '../../services/bank';
+import { loadBank } from '../../services/bank';
 import { useBankStore } from '../../stores/bankStore';
 import { mockMoves, relaunch, takeMock } from '../../testing/child';
 import { disk } from '../../testing/fakeDisk';
@@ -13,7 +13,7 @@ const barNumbers = () =>
   screen.getAllByTestId(/^mock-bar-/).map(({ props }) => Number(props.testID.split('-')[2]));
 
 function keepQuestions(keep) {
-  useBankStore.setState(indexBank({ ...bundled, questions: bundled.questions.filter(keep) }));
+  useBankStore.setState(loadBank({ ...bundled, questions: bundled.questions.filter(keep) }));
 }
 
 async function openHub() {

@@ -8,7 +8,7 @@ export function ExampleScreen({ navigation, route }) {
   const topic = useBankStore((bank) => bank.topicsById.get(route.params.topicId));
   return (
     <LessonPage
-      question={topic.example}
+      question={topic.examples[0]}
       tip={topic.tip}
       header={
         <HeaderBar

@@ -3,7 +3,7 @@ import { Heading } from '../../components/AppText';
 import { MarkedText } from '../../components/MarkedText';
 import { QuestionCard } from '../../components/QuestionCard';
 import { FORMS } from '../../rules/forms.mjs';
-import { marked, markInstructions } from '../../rules/marks';
+import { marked, markInstructions } from '../../rules/marks.mjs';
 import { lookUp } from '../../stores/bankStore';
 import { useTheme } from '../../theme/theme';
 import { ExampleSentence } from './ExampleSentence';

@@ -1,6 +1,6 @@
 import { render, screen, within } from '@testing-library/react-native';
 import { FORMS, wordsIn } from '../../rules/forms.mjs';
-import { mendedPositions } from '../../rules/letters';
+import { mendedPositions } from '../../rules/letters.mjs';
 import { lookUp, useBankStore } from '../../stores/bankStore';
 import { LIGHT } from '../../theme/palettes';
 import { LessonPage } from './LessonPage';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MarkedText } from '../../components/MarkedText';
-import { spellOut } from '../../rules/marks';
+import { spellOut } from '../../rules/marks.mjs';
 import { RADIUS, SPACE, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { StatusIcon } from '../../components/Icon';
 import { MarkedText } from '../../components/MarkedText';
-import { marked } from '../../rules/marks';
+import { marked } from '../../rules/marks.mjs';
 import { lookUp } from '../../stores/bankStore';
 import { RADIUS, WRAPPING_ROW } from '../../theme/metrics';
 import { ExampleSentence } from './ExampleSentence';

@@ -9,7 +9,7 @@ import { usualTimeMs } from '../../rules/pace';
 import { countStatuses, isMastered, isUntried } from '../../rules/progress';
 import { formatCorrect, formatPractice, formatRoughDuration } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { startPractice } from '../../stores/quizStore';
+import { startPractice } from '../../stores/starts';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { useProgress } from '../../stores/useProgress';
 import { CountPicker } from './CountPicker';

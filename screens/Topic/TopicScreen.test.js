@@ -89,7 +89,8 @@ test('four plain Starts meet all 40, a fifth clears the mistakes, and Start stil
 });
 
 test('"How it works" is the worked example and tip, and a look at it keeps her slice', async () => {
-  const { example, tip } = topic('synonyms');
+  const { examples, tip } = topic('synonyms');
+  const [example] = examples;
   await openSynonymsAfter('rw');
   await press('filter-correct');
   await press('how-it-works');

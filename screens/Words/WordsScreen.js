@@ -11,7 +11,7 @@ import { outcomeOf } from '../../rules/scoring';
 import { formatCount } from '../../rules/wording';
 import { longestWaiting, wordsToLearn } from '../../rules/wordsToLearn';
 import { lookUp, useBankStore } from '../../stores/bankStore';
-import { startWordsPractice } from '../../stores/quizStore';
+import { startWordsPractice } from '../../stores/starts';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { useProgress } from '../../stores/useProgress';
 import { CENTRE, ROW, SPACE } from '../../theme/metrics';

@@ -33,7 +33,7 @@ export const vocabularyOf = (question) => [
 
 export const questionsAndExamples = ({ topics, questions }) => [
   ...questions,
-  ...topics.map(({ example }) => example),
+  ...topics.flatMap(({ examples }) => examples),
 ];
 
 /** The questions of each topic that has any, as [topicId, questions]. */

@@ -19,7 +19,8 @@ const topicOf = (example, index) => ({
   instructions: 'Choose one answer.',
   summary: 'Five to choose from',
   tip: 'Read all five before you choose.',
-  example,
+  guideSeconds: 30,
+  examples: [example],
 });
 
 const entryOf = (word) => [

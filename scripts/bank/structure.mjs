@@ -6,14 +6,14 @@ import { looseLetterCauses, proseCauses } from './prose.mjs';
 
 const ID_FORM = /^q[0-9a-z]{4}$/;
 
-function topicCauses({ id, summary, tip, example }) {
+function topicCauses({ id, summary, tip, examples }) {
   return [
     ...causeIf(!TOPIC_IDS.includes(id), 'is not one of the nine topics'),
     ...proseCauses('summary', summary),
     ...proseCauses('tip', tip),
     ...looseLetterCauses('tip', tip),
     ...causeIf(
-      example.id !== `example-${id}` || example.topicId !== id,
+      examples.some((example) => example.id !== `example-${id}` || example.topicId !== id),
       `its example should have the id "example-${id}" and the topicId "${id}"`,
     ),
   ];

@@ -66,7 +66,7 @@ testFinds(
 );
 testFinds(
   "another topic's worked example",
-  bankWithFirstTopic({ example: topics[1].example }),
+  bankWithFirstTopic({ examples: topics[1].examples }),
   'alphabetical-order: its example should have the id "example-alphabetical-order" and the topicId "alphabetical-order"',
 );
 

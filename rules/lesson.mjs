@@ -1,6 +1,6 @@
 import { FORMS, optionsInOrder, promptGroups, wordsIn } from './forms.mjs';
-import { decidingPositions, mendedPositions, unmatchedPositions } from './letters';
-import { lightLetters, marked, markExplanation } from './marks';
+import { decidingPositions, mendedPositions, unmatchedPositions } from './letters.mjs';
+import { lightLetters, marked, markExplanation } from './marks.mjs';
 
 const answerOf = ({ options, correctIndex }) => options[correctIndex];
 
