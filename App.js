@@ -4,12 +4,11 @@ import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ProblemPage } from './components/ProblemPage';
-import { Toast } from './components/Toast';
 import { AppGate } from './navigation/AppGate';
+import { AppToast } from './navigation/AppToast';
 import { Navigator } from './navigation/Navigator';
 import { reloadTab, useLaunch, watchStorage } from './stores/launch';
-import { interrupt, useQuizStore } from './stores/quizStore';
-import { hideToast, useToastStore } from './stores/toastStore';
+import { interrupt } from './stores/quizStore';
 import { watchPurchases } from './stores/unlockStore';
 import { loadFonts } from './theme/fonts';
 import { ThemeProvider } from './theme/theme';
@@ -33,13 +32,6 @@ function useFontsSettled() {
     fontsLoaded.then(settle);
   }, []);
   return isSettled;
-}
-
-/** Good news waits until the test is over. */
-function AppToast() {
-  const toast = useToastStore(({ toasts }) => toasts[0]);
-  const isInTest = useQuizStore(({ phase }) => phase === 'running');
-  return <Toast toast={isInTest && toast?.tone === 'success' ? null : toast} onDone={hideToast} />;
 }
 
 function LaunchedApp() {

@@ -7,7 +7,6 @@ import { NotSavedNotice } from '../../components/NotSavedNotice';
 import { Page } from '../../components/Page';
 import { lockedTopics, playableTopics } from '../../rules/locks';
 import { countStatuses } from '../../rules/progress';
-import { formatMockScore } from '../../rules/wording';
 import { wordsToLearn } from '../../rules/wordsToLearn';
 import { useBankStore } from '../../stores/bankStore';
 import { askAdult } from '../../stores/gateStore';
@@ -16,6 +15,7 @@ import { useUnlockStore } from '../../stores/unlockStore';
 import { useProgress } from '../../stores/useProgress';
 import { ROW, TOUCH_TARGET, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
+import { mockLine } from './mockLine';
 import { TopicCard } from './TopicCard';
 
 function Shortcut({ icon, title, detail, ...props }) {
@@ -26,11 +26,6 @@ function Shortcut({ icon, title, detail, ...props }) {
       <RowWords title={title} detail={detail} />
     </TappableCard>
   );
-}
-
-function mockLine({ progress: { lastMock }, isUnreadable, hasLostTests }) {
-  if (lastMock) return `Last score ${formatMockScore(lastMock.score)}`;
-  return isUnreadable || hasLostTests ? 'Scores could not be read' : 'No mock tests yet';
 }
 
 function MockShortcut({ onPress }) {

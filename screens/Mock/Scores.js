@@ -1,26 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { MessageCard } from '../../components/MessageCard';
 import { useHistoryStore } from '../../stores/historyStore';
-import { CENTRE, SPACE } from '../../theme/metrics';
 import { ScoreChart } from './ScoreChart';
-
-function MessageCard({ icon, title, advice, children }) {
-  return (
-    <Card style={styles.message}>
-      <Icon name={icon} size="huge" tone="accent" />
-      <AppText variant="label" centred>
-        {title}
-      </AppText>
-      <AppText variant="caption" tone="secondary" centred>
-        {advice}
-      </AppText>
-      {children}
-    </Card>
-  );
-}
 
 /** The chart, or the reason that there is none. */
 export function Scores({ onRetry }) {
@@ -56,6 +38,5 @@ export function Scores({ onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  message: { ...CENTRE, paddingVertical: 2 * SPACE.edge },
   retry: { alignSelf: 'stretch' },
 });

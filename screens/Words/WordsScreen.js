@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { AppText, Heading } from '../../components/AppText';
-import { Card, LinkRow, useRowStyle } from '../../components/Card';
+import { Heading } from '../../components/AppText';
+import { LinkRow, useRowStyle } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
-import { Icon, STATUS_WORDS, StatusIcon } from '../../components/Icon';
+import { STATUS_WORDS, StatusIcon } from '../../components/Icon';
+import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
 import { TopicMark } from '../../components/TopicMark';
@@ -14,7 +15,7 @@ import { lookUp, useBankStore } from '../../stores/bankStore';
 import { startWordsPractice } from '../../stores/starts';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { useProgress } from '../../stores/useProgress';
-import { CENTRE, ROW, SPACE } from '../../theme/metrics';
+import { ROW, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 
 function WordRow({ word: { topic, question, answer, position, topicLength }, onPress }) {
@@ -43,20 +44,6 @@ function WordRow({ word: { topic, question, answer, position, topicLength }, onP
   );
 }
 
-function NothingWaiting() {
-  return (
-    <Card style={useStyles().empty}>
-      <Icon name="bookmarks" size="huge" tone="accent" />
-      <Heading variant="prompt" tone="text" centred>
-        No words are waiting
-      </Heading>
-      <AppText tone="secondary" centred>
-        When you get a question wrong or skip it, its word waits here until you get it right.
-      </AppText>
-    </Card>
-  );
-}
-
 /** The whole list, or with a `topicId` that topic's part of it. */
 export function WordsScreen({ navigation, route }) {
   const { topics } = useBankStore();
@@ -82,7 +69,11 @@ export function WordsScreen({ navigation, route }) {
   if (words.length === 0) {
     return (
       <Page header={header}>
-        <NothingWaiting />
+        <MessageCard
+          icon="bookmarks"
+          title="No words are waiting"
+          advice="When you get a question wrong or skip it, its word waits here until you get it right."
+        />
       </Page>
     );
   }
@@ -123,5 +114,4 @@ export function WordsScreen({ navigation, route }) {
 
 const useStyles = themedStyles(() => ({
   topic: { ...ROW, gap: SPACE.tight, paddingVertical: SPACE.tight },
-  empty: { ...CENTRE, flexGrow: 1, padding: 2 * SPACE.edge },
 }));
