@@ -109,7 +109,12 @@ export function ResultsScreen({ navigation, route }) {
           mistakes={mistakes.length}
           onReviewAll={() => reviewAll(0)}
           onReviewMistakes={() =>
-            navigation.navigate('Review', { answers: mistakes, unit: 'mistake', firstPage: 0 })
+            navigation.navigate('Review', {
+              answers: mistakes,
+              unit: 'mistake',
+              firstPage: 0,
+              offersSecondTry: Boolean(progressBefore),
+            })
           }
           onDone={navigation.goBack}
         />
