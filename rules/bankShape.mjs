@@ -3,7 +3,8 @@ import { FORMS } from './forms.mjs';
 
 const text = z.string().min(1);
 
-// A zod check for each of the bank's four thousand options and words would slow the launch.
+// The bank has thousands of options and words, and a zod check on each would slow the launch.
+// So each list gets one check.
 const isText = (value) => typeof value === 'string' && value !== '';
 const texts = (fewest, most, message) =>
   z.custom(
@@ -15,13 +16,20 @@ export const questionShape = z.object({
   id: text,
   topicId: text,
   form: z.enum(Object.keys(FORMS)),
+  level: z.number().int().min(1).max(3),
   prompt: text,
   options: texts(2, 5, 'Expected a list of 2 to 5 texts'),
   correctIndex: z.number().int().min(0),
   keyWord: text,
+  keyWordExample: text.optional(),
   explanation: text.nullable(),
   words: texts(0, Infinity, 'Expected a list of texts'),
 });
+
+/** The glossary follows the live questions, so a retired one carries its key word's meaning. */
+export const retiredQuestionShape = questionShape
+  .omit({ level: true, keyWordExample: true })
+  .extend({ keyWordMeaning: text });
 
 export const topicShape = z.object({
   id: text,

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { after, beforeEach, test } from 'node:test';
 import { runCommand } from './command.mjs';
 import {
+  asRetired,
   bankChanging,
   bankSwapping,
   SAMPLE_BANK,
@@ -85,12 +86,13 @@ test('lets an explanation change under a recorded id', () => {
 test('lets a question be replaced only if it is retired unchanged', () => {
   run('--record');
   const before = released();
+  const old = asRetired(sampleQuestion('qsyn1'));
   const replaced = bankChanging('qsyn1', { id: 'qsyn2' });
   saveAsAppBank(replaced);
   assertFails(run('--record'), /qsyn1: was released, so it must be in the bank or retired/);
-  saveAsAppBank({ ...replaced, retired: [{ ...sampleQuestion('qsyn1'), correctIndex: 0 }] });
+  saveAsAppBank({ ...replaced, retired: [{ ...old, correctIndex: 0 }] });
   assertFails(run('--record'), /qsyn1: its options or answer changed/);
-  saveAsAppBank({ ...replaced, retired: [sampleQuestion('qsyn1')] });
+  saveAsAppBank({ ...replaced, retired: [old] });
   assert.equal(run('--record').lines.at(-1), 'New ids recorded: 1');
   assert.deepEqual(released(), { ...before, qsyn2: before.qsyn1 });
 });
@@ -125,6 +127,15 @@ test('explains a file that is missing or has the wrong shape', () => {
   assertFails(run(), /released.json has the wrong shape/);
   save(files.glossary, { begin: { partOfSpeech: 'verb' } });
   assertFails(run(), /glossary.json has the wrong shape:\n {2}begin.meaning: Required/);
+});
+
+test('fails a question with no level, and a retired one with no meaning', () => {
+  saveAsAppBank(bankChanging('qsyn1', { level: undefined }));
+  assertFails(run(), /questions.qsyn1.level: Required/);
+  saveAsAppBank(bankChanging('qsyn1', { level: 4 }));
+  assertFails(run(), /questions.qsyn1.level: Number must be less than or equal to 3/);
+  saveAsAppBank({ ...SAMPLE_BANK, retired: [{ ...sampleQuestion('qsyn1'), id: 'qold1' }] });
+  assertFails(run(), /retired.json has the wrong shape:\n {2}qold1.keyWordMeaning: Required/);
 });
 
 test('reports an empty bank as faults', () => {

@@ -2,7 +2,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { evaluate, parse } from '@humanwhocodes/momoa';
 import stripBom from 'strip-bom';
 import { z } from 'zod/v3';
-import { glossaryEntryShape, questionShape, topicShape } from '../../rules/bankShape.mjs';
+import {
+  glossaryEntryShape,
+  questionShape,
+  retiredQuestionShape,
+  topicShape,
+} from '../../rules/bankShape.mjs';
 import { InputError } from './faults.mjs';
 
 const bankShape = z.object({ topics: z.array(topicShape), questions: z.array(questionShape) });
@@ -37,7 +42,7 @@ function read(file, shape) {
 export const readBank = (files) => ({
   ...read(files.bank, bankShape),
   glossary: read(files.glossary, z.record(glossaryEntryShape)),
-  retired: read(files.retired, z.array(questionShape)),
+  retired: read(files.retired, z.array(retiredQuestionShape)),
 });
 
 export const readReleased = (file) => read(file, z.record(z.string()));

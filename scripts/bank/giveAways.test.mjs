@@ -13,8 +13,8 @@ testFinds(
 );
 testFinds(
   'the right spelling shown in a worked example',
-  bankSwapping('example-spelling-errors', 'guard', 'friend'),
-  'qspe1: example-spelling-errors gives its spelling away by showing "friend"',
+  bankSwapping('example-spelling', 'guard', 'friend'),
+  'qspe1: example-spelling gives its spelling away by showing "friend"',
 );
 testAccepts('a correctly spelt option shown elsewhere', bankSwapping('qsyn1', 'beg', 'castle'));
 

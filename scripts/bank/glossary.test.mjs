@@ -11,7 +11,7 @@ const bankDefining = (word, changes) => ({
 for (const [id, word, replacement] of [
   ['qsyn1', 'beg', 'whistle'],
   ['qsyn1', 'beg', 'constructor'],
-  ['example-synonyms', 'proud', 'vain'],
+  ['example-same', 'proud', 'vain'],
 ]) {
   testFinds(
     `no entry for "${replacement}" in ${id}`,

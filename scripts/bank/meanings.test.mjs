@@ -37,10 +37,10 @@ testAccepts('an antonym as the trap among synonyms', bankSwapping('qsyn1', 'fini
 
 testFinds(
   'a second option that fits both senses',
-  bankChanging('example-synonym-sets', { correctIndex: 2 }),
-  'example-synonym-sets: WordNet lists "ignite" and "light" as synonyms',
+  bankChanging('example-two-senses', { correctIndex: 2 }),
+  'example-two-senses: WordNet lists "ignite" and "light" as synonyms',
 );
 testAccepts(
   'an option that fits one sense of two',
-  bankSwapping('example-synonym-sets', 'inflame', 'arouse'),
+  bankSwapping('example-two-senses', 'inflame', 'arouse'),
 );

@@ -38,8 +38,8 @@ testFinds(
 );
 testFinds(
   'options already in reverse order',
-  bankChanging('example-alphabetical-order', {
+  bankChanging('example-order-reversed', {
     options: ['plum', 'pear', 'grape', 'fig', 'apple'],
   }),
-  'example-alphabetical-order: the options are already in the order asked for',
+  'example-order-reversed: the options are already in the order asked for',
 );

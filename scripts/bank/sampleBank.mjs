@@ -43,6 +43,8 @@ export const SAMPLE_BANK = bankOf(QUESTIONS);
 export const sampleQuestion = (id) =>
   [...QUESTIONS, ...EXAMPLES].find((question) => question.id === id);
 
+export const asRetired = (question) => ({ ...question, keyWordMeaning: 'a sample' });
+
 /** The sample bank with one question or worked example changed. */
 export function bankChanging(id, changes) {
   const change = (question) => (question.id === id ? { ...question, ...changes } : question);

@@ -2,9 +2,10 @@
 import { vocabularyOf } from './questions.mjs';
 
 const example = (topicId, form, prompt, options, keyWord, explanation) => ({
-  id: `example-${topicId}`,
+  id: `example-${form}`,
   topicId,
   form,
+  level: 2,
   prompt,
   options: options.split(', '),
   correctIndex: 0,

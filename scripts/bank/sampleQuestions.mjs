@@ -99,4 +99,4 @@ export const QUESTIONS = [
     explanation: 'Four are ways to use a loud voice, but a whisper is soft.',
     words: 'shout whisper yell bellow roar',
   },
-].map((question) => ({ ...question, words: question.words.split(' ') }));
+].map((question) => ({ level: 2, ...question, words: question.words.split(' ') }));

@@ -50,8 +50,8 @@ testFinds(
 );
 testFinds(
   'a key that ignores "in reverse order"',
-  bankChanging('example-alphabetical-order', { correctIndex: 1 }),
-  'example-alphabetical-order: the key is "fig", but the word in that place is "pear"',
+  bankChanging('example-order-reversed', { correctIndex: 1 }),
+  'example-order-reversed: the key is "fig", but the word in that place is "pear"',
 );
 testFinds(
   'a key that ignores "spelt backwards"',

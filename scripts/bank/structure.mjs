@@ -12,10 +12,9 @@ function topicCauses({ id, summary, tip, examples }) {
     ...proseCauses('summary', summary),
     ...proseCauses('tip', tip),
     ...looseLetterCauses('tip', tip),
-    ...causeIf(
-      examples.some((example) => example.id !== `example-${id}` || example.topicId !== id),
-      `its example should have the id "example-${id}" and the topicId "${id}"`,
-    ),
+    ...examples
+      .filter((example) => example.id !== `example-${example.form}` || example.topicId !== id)
+      .map(({ form }) => `an example should have the id "example-${form}" and the topicId "${id}"`),
   ];
 }
 

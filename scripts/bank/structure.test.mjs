@@ -61,13 +61,13 @@ testFinds(
 );
 testFinds(
   'a worked example that is among the questions',
-  bankChanging('example-synonyms', { prompt: 'begin' }),
-  'example-synonyms: asks the same as qsyn1',
+  bankChanging('example-same', { prompt: 'begin' }),
+  'example-same: asks the same as qsyn1',
 );
 testFinds(
   "another topic's worked example",
   bankWithFirstTopic({ examples: topics[1].examples }),
-  'alphabetical-order: its example should have the id "example-alphabetical-order" and the topicId "alphabetical-order"',
+  'alphabetical-order: an example should have the id "example-anagram" and the topicId "alphabetical-order"',
 );
 
 testAccepts(
