@@ -1,11 +1,12 @@
-import { useRef, useState, useSyncExternalStore } from 'react';
-import { TextInput, View } from 'react-native';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { Platform, TextInput, View } from 'react-native';
 import { secondsToWait } from '../rules/gate';
 import { LARGEST_SCALE, RADIUS, ROW, SPACE, TOUCH_TARGET, TYPE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/theme';
 import { Announced } from './Announced';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
+import { useGuardedPress, useViewChange } from './tapGuard';
 
 const PURPOSES = {
   unlock: 'This opens the page for buying topics.',
@@ -18,14 +19,18 @@ const COMPLAINTS = {
 };
 const WAITING = 'That was three tries. Please wait.';
 
+// Android may report a dialog as shown before its window can take focus. A keyboard that is asked
+// for then never opens.
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 150 : 0;
+
 function onEachTick(listener) {
   const ticker = setInterval(listener, 250);
   return () => clearInterval(ticker);
 }
 
 /**
- * The sum, then any `confirmation`. Both use the one dialog, since iOS will not present a second
- * modal while the first is closing.
+ * Asks the sum, and then shows the `confirmation` if there is one. They share one dialog, because
+ * iOS will not present a second modal while the first is closing.
  */
 export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, onCancel }) {
   const styles = useStyles();
@@ -33,13 +38,19 @@ export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, on
   const [attempt, setAttempt] = useState({ count: 0, verdict: null });
   const wait = useSyncExternalStore(onEachTick, () => secondsToWait(gate, performance.now()));
   const input = useRef(null);
+  const [isShown, setIsShown] = useState(false);
+  const { isTurned, isTablet } = useTheme().fit;
+  const question = `Type ${gate.sum.left} × ${gate.sum.right}`;
   const cancel = { label: 'Cancel', onPress: onCancel };
+  // A miss empties the field, so a second Enter or tap would otherwise submit nothing.
+  useViewChange(question);
+  const guardedSubmit = useGuardedPress(submit).onPress;
 
-  if (confirmation) {
-    const { label, ...words } = confirmation;
-    const confirm = { label, kind: 'danger', onPress: onConfirm };
-    return <Dialog {...words} cancel={cancel} confirm={confirm} />;
-  }
+  useEffect(() => {
+    if (!isShown || confirmation) return undefined;
+    const delay = setTimeout(() => input.current.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(delay);
+  }, [isShown, confirmation]);
 
   function submit() {
     const verdict = onAnswer(typed);
@@ -47,14 +58,18 @@ export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, on
     if (verdict === 'miss' || verdict === 'pass') setTyped('');
   }
 
-  const question = `Type ${gate.sum.left} × ${gate.sum.right}`;
+  if (confirmation) {
+    const { label, ...words } = confirmation;
+    const confirm = { label, kind: 'danger', onPress: onConfirm };
+    return <Dialog {...words} cancel={cancel} confirm={confirm} />;
+  }
+
   const complaint = wait > 0 ? WAITING : COMPLAINTS[attempt.verdict];
   return (
     <Dialog
       title="Ask a parent"
       message={PURPOSES[purpose]}
-      // On Android, autoFocus inside a modal often opens no keyboard.
-      onShow={() => input.current?.focus()}
+      onShow={() => setIsShown(true)}
       cancel={cancel}
       confirm={{
         label: wait > 0 ? `Wait ${wait} s` : 'Continue',
@@ -64,7 +79,7 @@ export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, on
     >
       <View style={styles.sum}>
         <Announced message={question}>
-          <AppText testID="gate-question" variant="display">
+          <AppText testID="gate-question" variant={isTurned && !isTablet ? 'figure' : 'display'}>
             {question}
           </AppText>
         </Announced>
@@ -78,17 +93,18 @@ export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, on
           autoComplete="off"
           inputMode="numeric"
           submitBehavior="submit"
-          // A browser knows only this older name for the line above.
+          // A browser ignores `submitBehavior`, and needs this to keep the focus after Enter.
           blurOnSubmit={false}
           value={typed}
           onChangeText={setTyped}
-          onSubmitEditing={submit}
+          // Enter after typing is always meant, however quick the typist.
+          onSubmitEditing={typed ? submit : guardedSubmit}
           style={styles.input}
         />
       </View>
       <Announced message={complaint} occasion={attempt}>
         {complaint && (
-          // A new key has Android say the same complaint again.
+          // TalkBack is silent when the text is unchanged. A new key makes it repeat the complaint.
           <AppText key={attempt.count} variant="label">
             {complaint}
           </AppText>
@@ -105,9 +121,10 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: 0,
+    ...(fit.isTurned && { flexBasis: 0 }),
     fontFamily: TYPE.prompt.fontFamily,
     fontSize: TYPE.prompt.fontSize,
-    minHeight: TOUCH_TARGET + 4,
+    minHeight: fit.isShort ? TOUCH_TARGET : TOUCH_TARGET + 4,
     paddingHorizontal: SPACE.edge,
     borderRadius: RADIUS.control,
     borderWidth: 2,

@@ -59,6 +59,47 @@ test.each(['topic-odd-word-out', 'unlock-banner'])(
   },
 );
 
+test('the sum stays the same until it is answered, however the gate is closed', async () => {
+  await press('unlock-banner');
+  const watched = gateAnswer();
+  await typeAtGate(watched);
+  await press('Back');
+  await press('unlock-banner');
+  const asked = gateAnswer();
+  expect(asked).not.toBe(watched);
+  for (const close of [() => press('Cancel'), openApp, () => press('Cancel'), openApp]) {
+    await close();
+    await press('unlock-banner');
+    expect(gateAnswer()).toBe(asked);
+  }
+});
+
+test.each([
+  ['Continue', () => pressAtOnce('dialog-confirm')],
+  ['Enter', () => fireEvent(screen.getByTestId('gate-input'), 'submitEditing')],
+])('a wrong answer and a double press of %s says "Not quite"', async (_, submit) => {
+  await press('unlock-banner');
+  await wait(1000);
+  fireEvent.changeText(screen.getByTestId('gate-input'), '1');
+  await submit();
+  await wait(130);
+  await submit();
+  expect(screen.getByText(/^Not quite/)).toBeVisible();
+  await wait(400);
+  await submit();
+  expect(screen.getByText('Type the answer in digits')).toBeVisible();
+});
+
+test("VoiceOver's escape gesture closes the gate", async () => {
+  await press('unlock-banner');
+  const listener = screen.UNSAFE_root.find(
+    ({ type, props }) => type === 'View' && props.onAccessibilityEscape,
+  );
+  expect(listener.props.collapsable).toBe(false);
+  fireEvent(screen.getByTestId('gate-question'), 'accessibilityEscape');
+  expect(screen.queryByTestId('gate-question')).toBeNull();
+});
+
 test('words are not a miss, and keep the question and what was typed', async () => {
   await press('unlock-banner');
   const answer = gateAnswer();
@@ -69,12 +110,15 @@ test('words are not a miss, and keep the question and what was typed', async () 
   expect(isAtUnlock()).toBe(true);
 });
 
-test('the keyboard opens once the gate is shown, and never fills the screen', async () => {
+test('the keyboard opens once the gate is shown, a moment later on Android, and never fills the screen', async () => {
   await press('unlock-banner');
   const { instance, props } = screen.UNSAFE_getByType(TextInput);
   expect(instance.focus).not.toHaveBeenCalled();
   fireEvent(screen.UNSAFE_getByType(Modal), 'show');
-  expect(instance.focus).toHaveBeenCalled();
+  await wait();
+  expect(instance.focus).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
+  await wait(150);
+  expect(instance.focus).toHaveBeenCalledTimes(1);
   expect(props.disableFullscreenUI).toBe(true);
 });
 

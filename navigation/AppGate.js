@@ -4,6 +4,7 @@ import {
   allowRequest,
   answerGate,
   closeGate,
+  loadGate,
   useGateStore,
   watchForLeaving,
 } from '../stores/gateStore';
@@ -12,6 +13,7 @@ import { useUnlockStore } from '../stores/unlockStore';
 function OpenGate({ gate, request, hasPassed }) {
   const hasNothingToSell = useUnlockStore((state) => state.fullUnlocked);
   useEffect(() => watchForLeaving(), []);
+  // A purchase can be approved while the gate is open, which leaves nothing to buy behind it.
   useEffect(() => {
     if (request.purpose === 'unlock' && hasNothingToSell) closeGate();
   }, [request, hasNothingToSell]);
@@ -31,5 +33,6 @@ function OpenGate({ gate, request, hasPassed }) {
 /** The app's one adult gate, shown over any screen that calls `askAdult`. */
 export function AppGate() {
   const state = useGateStore();
+  useEffect(() => void loadGate(), []);
   return state.request && <OpenGate {...state} />;
 }

@@ -3,10 +3,10 @@ import { seededRandom } from '../testing/seededRandom.cjs';
 import {
   askNewSum,
   FRESH_GATE,
-  missesToStore,
   secondsToWait,
+  toStoredGate,
   tryAnswer,
-  withStoredMisses,
+  withStoredGate,
 } from './gate';
 
 const gate = { ...FRESH_GATE, sum: { left: 17, right: 8, answer: 136 } };
@@ -45,11 +45,16 @@ test.each([
   ['was put forward', 86_400_000, 0],
 ])('after a restart with a clock that %s, the wait is bounded', (_, change, seconds) => {
   const device = Date.UTC(2027, 0, 6);
-  const stored = missesToStore({ misses: 0, waitUntil: 70_000 }, { steady: 50_000, device });
-  const restarted = withStoredMisses(gate, stored, { steady: 900, device: device + change });
+  const stored = toStoredGate({ ...gate, waitUntil: 70_000 }, { steady: 50_000, device });
+  const restarted = withStoredGate(gate, stored, { steady: 900, device: device + change });
   expect(secondsToWait(restarted, 900)).toBe(seconds);
 });
 
-test('with no miss and no wait there is nothing to store', () => {
-  expect(missesToStore({ misses: 0, waitUntil: 30_000 }, { steady: 30_000, device: 1 })).toBeNull();
+test.each([
+  ['no sum, as release 1.1.1 left it', undefined],
+  ['a sum that the gate never asks', [1, 1]],
+])('a stored gate with %s keeps its misses and takes a fresh sum', (_, sum) => {
+  const stored = { sum, misses: 2, waitUntil: 0 };
+  const restarted = withStoredGate(gate, stored, { steady: 0, device: 1 });
+  expect(restarted).toMatchObject({ sum: gate.sum, misses: 2 });
 });

@@ -3,10 +3,18 @@ import { openVault } from './vault';
 
 const KEY = 'gate';
 
-const schema = z.object({ misses: z.number().int().nonnegative(), waitUntil: z.number() });
+const schema = z.object({
+  /** The two numbers to multiply. Releases up to 1.1.1 did not store them. */
+  sum: z.array(z.number()).optional(),
+  misses: z.number().int().nonnegative(),
+  /** When the wait after three misses ends, by the device's clock. */
+  waitUntil: z.number(),
+});
 const open = () => openVault(1);
 
-/** The adult gate's misses, and when its wait ends by the device's clock. Null if there are none. */
-export const readMisses = () => open().read(KEY, schema);
+/** Resolves to null if the adult gate has not been opened since it was last passed. */
+export const readGate = () => open().read(KEY, schema);
 
-export const saveMisses = (record) => (record ? open().write(KEY, record) : open().erase([KEY]));
+export const saveGate = (record) => open().write(KEY, record);
+
+export const eraseGate = () => open().erase([KEY]);
