@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { newPhone, openApp, wait } from './testing/phone';
 
-jest.mock('expo-font', () => ({ loadAsync: () => new Promise(() => {}) }));
+jest.mock('expo-font', () => ({ loadAsync: () => new Promise(() => {}), isLoaded: () => false }));
 
 test('fonts that never arrive hold the app up for three seconds only', async () => {
   newPhone();

@@ -1,6 +1,5 @@
-import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { Text } from 'react-native';
 import { stylesByTone, themedStyles } from '../theme/theme';
 
 const SIZES = { small: 16, medium: 22, huge: 48 };
@@ -19,30 +18,17 @@ export const STATUS_WORDS = {
   unattempted: 'Unattempted',
 };
 
-/**
- * Always decoration: the words beside an icon carry its meaning. The font is loaded before the
- * first screen, so one Text does the work of the library's slower component.
- */
+/** An icon is only decoration: the words beside it carry its meaning. */
 export const Icon = memo(function Icon({ name, size = 'medium', tone = 'secondary', style }) {
   const styles = useStyles();
-  return (
-    <Text aria-hidden allowFontScaling={false} style={[styles[size], styles[tone], style]}>
-      {String.fromCodePoint(GLYPHS[name])}
-    </Text>
-  );
+  return <Ionicons aria-hidden name={name} style={[styles[size], styles[tone], style]} />;
 });
 
 export function StatusIcon({ status }) {
   return <Icon name={STATUS_ICONS[status]} tone={status} />;
 }
 
-const glyph = (size) => ({
-  fontFamily: 'ionicons',
-  fontSize: size,
-  lineHeight: size,
-  width: size,
-  userSelect: 'none',
-});
+const glyph = (size) => ({ fontSize: size, lineHeight: size, width: size });
 
 const useStyles = themedStyles((theme) => ({
   ...Object.fromEntries(

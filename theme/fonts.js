@@ -1,11 +1,12 @@
 import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import ionicons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
-import { loadFontFiles } from './loadFontFiles';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
 
-/** Phone builds need this too: iOS names a built-in font "Nunito-Medium", not as the styles do. */
+/**
+ * Registers each font under the name that the styles use. Building them into the app would not do,
+ * since iOS then names one "Nunito-Medium". If they fail to load, the app uses the system's font.
+ */
 export function loadFonts() {
-  const fonts = { Nunito_500Medium, Nunito_800ExtraBold, ionicons };
-  // The system's font is better than no app.
-  return loadFontFiles(fonts).catch(() => {});
+  return loadAsync({ Nunito_500Medium, Nunito_800ExtraBold, ...Ionicons.font }).catch(() => {});
 }

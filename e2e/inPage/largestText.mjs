@@ -3,12 +3,11 @@ import { LARGE_TYPE, LARGEST_SCALE, TYPE } from '../../theme/metrics.js';
 const CONFINED = ['page-header', 'page-footer', 'toast'].map((id) => `[data-testid="${id}"]`);
 const LARGE_SIZES = LARGE_TYPE.map((variant) => `${TYPE[variant].fontSize}px`);
 
-function enlarge({ selectorText, style: { fontSize, lineHeight, fontFamily } }) {
+function enlarge({ selectorText, style: { fontSize, lineHeight } }) {
   const changes = [
     fontSize.endsWith('px') && `font-size: calc(${fontSize} * var(--scale))`,
     lineHeight.endsWith('px') && `line-height: calc(${lineHeight} * var(--scale))`,
     LARGE_SIZES.includes(fontSize) && `--scale: ${LARGEST_SCALE.confined}`,
-    /ionicons/i.test(fontFamily) && '--scale: 1 !important',
   ];
   return `${selectorText} { ${changes.filter(Boolean).join('; ')} }`;
 }
@@ -24,6 +23,7 @@ export function enlargeText() {
   enlarged.textContent = `
     :root { --scale: ${LARGEST_SCALE.reading} }
     ${CONFINED.join()} { --scale: ${LARGEST_SCALE.confined} }
+    [style*='ionicons'] { --scale: 1 !important }
     ${rules
       .filter(({ selectorText }) => selectorText?.startsWith('.r-'))
       .map(enlarge)

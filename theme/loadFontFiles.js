@@ -1,1 +1,0 @@
-export { loadAsync as loadFontFiles } from 'expo-font';
