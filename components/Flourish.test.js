@@ -11,6 +11,7 @@ test.each([
   // A phone runs the animation natively, so no style changes that a test could watch.
   const animate = jest.spyOn(Animated.Value.prototype, 'animate').mockClear();
   render(<Flourish />);
+  await act(async () => {});
   await act(() => jest.advanceTimersByTimeAsync(2000));
   expect(animate.mock.calls.length > 0).toBe(moves);
 });

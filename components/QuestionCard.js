@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 import { RADIUS } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
-import { TOPIC_LOOKS } from '../theme/topicLooks';
+import { lookOf } from '../theme/topicLooks';
 
 /** The ground behind a question, in its topic's colour. */
 export function QuestionCard({ topicId, style, ...props }) {
   const styles = useStyles();
-  return <View style={[styles.card, styles[topicId], style]} {...props} />;
+  const { tint, edge } = lookOf(topicId);
+  return (
+    <View style={[styles.card, { backgroundColor: tint, borderColor: edge }, style]} {...props} />
+  );
 }
 
 const useStyles = themedStyles(({ fit }) => ({
@@ -19,10 +22,4 @@ const useStyles = themedStyles(({ fit }) => ({
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
   },
-  ...Object.fromEntries(
-    Object.entries(TOPIC_LOOKS).map(([id, { tint, edge }]) => [
-      id,
-      { backgroundColor: tint, borderColor: edge },
-    ]),
-  ),
 }));

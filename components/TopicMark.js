@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { centredSquare } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
-import { APP_LOOK, TOPIC_LOOKS } from '../theme/topicLooks';
+import { lookOf } from '../theme/topicLooks';
 import { Icon } from './Icon';
 
 /** A topic's icon on its colour, or the app's own without a topic. `size` is an Icon's. */
 export function TopicMark({ topicId, size = 'medium', isQuiet }) {
   const styles = useStyles();
-  const { icon, fill } = TOPIC_LOOKS[topicId] ?? APP_LOOK;
+  const { icon, fill } = lookOf(topicId);
   return (
     <View style={[styles[size], isQuiet && styles.quiet, { backgroundColor: fill }]}>
       <Icon name={icon} size={size} tone="onFill" />

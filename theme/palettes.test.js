@@ -45,8 +45,12 @@ describe.each([
   });
 });
 
-test('every topic has an icon and a colour of its own', () => {
-  const looks = bank.topics.map(({ id }) => TOPIC_LOOKS[id]);
-  expect(new Set(looks.map(({ icon }) => icon)).size).toBe(9);
-  expect(new Set(looks.map(({ fill }) => fill)).size).toBe(9);
+test('no two topics share an icon or a colour', () => {
+  const looks = [...Object.values(TOPIC_LOOKS), APP_LOOK];
+  expect(new Set(looks.map(({ icon }) => icon)).size).toBe(looks.length);
+  expect(new Set(looks.map(({ fill }) => fill)).size).toBe(looks.length);
+});
+
+test('every look belongs to a topic in the bank', () => {
+  expect(bank.topics.map(({ id }) => id)).toEqual(expect.arrayContaining(Object.keys(TOPIC_LOOKS)));
 });

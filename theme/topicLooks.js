@@ -13,5 +13,7 @@ export const TOPIC_LOOKS = {
   'odd-word-out': look('shapes', '#52628F'),
 };
 
-/** For whatever belongs to no one topic. */
 export const APP_LOOK = look('book', '#3B6FE8');
+
+/** A topic that is not listed above gets the app's own look, as does a page with no topic. */
+export const lookOf = (topicId) => TOPIC_LOOKS[topicId] ?? APP_LOOK;
