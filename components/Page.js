@@ -1,103 +1,107 @@
-import { useImperativeHandle, useRef } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WIDEST_COLUMN } from '../theme/metrics';
 import { themedStyles, useTheme } from '../theme/theme';
 import { IsConfined } from './AppText';
-import { Scroller } from './Scroller';
-
-const WIDEST_COLUMN = 900;
+import { PageContent } from './PageContent';
 
 /**
  * Every screen's frame: a header, content that scrolls, and a footer that stays put. The content is
  * `lead`, then the children, then any `list` (a FlatList's props). On a turned phone or tablet,
- * and on an upright tablet too with `splitsUpright`, `lead` has a pane of its own. The footer then
- * sits under the pane that `footerUnder` names.
+ * `lead` has a pane of its own, and the footer sits under the pane that `footerUnder` names.
+ * Turning changes only styles, so nothing on the page loses its state. `ref` gets `scrollToTop`.
  */
-export function Page({
-  ref,
-  header,
-  lead,
-  list,
-  footer,
-  footerUnder = 'body',
-  splitsUpright,
-  children,
-}) {
+export function Page({ ref, header, lead, list, footer, footerUnder = 'body', children }) {
   const styles = useStyles();
-  const { isTurned, isWide } = useTheme().fit;
-  const isSplit = Boolean(lead) && (splitsUpright ? isWide : isTurned);
+  const isSplit = useTheme().fit.isTurned && Boolean(lead);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
-  const leadScroller = useRef(null);
-  const bodyScroller = useRef(null);
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => [leadScroller, bodyScroller].forEach((each) => each.current?.scrollToTop()),
-  }));
-
-  const padding = isSplit ? styles.paneContent : styles.content;
-  const foot = footer && (
-    <View testID="page-footer" style={[padding, styles.stack, isSplit && styles.paneFooter]}>
-      <IsConfined value>{footer}</IsConfined>
-    </View>
-  );
-  const body = (
-    <Scroller
-      ref={bodyScroller}
-      list={list && { ListHeaderComponentStyle: styles.stack, ...list }}
-      style={[padding, !list && styles.stack]}
-    >
-      {!isSplit && lead}
-      {children}
-    </Scroller>
-  );
+  // Under one pane, the footer lies over the content, so that pane has to end above it.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const frame = {
+    pageRef: ref,
+    lead,
+    isSplit,
+    footerUnder,
+    footerHeight: footer ? footerHeight : 0,
+  };
 
   return (
     <View role="main" style={styles.page}>
       <View testID="page-header" style={[styles.header, sides, { paddingTop: top }]}>
         <IsConfined value>{header}</IsConfined>
       </View>
-      {isSplit ? (
-        <View
-          style={[styles.panes, { marginLeft: left, marginRight: right, marginBottom: bottom }]}
-        >
-          <View style={styles.fill}>
-            <Scroller ref={leadScroller} style={[padding, styles.stack]}>
-              {lead}
-            </Scroller>
-            {footerUnder === 'lead' && foot}
-          </View>
-          <View style={styles.fill}>
-            {body}
-            {footerUnder === 'body' && foot}
-          </View>
+      <View
+        style={[
+          styles.fill,
+          isSplit && { marginLeft: left, marginRight: right, marginBottom: bottom },
+        ]}
+      >
+        <View style={[styles.fill, !isSplit && sides]}>
+          {list ? (
+            <FlatList
+              ListHeaderComponent={<>{children}</>}
+              ListHeaderComponentStyle={styles.stack}
+              renderScrollComponent={(props) => <PageContent {...props} {...frame} isList />}
+              {...list}
+            />
+          ) : (
+            <PageContent {...frame}>{children}</PageContent>
+          )}
         </View>
-      ) : (
-        <>
-          <View style={[styles.fill, sides]}>{body}</View>
-          <View style={[footer && styles.footer, sides, { paddingBottom: bottom }]}>{foot}</View>
-        </>
-      )}
+        <View
+          style={
+            isSplit
+              ? [styles.underPane, styles[footerUnder]]
+              : [footer && styles.bar, sides, { paddingBottom: bottom }]
+          }
+        >
+          {footer && (
+            <View
+              testID="page-footer"
+              style={[styles.stack, isSplit ? styles.paneFooter : styles.footer]}
+              onLayout={({ nativeEvent }) => isSplit && setFooterHeight(nativeEvent.layout.height)}
+            >
+              <IsConfined value>{footer}</IsConfined>
+            </View>
+          )}
+        </View>
+      </View>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ fit, ...colors }) => {
-  const paddingVertical = fit.isShort ? fit.spacing : fit.gutter - 4;
-  return {
-    page: { flex: 1, backgroundColor: colors.background },
-    fill: { flex: 1 },
-    stack: { gap: fit.spacing },
-    header: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
-    footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
-    content: {
-      width: '100%',
-      maxWidth: WIDEST_COLUMN,
-      alignSelf: 'center',
-      paddingHorizontal: fit.gutter,
-      paddingVertical,
-    },
-    panes: { flex: 1, flexDirection: 'row', paddingHorizontal: fit.gutter / 2 },
-    paneContent: { paddingHorizontal: fit.gutter / 2, paddingVertical },
-    paneFooter: { paddingTop: 2 },
-  };
-});
+/** The width that a Page gives its `lead`, for a part that must know it before it is drawn. */
+export function useLeadWidth() {
+  const { isTurned, gutter } = useTheme().fit;
+  const { left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right;
+  return isTurned ? (width - 3 * gutter) / 2 : Math.min(width, WIDEST_COLUMN) - 2 * gutter;
+}
+
+const useStyles = themedStyles(({ fit, ...colors }) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  stack: { gap: fit.spacing },
+  header: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  footer: {
+    width: '100%',
+    maxWidth: WIDEST_COLUMN,
+    alignSelf: 'center',
+    paddingHorizontal: fit.gutter,
+    paddingVertical: fit.margin,
+    // A turned screen has width to spare and little height.
+    ...(fit.isTurned && {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'center',
+    }),
+  },
+  underPane: { position: 'absolute', bottom: 0, backgroundColor: colors.background },
+  lead: { left: fit.gutter / 2, right: '50%' },
+  body: { left: '50%', right: fit.gutter / 2 },
+  paneFooter: { paddingHorizontal: fit.gutter / 2, paddingTop: 2, paddingBottom: fit.margin },
+}));

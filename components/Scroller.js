@@ -1,77 +1,70 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { CENTRE, RADIUS } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
-import { Icon } from './Icon';
-import { LongList } from './LongList';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollBar } from './ScrollBar';
 
-// With no more than this out of sight, all that is hidden is padding.
-const SLACK = 8;
-
-function reachOf({ viewHeight, contentHeight, offset }) {
-  if (viewHeight === 0 || contentHeight <= viewHeight + 1) return 'fits';
-  return contentHeight - viewHeight - offset > SLACK ? 'more-below' : 'at-end';
-}
+// In a browser, `scrollEnabled: false` would also stop a finger from moving any scroller around it.
+const IDLE = Platform.select({
+  web: { style: { overflowX: 'visible', overflowY: 'visible' } },
+  default: { scrollEnabled: false },
+});
 
 /**
- * Scrolls its children, or with `list` (a FlatList's props) a long list under them. An arrow shows
- * while there is more below, since a phone hides its scroll bar.
+ * Scrolls its children, which `style` lays out, and shows a bar while they overflow. When `isIdle`
+ * it is a plain box around them. Other props are a ScrollView's.
  */
-export function Scroller({ ref, list, style, children }) {
-  const styles = useStyles();
+export function Scroller({ ref, isIdle, frameStyle, style, children, ...props }) {
   const scrollView = useRef(null);
+  const bar = useRef(null);
   const sizes = useRef({ viewHeight: 0, contentHeight: 0, offset: 0 });
-  const [reach, setReach] = useState('fits');
-  const measure = (change) => setReach(reachOf(Object.assign(sizes.current, change)));
+  const [overflows, setOverflows] = useState(false);
+
+  function measure(change) {
+    const { viewHeight, contentHeight } = Object.assign(sizes.current, change);
+    setOverflows(viewHeight > 0 && contentHeight > viewHeight + 1);
+    bar.current?.update();
+  }
 
   useImperativeHandle(ref, () => ({
+    scrollView: () => scrollView.current,
     scrollToTop() {
+      // Scrolling makes a browser lay the page out, which most answers do not need.
       if (sizes.current.offset === 0) return;
-      scrollView.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+      scrollView.current.scrollTo({ y: 0, animated: false });
+      measure({ offset: 0 });
     },
   }));
 
-  const props = {
-    ref: scrollView,
-    // A keyboard can scroll only what it can focus.
-    tabIndex: reach === 'fits' ? undefined : 0,
-    contentContainerStyle: [styles.content, style],
-    keyboardShouldPersistTaps: 'handled',
-    scrollEventThrottle: 50,
-    onLayout: ({ nativeEvent }) => measure({ viewHeight: nativeEvent.layout.height }),
-    onContentSizeChange: (_, contentHeight) => measure({ contentHeight }),
-    onScroll: ({ nativeEvent }) => measure({ offset: nativeEvent.contentOffset.y }),
-  };
+  const scrolls = overflows && !isIdle;
   return (
-    <View style={styles.frame}>
-      {list ? (
-        <LongList {...props} {...list}>
-          {children}
-        </LongList>
-      ) : (
-        <ScrollView {...props}>{children}</ScrollView>
-      )}
-      {reach === 'more-below' && (
-        // It takes touches, so that a child who taps it does not answer the option under it.
-        <View testID="more-below" style={styles.arrow}>
-          <Icon name="chevron-down" size="small" tone="text" />
-        </View>
-      )}
+    <View style={[!isIdle && styles.frame, frameStyle]}>
+      <ScrollView
+        {...props}
+        {...(isIdle && IDLE)}
+        ref={scrollView}
+        // A keyboard can scroll only what it can focus.
+        tabIndex={scrolls ? 0 : undefined}
+        contentContainerStyle={[styles.content, style]}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onLayout={(event) => {
+          measure({ viewHeight: event.nativeEvent.layout.height });
+          props.onLayout?.(event);
+        }}
+        onContentSizeChange={(width, contentHeight) => {
+          measure({ contentHeight });
+          props.onContentSizeChange?.(width, contentHeight);
+        }}
+        onScroll={(event) => {
+          measure({ offset: event.nativeEvent.contentOffset.y });
+          props.onScroll?.(event);
+        }}
+      >
+        {children}
+      </ScrollView>
+      {scrolls && <ScrollBar ref={bar} readSizes={() => ({ ...sizes.current })} />}
     </View>
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  frame: { flex: 1 },
-  content: { flexGrow: 1 },
-  arrow: {
-    ...CENTRE,
-    position: 'absolute',
-    bottom: 0,
-    alignSelf: 'center',
-    width: 56,
-    borderTopLeftRadius: RADIUS.control,
-    borderTopRightRadius: RADIUS.control,
-    backgroundColor: theme.outline,
-  },
-}));
+const styles = StyleSheet.create({ frame: { flex: 1 }, content: { flexGrow: 1 } });

@@ -6,7 +6,8 @@ const ROOMY_HEIGHT = 700;
 
 /**
  * What a window of this size has room for, when the status and home bars take `systemBars` of its
- * height. `scale` enlarges type and pictures on a tablet.
+ * height. `scale` enlarges type and pictures on a tablet. A page has a `gutter` at each side, a
+ * `margin` above and below, and `spacing` between its parts.
  */
 export function fitFor({ width, height, fontScale }, systemBars = 0) {
   const isTablet = Math.min(width, height) >= TABLET_SIDE;
@@ -20,6 +21,7 @@ export function fitFor({ width, height, fontScale }, systemBars = 0) {
     isWide: isTablet || isTurned,
     scale: isTablet ? 1.3 : 1,
     gutter: (isTablet && 20) || (isShort && 10) || 16,
+    margin: (isTablet && 16) || (isShort && 6) || 12,
     spacing: (isTablet && 14) || (isShort && 6) || 8,
   };
 }

@@ -1,6 +1,7 @@
 export const SPACE = { tight: 8, gap: 12, edge: 16 };
 export const RADIUS = { control: 12, card: 16, sheet: 20, pill: 999 };
 export const TOUCH_TARGET = 48;
+export const WIDEST_COLUMN = 900;
 
 export const CENTRE = { alignItems: 'center', justifyContent: 'center' };
 export const centredSquare = (side) => ({ ...CENTRE, width: side, height: side });

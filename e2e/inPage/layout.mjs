@@ -90,8 +90,8 @@ export function scrollingFaults() {
   const scrollers = new Set(shown(TEXT).map(scrollerOf).filter(Boolean));
   return [...scrollers].flatMap(({ scrollHeight, scrollTop, clientHeight, parentElement }) => {
     const hasMore = scrollHeight - scrollTop - clientHeight > PADDING + 1;
-    const hasArrow = parentElement.querySelector('[data-testid="more-below"]');
+    const hasSign = parentElement.querySelector('[data-testid="more-below"]');
     if (clientHeight < LEAST_SCROLLING_ROOM) return `only ${clientHeight} px are left to scroll in`;
-    return hasMore && !hasArrow ? 'nothing shows that there is more below' : [];
+    return hasMore && !hasSign ? 'nothing shows that there is more below' : [];
   });
 }

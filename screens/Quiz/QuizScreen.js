@@ -75,7 +75,6 @@ export function QuizScreen({ navigation }) {
           lead={<QuestionWords onShown={beginQuestion} />}
           footer={<Button label="Skip" kind="outline" onPress={() => choose(null)} />}
           footerUnder="lead"
-          splitsUpright
         >
           <Options onChoose={choose} />
         </Page>

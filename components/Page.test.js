@@ -1,0 +1,57 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { PHONE, setWindow, TURNED_PHONE } from '../testing/device';
+import { placeSentTo, scrollerOf, scrollPage } from '../testing/scrolling';
+import { ThemeProvider } from '../theme/theme';
+import { Page } from './Page';
+
+const LEAD_HEIGHT = 300;
+const mounted = jest.fn();
+
+function Part({ name }) {
+  useEffect(() => void mounted(name), [name]);
+  return <View testID={name} />;
+}
+
+function turnTo(size) {
+  setWindow(size);
+  const layout = { width: 350, height: LEAD_HEIGHT };
+  let pane = screen.getByTestId('lead');
+  while (!pane.props.onLayout) pane = pane.parent;
+  fireEvent(pane.parent, 'layout', { nativeEvent: { layout } });
+}
+
+describe.each([
+  ['children', { children: <Part name="row" /> }],
+  ['a list', { list: { data: ['row'], renderItem: ({ item }) => <Part name={item} /> } }],
+])('a page with %s', (_, body) => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    mounted.mockClear();
+    setWindow(PHONE);
+    const parts = { lead: <Part name="lead" />, footer: <Part name="footer" />, ...body };
+    render(<Page {...parts} />, { wrapper: ThemeProvider });
+    turnTo(PHONE);
+  });
+
+  test('turns into two panes and back, and mounts nothing twice', () => {
+    const isOneColumn = () =>
+      scrollerOf(screen.getByTestId('lead')) === scrollerOf(screen.getByTestId('row'));
+    expect(isOneColumn()).toBe(true);
+    turnTo(TURNED_PHONE);
+    expect(isOneColumn()).toBe(false);
+    turnTo(PHONE);
+    expect(isOneColumn()).toBe(true);
+    expect(mounted.mock.calls.flat()).toEqual(['lead', 'row', 'footer']);
+  });
+
+  test('keeps her place in the body through a turn, either way', () => {
+    scrollPage('row', LEAD_HEIGHT + 500);
+    turnTo(TURNED_PHONE);
+    expect(placeSentTo('row')).toBe(500);
+    scrollPage('row', 700);
+    turnTo(PHONE);
+    expect(placeSentTo('row')).toBe(LEAD_HEIGHT + 700);
+  });
+});
