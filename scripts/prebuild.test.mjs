@@ -58,6 +58,19 @@ test('Android asks only for billing, with no backup and a larger database', () =
   assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m);
 });
 
+test("Android's launch mode lets a payment come back from a bank's app", () => {
+  const modes = read(`${ANDROID}/AndroidManifest.xml`).match(/launchMode="\w+"/g);
+  assert.deepEqual(modes, ['launchMode="singleTop"']);
+});
+
+test('both phones are left to right from the first launch, whatever their language', () => {
+  assert.match(read(`${ANDROID}/AndroidManifest.xml`), /android:supportsRtl="false"/);
+  assert.match(
+    read(`${IOS}/AppDelegate.swift`),
+    /didFinishLaunchingWithOptions.*allowRTL\(false\).*ExpoReactNativeFactory\(/s,
+  );
+});
+
 test('the app has its ids, pictures and one version, and no hosted updates', () => {
   const { ios, android, icon, web, version, updates, extra } = config;
   assert.equal(ios.bundleIdentifier, android.package);
