@@ -1,5 +1,5 @@
 import { createContext, memo, useContext } from 'react';
-import { Text } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 import { LARGE_TYPE, LARGEST_SCALE, TYPE } from '../theme/metrics';
 import { stylesByTone, themedStyles } from '../theme/theme';
 
@@ -16,10 +16,17 @@ export const AppText = memo(function AppText({
 }) {
   const styles = useStyles();
   const isConfined = useContext(IsConfined) || LARGE_TYPE.includes(variant);
+  const cap = isConfined ? LARGEST_SCALE.confined : LARGEST_SCALE.reading;
+  const look = [styles[variant], styles[tone], centred && styles.centred, style];
+  // Android caps the font's size but not its line height, so past the cap the lines would drift
+  // apart. From there on the text is enlarged here instead. Shrinking only the line height would
+  // clip letters, because Android 14 enlarges big sizes less than small ones.
+  const isEnlargedHere = Platform.OS === 'android' && PixelRatio.getFontScale() > cap;
   return (
     <Text
-      maxFontSizeMultiplier={isConfined ? LARGEST_SCALE.confined : LARGEST_SCALE.reading}
-      style={[styles[variant], styles[tone], centred && styles.centred, style]}
+      maxFontSizeMultiplier={cap}
+      allowFontScaling={!isEnlargedHere}
+      style={isEnlargedHere ? scaled(StyleSheet.flatten(look), cap) : look}
       {...props}
     />
   );
@@ -33,13 +40,16 @@ const scaled = (type, scale) => ({
   ...type,
   fontSize: Math.round(type.fontSize * scale),
   lineHeight: Math.round(type.lineHeight * scale),
-  flexShrink: 1,
-  maxWidth: '100%',
 });
+
+const SHRINKS_TO_FIT = { flexShrink: 1, maxWidth: '100%' };
 
 const useStyles = themedStyles((theme) => ({
   ...Object.fromEntries(
-    Object.entries(TYPE).map(([name, type]) => [name, scaled(type, theme.fit.scale)]),
+    Object.entries(TYPE).map(([name, type]) => [
+      name,
+      { ...scaled(type, theme.fit.scale), ...SHRINKS_TO_FIT },
+    ]),
   ),
   ...stylesByTone(theme, ({ text }) => ({ color: text })),
   text: { color: theme.text },

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 import { FORMS } from '../rules/forms.mjs';
 import { useBankStore } from '../stores/bankStore';
 import { startWordsPractice } from '../stores/starts';
 import { play as playUnseen } from '../testing/child';
 import { contrast } from '../testing/contrast';
-import { openDevice } from '../testing/device';
+import { openDevice, PHONE } from '../testing/device';
 import { play, press } from '../testing/phone';
 import { BOLD, REGULAR } from '../theme/metrics';
 
@@ -71,3 +71,20 @@ test.each(['light', 'dark'])(
     expect(faults).toEqual([]);
   },
 );
+
+test('past its cap, text stops growing in line height as well as in size', async () => {
+  await openDevice();
+  await press('Settings');
+  act(() => Dimensions.set({ window: { ...PHONE, scale: 2, fontScale: 2 } }));
+  const leftToThePhone = (fontSize, lineHeight) => [true, fontSize, lineHeight];
+  function sizing(words) {
+    const { allowFontScaling, style } = screen.getByText(words).props;
+    const { fontSize, lineHeight } = StyleSheet.flatten(style);
+    return [allowFontScaling, fontSize, lineHeight];
+  }
+  // iOS applies the cap to both by itself.
+  expect(sizing('Settings')).toEqual(
+    Platform.OS === 'android' ? [false, 23, 30] : leftToThePhone(18, 23),
+  );
+  expect(sizing(/^Start again/)).toEqual(leftToThePhone(16, 22));
+});

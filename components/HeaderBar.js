@@ -6,6 +6,7 @@ import { AppText, Heading } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { TopicMark } from './TopicMark';
+import { useWindowControlsInset } from './useWindowControlsInset';
 
 const TILE = 38;
 
@@ -31,8 +32,9 @@ export function HeaderMark({ topicId }) {
 /** Starts with Back when given `onBack`, and otherwise with the topic's mark or the app's. */
 export function HeaderBar({ title, subtitle, topicId, onBack, end }) {
   const styles = useStyles();
+  const marginLeft = useWindowControlsInset();
   return (
-    <View style={styles.bar}>
+    <View testID="header-bar" style={[styles.bar, { marginLeft }]}>
       {onBack ? (
         <HeaderButton icon="chevron-back" label="Back" onPress={onBack} />
       ) : (
