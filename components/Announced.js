@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 /**
- * Tells a screen reader when its content changes. iOS has no live regions and gets `message`, which
- * is said again whenever `occasion` changes.
+ * Has a screen reader say the children when they change. iOS cannot do that, so there `message` is
+ * spoken instead. To have the same message spoken again, pass a new `occasion`.
  */
 export function Announced({ message, occasion, style, children }) {
   useEffect(() => {
@@ -12,12 +12,13 @@ export function Announced({ message, occasion, style, children }) {
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message, occasion]);
   return (
-    // Android drops a view that only lays out, and its live region with it.
+    // Android removes a view that draws nothing unless told not to, and would then announce nothing.
     <View aria-live="polite" collapsable={false} style={[style, !children && styles.empty]}>
       {children}
     </View>
   );
 }
 
-// It must be on the page before its first message, but should leave no gap there.
+// A live region is heard only if it was on the page before its message came. So an empty one stays,
+// but is taken out of the layout, where it would leave a gap.
 const styles = StyleSheet.create({ empty: { position: 'absolute' } });

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { NO_TOUCH, pressCounts } from '../rules/pressGuard';
 
-// The app shows one thing at a time, so one moment serves every control.
+// The app shows one thing at a time, so all controls share the time of the last change of view.
 let viewChangedAt = -Infinity;
 
 /** Call when a screen, question, Review page or dialog appears or is uncovered. */
@@ -9,7 +9,12 @@ export function noteViewChange() {
   viewChangedAt = performance.now();
 }
 
-/** For a part that changes the view when it comes, when it goes, and whenever `content` changes. */
+/** Call when the app learns of a change of view that the child has already watched happen. */
+export function endGuard() {
+  viewChangedAt = -Infinity;
+}
+
+/** Notes a change of view when the component mounts or unmounts, and when `content` changes. */
 export function useViewChange(content) {
   useLayoutEffect(() => {
     noteViewChange();
@@ -17,7 +22,7 @@ export function useViewChange(content) {
   }, [content]);
 }
 
-/** A control's handlers. They ignore a press that began too soon to be meant for what is in view. */
+/** Press handlers that call `action`, unless the press began just after the view changed. */
 export function useGuardedPress(action) {
   const touch = useRef(NO_TOUCH);
   return {

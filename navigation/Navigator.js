@@ -3,7 +3,6 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { noteViewChange } from '../components/tapGuard';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { closeGate } from '../stores/gateStore';
 import { useTheme } from '../theme/theme';
@@ -11,12 +10,14 @@ import { useReducedMotion } from '../theme/useReducedMotion';
 import { LATER_SCREENS, useLoadAhead } from './laterScreens';
 import { ResumePrompt } from './ResumePrompt';
 import { Stack } from './Stack';
+import { useScreenGuard } from './useScreenGuard';
 
-/** There is no `linking` on purpose: no URL can name a screen, so none can get round the gate. */
+/** There is no `linking` on purpose: a URL that opened a screen would get round the adult gate. */
 export function Navigator() {
   const { isDark, background } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   const navigation = useNavigationContainerRef();
+  const screenGuard = useScreenGuard();
   useLoadAhead();
 
   return (
@@ -29,7 +30,7 @@ export function Navigator() {
       <Stack.Navigator
         // From iOS 26, a swipe anywhere on the screen means Back unless that is turned off.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}
-        screenListeners={{ focus: noteViewChange }}
+        screenListeners={screenGuard}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         {Object.entries(LATER_SCREENS).map(([name, load]) => (

@@ -22,7 +22,7 @@ function routeUnder(session) {
 export function ResumePrompt({ navigation }) {
   const session = useQuizStore((state) => (state.phase === 'interrupted' ? state.session : null));
   const refusedStarts = useQuizStore((state) => state.refusedStarts);
-  // iOS shows one dialog at a time.
+  // iOS shows only one dialog at a time, so this one waits for the adult gate to close.
   const isGateOpen = useGateStore((state) => state.request !== null);
   // iOS may never present a dialog that is part of the first screen's first render.
   const [isReady, setReady] = useState(false);
@@ -38,7 +38,7 @@ export function ResumePrompt({ navigation }) {
   const place = formatPlace(session.answers.length, session.questionIds.length).toLowerCase();
   return (
     <Dialog
-      // Start can be pressed only if iOS failed to present this, so each press presents it anew.
+      // If Start was pressed, iOS must have failed to present this dialog. A new key tries again.
       key={refusedStarts}
       title="Resume or discard"
       message={`You stopped at ${place} in ${titleOf(session)}. Would you like to carry on?`}

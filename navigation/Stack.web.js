@@ -7,7 +7,7 @@ import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBrowserBack } from '../components/useBrowserBack';
 
-/** Starts the keyboard's focus at the top screen's title, unless a dialog holds it. */
+/** Moves the keyboard's focus to the top screen's title, unless a dialog is open. */
 function focusTitle() {
   const title = [...document.querySelectorAll('h1')].at(-1);
   if (!title || document.querySelector('[aria-modal]')) return;
@@ -33,7 +33,7 @@ function BrowserStack(props) {
   const { state, descriptors, navigation, render } = useNavigationBuilder(StackRouter, props);
   const topKey = state.routes[state.index].key;
   useEffect(() => {
-    // Focusing forces a layout, so it waits for the frame that needs one anyway.
+    // Focusing makes the browser lay the page out. At the next frame it has to do that anyway.
     const frame = requestAnimationFrame(focusTitle);
     return () => cancelAnimationFrame(frame);
   }, [topKey]);
