@@ -1,10 +1,11 @@
 import { mockResultOf, outcomeOf } from './scoring';
+import { NEVER_MET, remember } from './stars';
 
 export const STATUSES = ['correct', 'incorrect', 'unattempted'];
 
 export const NO_PROGRESS = { questions: {}, lastMock: null };
 
-const UNATTEMPTED = { status: 'unattempted', lastAnsweredAt: null, attempts: 0 };
+const UNATTEMPTED = { status: 'unattempted', lastAnsweredAt: null, attempts: 0, ...NEVER_MET };
 
 export function statusOf(progress, questionId) {
   return progress.questions[questionId]?.status ?? 'unattempted';
@@ -28,16 +29,28 @@ export function isMastered(counts) {
   return counts.correct > 0 && counts.correct === totalOf(counts);
 }
 
-/** Adds a finished session. A skip becomes a question's latest answer, and changes nothing else. */
-export function countSession(progress, session) {
-  const { kind, finishedAt, answers } = session;
-  const questions = { ...progress.questions };
-  for (const { questionId, ...answer } of answers) {
-    const before = questions[questionId] ?? UNATTEMPTED;
-    const status = outcomeOf(answer);
-    const attempt = { status, lastAnsweredAt: finishedAt, attempts: before.attempts + 1 };
-    const latest = { ...answer, at: finishedAt };
-    questions[questionId] = { ...(status === 'skipped' ? before : attempt), latest };
-  }
-  return { questions, lastMock: kind === 'mock' ? mockResultOf(session) : progress.lastMock };
+/** A skip counts as a miss and becomes the latest answer, but leaves the status and attempts alone. */
+function countAnswer(before, answer, at) {
+  const status = outcomeOf(answer);
+  const attempt = status !== 'skipped' && {
+    status,
+    lastAnsweredAt: at,
+    attempts: before.attempts + 1,
+  };
+  const memory = remember(before, answer.isCorrect, at);
+  return { ...before, ...attempt, ...memory, latest: { ...answer, at } };
 }
+
+/** Adds finished sessions, oldest first. */
+export function countSessions(progress, sessions) {
+  const questions = { ...progress.questions };
+  for (const { answers, finishedAt } of sessions) {
+    for (const { questionId, ...answer } of answers) {
+      questions[questionId] = countAnswer(questions[questionId] ?? UNATTEMPTED, answer, finishedAt);
+    }
+  }
+  const mock = sessions.filter(({ kind }) => kind === 'mock').at(-1);
+  return { questions, lastMock: mock ? mockResultOf(mock) : progress.lastMock };
+}
+
+export const countSession = (progress, session) => countSessions(progress, [session]);

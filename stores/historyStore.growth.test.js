@@ -71,6 +71,9 @@ test("a finished test is there after a relaunch, under the spec's keys", async (
     lastAnsweredAt: null,
     attempts: 0,
     latest: { chosenIndex: null, isCorrect: false, timeMs: 5000, at: finishedAt },
+    misses: 1,
+    run: 0,
+    since: null,
   });
   expect([...disk.values.keys()].sort()).toEqual(['answers', 'mocks', 'progress', 'sessions']);
 });
@@ -93,7 +96,7 @@ test('425 mocks spill into small pages, which stay in order and are seldom touch
     keysRead()
       .filter((key) => key !== 'gate')
       .sort(),
-  ).toEqual(['activeSession', 'answers:43', 'entitlement', 'progress']);
+  ).toEqual(['answers:43', 'entitlement', 'progress']);
   expect(progress().lastMock.score).toBe(scores.at(-1));
   expect(attempts()).toBe(425 * 50);
 

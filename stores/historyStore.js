@@ -1,6 +1,5 @@
-import { create, createStore } from 'zustand';
+import { create } from 'zustand';
 import { countSession, NO_PROGRESS } from '../rules/progress';
-import { mockResultOf } from '../rules/scoring';
 import { openHistory } from '../services/storage/history';
 import { announce, announceLoss } from './toastStore';
 
@@ -11,147 +10,166 @@ const PROBLEMS = {
   answers: 'The answers to this mock test could not be read',
   lostTests: 'Some past answers were damaged and could not be read',
   lostActive: 'The test you had started was damaged and could not be read',
+  unreadActive: 'The test you had started could not be read just now',
+  replacedActive:
+    'The test you had started earlier could not be read, so a new one has replaced it',
 };
 
 /**
- * - `progress.questions[id]` is `{ status, lastAnsweredAt, attempts, latest }`, once met. `latest`
- *   is `{ chosenIndex, isCorrect, timeMs, at }`, or null if an earlier release lost that answer.
+ * - `progress.questions[id]` is `{ status, lastAnsweredAt, attempts, latest, misses, run, since }`,
+ *   once she has met it. `latest` is `{ chosenIndex, isCorrect, timeMs, at }`, or null if an earlier
+ *   release lost that answer.
  * - `progress.lastMock` is `{ id, takenAt, score }` or null.
- * - `mockList` is `{ mocks, isWhole }`, oldest first, or null until `loadMocks` has been called.
+ * - `mockList` is `{ mocks, isWhole, isLost }`, or null until `loadMocks` has been called. `mocks` are
+ *   oldest first. It is not whole if a read failed, and is lost if damage has left it empty.
+ * - `dismissedReplacements`: the count that Home's notice of replaced questions had when dismissed.
  * - `isUnsaved`: something is held only in memory.
  * - `isUnreadable`: `progress` may leave out tests, because a read has failed.
- * - `hasLostTests`: damage was found since launch. While this or `isUnreadable` is set, a null
- *   `lastMock` does not mean that no mock was taken.
+ * - `mayHaveLostScores`: damage has destroyed tests, and nothing is left to say if any was a mock.
  */
 export const useHistoryStore = create(() => ({
   progress: NO_PROGRESS,
   mockList: null,
+  dismissedReplacements: 0,
   isUnsaved: false,
   isUnreadable: false,
-  hasLostTests: false,
-  storage: null,
+  mayHaveLostScores: false,
+  history: null,
 }));
 const { getState, setState, getInitialState } = useHistoryStore;
+const history = () => getState().history;
 
-/**
- * What only memory holds so far. `active` is the session to keep for resume, null to erase it, and
- * undefined if the disk is up to date. It changes at every answer, so it is kept out of
- * `useHistoryStore`, whose screens would redraw each time.
- */
-const outbox = createStore(() => ({ finished: [], active: undefined }));
-const unsavedSessions = () => outbox.getState().finished;
-
-/** Damage to a summary is mended from the log, so is not worth a word. */
-function reportDamage(key) {
-  if (key === 'activeSession') announceLoss(PROBLEMS.lostActive);
-  if (/^(answers|finished)/.test(key) && !getState().hasLostTests) {
-    setState({ hasLostTests: true });
-    announceLoss(PROBLEMS.lostTests);
-  }
+// Several steps can come upon the same loss, but she is told of it once.
+const toldLosses = new Set();
+function tellOnce(loss) {
+  if (!toldLosses.has(loss)) announceLoss(loss);
+  toldLosses.add(loss);
 }
 
-/** A reset opens the history afresh, and so does trying a slow launch again. */
-const isStale = (storage) => storage !== getState().storage;
+const listeners = {
+  onUnreadReplaced: () => tellOnce(PROBLEMS.replacedActive),
+  // A damaged summary is rebuilt from the log, so she has lost nothing and is not told.
+  onDamage(key) {
+    if (key === 'activeSession') tellOnce(PROBLEMS.lostActive);
+    if (/^(answers|finished)/.test(key)) tellOnce(PROBLEMS.lostTests);
+  },
+  onSave(didWork) {
+    if (getState().isUnsaved === !didWork) return;
+    setState({ isUnsaved: !didWork });
+    if (!didWork) announce('error', PROBLEMS.write);
+  },
+};
 
-/** Disk work runs one job at a time. */
-function inTurn(job) {
-  const { storage } = getState();
-  return storage.enqueue(() => (isStale(storage) ? inTurn(job) : job(storage)));
-}
-const works = (job) =>
-  inTurn(job).then(
-    () => true,
-    () => false,
-  );
-
-async function writeChanges(storage) {
-  while (unsavedSessions().length > 0) {
-    await storage.append(unsavedSessions()[0]);
-    outbox.setState(({ finished }) => ({ finished: finished.slice(1) }));
-  }
-  const { active } = outbox.getState();
-  if (active !== undefined) await storage.writeActive(active);
-  if (active === outbox.getState().active) outbox.setState({ active: undefined });
+function showNothing(opened = history()) {
+  toldLosses.clear();
+  setState({ ...getInitialState(), history: opened });
 }
 
-async function save() {
-  const isUnsaved = !(await works(writeChanges));
-  if (isUnsaved === getState().isUnsaved) return;
-  setState({ isUnsaved });
-  if (isUnsaved) announce('error', PROBLEMS.write);
+/** Rejects, and leaves what is shown alone, if the progress cannot be worked out. */
+async function showProgress() {
+  const { isWhole, ...stored } = await history().readProgress();
+  // If this cannot be read, the worst that follows is that a notice shows again.
+  const dismissed = history()
+    .readDismissed()
+    .catch(() => 0);
+  setState({ ...stored, isUnreadable: !isWhole });
+  const dismissedReplacements = Math.max(await dismissed, getState().dismissedReplacements);
+  setState({ dismissedReplacements });
 }
 
-async function showStored(storage) {
-  const { questions, lastMock, isWhole } = await storage.updateSummaries();
-  const progress = unsavedSessions().reduce(countSession, { questions, lastMock });
-  if (!isStale(storage)) setState({ progress, isUnreadable: !isWhole });
+async function showLastSavedProgress() {
+  const progress = await history()
+    .readLastSavedProgress()
+    .catch(() => NO_PROGRESS);
+  // While a reset is unfinished there is no progress to read, so none is missing.
+  setState({ progress, isUnreadable: !history().isResetting() });
 }
 
-export async function loadHistory() {
+async function showMocks() {
+  const { mocks, isWhole } = await history().readMocks();
+  const { progress, mayHaveLostScores } = getState();
+  const isLost = isWhole && mocks.length === 0 && (mayHaveLostScores || progress.lastMock !== null);
+  setState({ mockList: { mocks, isWhole, isLost } });
+}
+
+/** `onStep()` is called each time that the disk answers, which shows that a long launch is moving. */
+export async function loadHistory(onStep) {
   closeHistory();
-  const storage = openHistory(reportDamage);
-  setState({ ...getInitialState(), storage });
-  outbox.setState(outbox.getInitialState());
-  const isRead = await works(showStored);
-  if (isStale(storage) || (isRead && !getState().isUnreadable)) return;
-  // Behind an unfinished reset there is nothing to read.
-  setState({ isUnreadable: !storage.isResetting() });
-  announce('error', storage.isResetting() ? PROBLEMS.reset : PROBLEMS.read);
+  showNothing(openHistory({ ...listeners, onStep }));
+  await showProgress().catch(showLastSavedProgress);
+  if (history().isResetting()) announce('error', PROBLEMS.reset);
+  else if (getState().isUnreadable) announce('error', PROBLEMS.read);
 }
 
 /** Nothing more is read or written until the next `loadHistory`. */
-export const closeHistory = () => getState().storage?.close();
+export const closeHistory = () => history()?.close();
 
+async function catchUpProgress() {
+  if (getState().isUnreadable) await showProgress().catch(() => {});
+}
+
+/** Reads again whatever is on show and could not be read before. */
 export async function retryFailedRead() {
-  if (getState().isUnreadable) await works(showStored);
+  await catchUpProgress();
+  if (getState().mockList?.isWhole === false) await showMocks();
 }
 
-export function retryFailedSave() {
-  if (getState().isUnsaved) save();
-}
+export const retryFailedSave = () => history().save();
 
-/** Resolves to the session that was left unfinished, or null. Rejects if it cannot be read. */
-export const readActive = () => inTurn((storage) => storage.readActive());
+/** Resolves to the session that was left unfinished, null if there is none, or undefined if unknown. */
+export const readActive = () =>
+  history()
+    .readUnfinished()
+    .catch(() => {
+      if (history().hasUnreadActive()) tellOnce(PROBLEMS.unreadActive);
+    });
 
 /** A null session leaves nothing to resume. */
-export function keepActive(session) {
-  outbox.setState({ active: session });
-  save();
-}
+export const keepActive = (session) => history().keepActive(session);
 
 export function keepFinished(session) {
-  outbox.setState(({ finished }) => ({ finished: [...finished, session], active: null }));
+  history().keepFinished(session);
   setState({ progress: countSession(getState().progress, session) });
-  save();
-  // Results is drawn first. A summary that falls behind catches up at the next launch.
-  setTimeout(works, 0, (storage) => storage.updateSummaries());
+  // The summaries wait for Results to be drawn. If they are never written, a launch catches them up.
+  setTimeout(() => {
+    if (getState().isUnreadable) retryFailedRead();
+    else
+      history()
+        .updateSummaries()
+        .catch(() => {});
+  });
 }
 
 export async function loadMocks() {
-  const { mockList: known, progress } = getState();
-  if (known?.isWhole && known.mocks.at(-1)?.id === progress.lastMock?.id) return known;
-  const byId = new Map();
-  const add = (mock) => byId.set(mock.id, mock);
-  const isWhole = await inTurn((storage) => storage.readMocks(add)).catch(() => false);
-  for (const session of unsavedSessions()) {
-    if (session.kind === 'mock') add({ ...mockResultOf(session), session });
-  }
-  const mockList = { mocks: [...byId.values()], isWhole };
-  setState({ mockList });
-  return mockList;
+  await catchUpProgress();
+  const { mockList, progress } = getState();
+  const isUpToDate = mockList?.isWhole && mockList.mocks.at(-1)?.id === progress.lastMock?.id;
+  if (!isUpToDate) await showMocks();
+  return getState().mockList;
 }
 
 /** Resolves to null, with a toast, when they cannot be read. */
 export async function readMockAnswers(mock) {
-  const session = mock.session ?? (await inTurn((storage) => storage.find(mock)).catch(() => null));
+  const session = await history()
+    .readTest(mock)
+    .catch(() => null);
   if (session?.answers.length > 0) return session.answers;
   announce('error', PROBLEMS.answers);
   return null;
 }
 
-export async function resetHistory() {
-  const isBegun = await works((storage) => storage.beginReset().then(loadHistory));
-  // No job runs until the reset is finished, so an empty one tells whether it is.
-  if (isBegun && (await works(() => {}))) announce('success', 'Progress reset');
-  else announce('error', PROBLEMS.reset);
+/** If this cannot be saved, the notice shows again at the next launch. */
+export function dismissReplacements(count) {
+  setState({ dismissedReplacements: count });
+  history()
+    .writeDismissed(count)
+    .catch(() => {});
 }
+
+export const resetHistory = () =>
+  history()
+    .reset(showNothing)
+    .then(
+      () => announce('success', 'Progress reset'),
+      () => announce('error', PROBLEMS.reset),
+    );

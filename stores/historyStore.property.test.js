@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { history, play, practise, progress, quiz, relaunch, topic } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
+import { recount } from '../testing/recount';
 import { seededRandom } from '../testing/seededRandom.cjs';
 import formatOne from '../testing/storedFormats/1.json';
 import { loadMocks, readMockAnswers, resetHistory, retryFailedSave } from './historyStore';
@@ -10,11 +11,13 @@ import { startMock, startPractice } from './starts';
 
 const SUMMARIES = ['progress', 'sessions', 'mocks'];
 const LOG_PAGES = ['answers', 'answers:2'];
+const HOUR_MS = 3_600_000;
 const isIos = Platform.OS === 'ios';
 
 const anyStep = (readFaults) =>
   fc.record({
     action: fc.constantFrom('finish', 'finish', 'finish', 'answer', 'quit', 'reset', 'relaunch'),
+    hoursLater: fc.constantFrom(0, 1, 24, 36, 59, 60, 61, 200, -30),
     isMock: fc.boolean(),
     moves: fc.string({ unit: fc.constantFrom(...'rws'), minLength: 1, maxLength: 5 }),
     fault: fc.oneof(
@@ -43,25 +46,10 @@ function anyLife(fragileKeys) {
 
 /** The reference: what a list of finished tests should show. */
 function expectedOf(tests) {
-  const questions = {};
-  for (const { answers, finishedAt: at } of tests) {
-    for (const { questionId, chosenIndex, isCorrect, timeMs } of answers) {
-      const entry = (questions[questionId] ??= {
-        status: 'unattempted',
-        lastAnsweredAt: null,
-        attempts: 0,
-      });
-      entry.latest = { chosenIndex, isCorrect, timeMs, at };
-      if (chosenIndex === null) continue;
-      entry.status = isCorrect ? 'correct' : 'incorrect';
-      entry.lastAnsweredAt = at;
-      entry.attempts += 1;
-    }
-  }
   const mocks = tests
     .filter(({ kind }) => kind === 'mock')
     .map(({ id, answers }) => [id, answers.filter((each) => each.isCorrect).length]);
-  return { questions, mocks, lastMockId: mocks.at(-1)?.[0] };
+  return { questions: recount(tests), mocks, lastMockId: mocks.at(-1)?.[0] };
 }
 
 async function shown() {
@@ -80,7 +68,8 @@ async function reachLastQuestion({ isMock, moves }) {
 
 /** Takes one step under its fault, and returns the tests that should now count. */
 async function take(step, tests) {
-  const { action, fault, moves } = step;
+  const { action, fault, moves, hoursLater } = step;
+  jest.setSystemTime(Date.now() + hoursLater * HOUR_MS);
   if (['finish', 'answer', 'quit'].includes(action)) await reachLastQuestion(step);
   // Settings cannot be reached from inside a test.
   if (action === 'reset') abandon();
@@ -112,11 +101,13 @@ async function take(step, tests) {
   return tests;
 }
 
+beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 4) }));
+
 test.each([
   ['summaries', SUMMARIES],
   ['log', LOG_PAGES],
 ])(
-  'whatever is killed or fails, and with damage to the %s, each test counts once',
+  'whatever is killed or fails, and with damage to the %s, each test counts once and earns its stars',
   async (_, fragileKeys) => {
     await fc.assert(
       fc.asyncProperty(anyLife(fragileKeys), async (episodes) => {
@@ -126,7 +117,10 @@ test.each([
         await relaunch();
         // Nearly a page, so that a life crosses into the next.
         let tests = [];
-        for (let turn = 0; turn < 8; turn += 1) tests.push(await practise('antonyms', 'rwsrr'));
+        for (let turn = 0; turn < 8; turn += 1) {
+          jest.setSystemTime(Date.now() + 20 * HOUR_MS);
+          tests.push(await practise('antonyms', 'rwsrr'));
+        }
 
         for (const { first, rest, rottenKey } of episodes) {
           for (const step of [first, ...rest]) tests = await take(step, tests);

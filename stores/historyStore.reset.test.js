@@ -72,7 +72,7 @@ test('is seen by a hub that opens while it runs, and nothing looks unreadable', 
   const unsubscribe = useHistoryStore.subscribe((state) => state.isUnreadable && onUnreadable());
   const [, mockList] = await Promise.all([resetHistory(), loadMocks()]);
   unsubscribe();
-  expect(mockList).toEqual({ mocks: [], isWhole: true });
+  expect(mockList).toEqual({ mocks: [], isWhole: true, isLost: false });
   expect(onUnreadable).not.toHaveBeenCalled();
 });
 

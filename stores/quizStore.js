@@ -106,7 +106,7 @@ export const forgetSession = () => setState({ ...getInitialState(), hasUnreadSes
 
 export async function offerSavedSession() {
   if (!getState().hasUnreadSession) return;
-  const saved = await readActive().catch(() => undefined);
+  const saved = await readActive();
   if (saved === undefined || !getState().hasUnreadSession) return;
   setState({ hasUnreadSession: false });
   if (saved) offer(saved);

@@ -7,10 +7,9 @@ import { ScoreChart } from './ScoreChart';
 /** The chart, or the reason that there is none. */
 export function Scores({ onRetry }) {
   const mockList = useHistoryStore((state) => state.mockList);
-  const hasLostTests = useHistoryStore((state) => state.hasLostTests);
   if (!mockList) return null;
-  const { mocks, isWhole } = mockList;
-  const isUnreadable = !isWhole || (hasLostTests && mocks.length === 0);
+  const { mocks, isWhole, isLost } = mockList;
+  const isUnreadable = !isWhole || isLost;
   return (
     <>
       {isUnreadable && (
@@ -19,9 +18,11 @@ export function Scores({ onRetry }) {
           title={`${mocks.length > 0 ? 'Some' : 'Your'} mock scores could not be read`}
           advice="You can still take a new mock."
         >
-          <View style={styles.retry}>
-            <Button label="Try again" kind="outline" onPress={onRetry} />
-          </View>
+          {!isLost && (
+            <View style={styles.retry}>
+              <Button label="Try again" kind="outline" onPress={onRetry} />
+            </View>
+          )}
         </MessageCard>
       )}
       {!isUnreadable && mocks.length === 0 && (

@@ -1,79 +1,107 @@
 import pLimit from 'p-limit';
-import { append, readPage } from './log';
-import { migrate, readOldActive } from './migration';
-import { activeSchema, idOf, packTest, unpackFinished } from './records';
+import { countSessions } from '../../rules/progress';
+import { mockResultOf } from '../../rules/scoring';
+import { ACTIVE } from './activeSession';
+import { readDismissed, writeDismissed } from './bankNotice';
+import { openDisk } from './disk';
+import { openReader } from './historyReader';
+import { openOutbox } from './outbox';
 import { beginReset, finishReset, isResetting } from './reset';
-import { catchUp } from './summaries';
-import { mockPages, PROGRESS, sessionPages, unpackMock } from './summaryKinds';
-import { openVault } from './vault';
 
-const ACTIVE = 'activeSession';
+const NO_MOCKS_READ = { mocks: [], isWhole: false };
 
-/** What the disk holds of the child's tests. Each call belongs in a job given to `enqueue`. */
-export function openHistory(onDamage) {
-  const vault = openVault(2, onDamage);
-  const inTurn = pLimit(1);
-  let isOpen = false;
-  let countedIds = [];
-  // If the log has lost its last pages, a test added before a bookmark would never be counted.
-  let furthestBookmark = 1;
+/**
+ * Her tests, both on the disk and waiting to get there. Work on the disk is done one job at a time.
+ * `listeners` has `onSave(didWork)`, and those that `openDisk` and `openOutbox` take.
+ */
+export function openHistory(listeners) {
+  const oneAtATime = pLimit(1);
+  let disk, reader, outbox, isPrepared;
+  let isSaveQueued = false;
 
-  async function openThen(job) {
-    if (!isOpen) await vault.listKeys().then(() => finishReset(vault));
-    isOpen = true;
-    return job();
+  function startAfresh() {
+    disk = openDisk(listeners);
+    reader = openReader(disk);
+    outbox = openOutbox(listeners.onUnreadReplaced);
+    isPrepared = false;
+  }
+  startAfresh();
+
+  /** Nothing is read or written until the keys are known and any reset under way is complete. */
+  async function prepare() {
+    if (isPrepared) return;
+    await disk.listKeys();
+    await finishReset(disk);
+    isPrepared = true;
   }
 
-  async function update(kind) {
-    const summary = await catchUp(vault, kind);
-    furthestBookmark = Math.max(furthestBookmark, summary.seen.page);
-    return summary;
+  const enqueue = (job) => oneAtATime(() => prepare().then(job));
+
+  /** Writes whatever is in the outbox. A save that is still queued will take new work with it. */
+  function save() {
+    if (isSaveQueued || outbox.isEmpty()) return;
+    isSaveQueued = true;
+    oneAtATime(async () => {
+      isSaveQueued = false;
+      await prepare();
+      await outbox.flush(disk);
+    }).then(
+      () => listeners.onSave(true),
+      () => listeners.onSave(false),
+    );
   }
 
-  async function updateLists(changedFrom) {
-    for (const kind of [...mockPages(vault), ...sessionPages(vault)]) {
-      if (kind.lastPage >= changedFrom || !vault.has(kind.key)) await update(kind);
-    }
-  }
+  const withUnsaved = (progress) => countSessions(progress, outbox.finishedSessions());
 
   return {
-    enqueue: (job) => inTurn(openThen, job),
-    close: vault.close,
-    isResetting: () => isResetting(vault),
-    beginReset: () => beginReset(vault),
-    append: (test) => append(vault, test, furthestBookmark),
-    find: async ({ logPage, id }) =>
-      unpackFinished((await readPage(vault, logPage)).find((record) => idOf(record) === id)),
+    save,
+    close: () => disk.close(),
+    isResetting: () => isResetting(disk),
+    hasUnreadActive: () => disk.isUnread(ACTIVE),
 
-    /** Resolves to `{ questions, lastMock, isWhole }`. */
-    async updateSummaries() {
-      await migrate(vault);
-      const progress = await update(PROGRESS);
-      countedIds = progress.seen.ids;
-      // Home needs neither list, and a page that fails here catches up when it is used.
-      if (progress.isWhole) await updateLists(progress.changedFrom).catch(() => {});
-      return progress;
+    keepActive(session) {
+      outbox.putActive(session);
+      save();
     },
 
-    /** Reports them oldest first, as far as they can be read. Resolves to whether that is all. */
-    async readMocks(onMock) {
-      let isWhole = true;
-      for (const kind of mockPages(vault)) {
-        const page = await update(kind);
-        page.records.map(unpackMock).forEach(onMock);
-        isWhole &&= page.isWhole;
-      }
-      return isWhole;
+    keepFinished(session) {
+      outbox.putFinished(session);
+      save();
     },
 
-    async readActive() {
-      const stored =
-        (await readOldActive(vault, ACTIVE)) ?? (await vault.read(ACTIVE, activeSchema));
-      // A kill can come between adding a test to the log and erasing it here.
-      return stored && !countedIds.includes(stored.test.id) ? stored.test : null;
-    },
+    updateSummaries: () => enqueue(() => reader.readProgress()),
 
-    writeActive: (test) =>
-      test ? vault.write(ACTIVE, { test: packTest(test) }) : vault.erase([ACTIVE]),
+    readProgress: () =>
+      enqueue(async () => {
+        const stored = await reader.readProgress();
+        return { ...stored, progress: withUnsaved(stored.progress) };
+      }),
+
+    /** A mock that is not saved yet carries its `session`, because the log cannot supply it. */
+    readMocks: () =>
+      oneAtATime(async () => {
+        const { mocks, isWhole } = await prepare().then(reader.readMocks, () => NO_MOCKS_READ);
+        const unsaved = outbox
+          .finishedSessions()
+          .filter(({ kind }) => kind === 'mock')
+          .map((session) => ({ ...mockResultOf(session), session }));
+        const byId = new Map([...mocks, ...unsaved].map((mock) => [mock.id, mock]));
+        return { mocks: [...byId.values()], isWhole };
+      }),
+
+    readLastSavedProgress: () => enqueue(() => reader.readLastSavedProgress()),
+    readTest: async (mock) => mock.session ?? enqueue(() => reader.readTest(mock)),
+    readUnfinished: () => enqueue(() => reader.readUnfinished()),
+    readDismissed: () => enqueue(() => readDismissed(disk)),
+    writeDismissed: (count) => enqueue(() => writeDismissed(disk, count)),
+
+    /** Calls `onCertain()` once the reset cannot be undone. Rejects if it did not begin or finish. */
+    reset: (onCertain) =>
+      enqueue(async () => {
+        await beginReset(disk);
+        startAfresh();
+        onCertain();
+        await prepare();
+      }),
   };
 }

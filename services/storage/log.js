@@ -1,31 +1,46 @@
+// The log holds every finished test, in order. The summaries are all worked out from it.
 import { z } from 'zod/v3';
-import { idOf, packTest } from './records';
+import { idOf } from './records';
+import { readValue, versionOf, writeValue } from './vault';
 
-/** Every finished test, in order: the one truth that the summaries are made from. */
 export const LOG = 'answers';
 const TESTS_PER_PAGE = 10;
 
 // A list without a cap is kept in pages: `name`, `name:2`, `name:3` and so on.
 export const keyOf = (name, page) => (page === 1 ? name : `${name}:${page}`);
 export const pageOf = (key) => Number(key.split(':')[1]) || 1;
-export const keysOf = (vault, name) => vault.keys(new RegExp(`^${name}(:|$)`));
-export const lastPageOf = (vault, name) => Math.max(0, ...keysOf(vault, name).map(pageOf));
+export const keysOf = (disk, name) => disk.keys(new RegExp(`^${name}(:|$)`));
+export const lastPageOf = (disk, name) => Math.max(0, ...keysOf(disk, name).map(pageOf));
 
-/** The records are checked one by one, when they are used. */
-export const pageSchema = z.object({ records: z.custom(Array.isArray) });
+export const LOG_FORMAT = {
+  version: 2,
+  // Each record is checked only when it is used, so that a damaged one does not spoil its page.
+  schema: z.object({ records: z.custom(Array.isArray), isLost: z.boolean().optional() }),
+};
 
-export async function readPage(vault, page) {
+const LOST_PAGE = { records: [], isLost: true };
+
+export const writePage = (disk, page, body) => writeValue(disk, keyOf(LOG, page), LOG_FORMAT, body);
+
+/** Resolves to `{ records, isLost }`. Rejects if the page cannot be read at the moment. */
+export async function readPage(disk, page) {
   const key = keyOf(LOG, page);
-  return (vault.has(key) && (await vault.read(key, pageSchema))?.records) || [];
+  if (!disk.has(key)) return LOST_PAGE;
+  if ((await versionOf(disk, key)) === 1) throw new Error(`${key} has yet to be migrated`);
+  const body = await readValue(disk, key, LOG_FORMAT);
+  // A marker takes the place of a lost page, so that a later rebuild knows that tests are missing.
+  if (!body) await writePage(disk, page, LOST_PAGE).catch(() => {});
+  return body ?? LOST_PAGE;
 }
 
-export const writePage = (vault, page, records) => vault.write(keyOf(LOG, page), { records });
-
-/** The one write at which a test counts. A page that cannot be read is left alone. */
-export async function append(vault, test, earliestPage = 1) {
-  const page = Math.max(earliestPage, lastPageOf(vault, LOG));
-  const records = await readPage(vault, page).catch(() => null);
-  if (records?.some((record) => idOf(record) === test.id)) return;
-  if (records?.length < TESTS_PER_PAGE) await writePage(vault, page, [...records, packTest(test)]);
-  else await writePage(vault, page + 1, [packTest(test)]);
+/** The one write at which a test counts. If the last page is lost or unreadable, it starts a new one. */
+export async function append(disk, record) {
+  const page = lastPageOf(disk, LOG);
+  const { records, isLost } = await readPage(disk, page).catch(() => LOST_PAGE);
+  if (records.some((each) => idOf(each) === idOf(record))) return;
+  if (isLost || records.length >= TESTS_PER_PAGE) {
+    await writePage(disk, page + 1, { records: [record] });
+  } else {
+    await writePage(disk, page, { records: [...records, record] });
+  }
 }

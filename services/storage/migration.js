@@ -1,94 +1,111 @@
+// Converts format 1's log, which needs the details that format 1 kept under other keys.
 import { z } from 'zod/v3';
 import { MOCK_LENGTH } from '../../rules/selection';
-import { append, keyOf, keysOf, LOG, pageOf, pageSchema, readPage, writePage } from './log';
-import { activeSchema, count, id, moment, packRows, packTest, unpackFinished } from './records';
-import { foldLog } from './summaries';
-import { PROGRESS } from './summaryKinds';
+import { append, keyOf, keysOf, LOG, pageOf, readPage, writePage } from './log';
+import { idOf, packTest, unpackFinished } from './records';
+import { count, moment, orNull, text, unpackRow } from './rows';
+import { readValue, versionOf } from './vault';
 
-// Format 1. These check only what converting needs: format 2's schemas check the result.
-const oldTest = z.object({ questionIds: z.array(id), answers: z.array(z.any()) }).passthrough();
-const oldActive = oldTest.transform((test) => ({ test: packTest(test) })).pipe(activeSchema);
-const oldAnswers = z.tuple([id, moment, z.array(z.array(z.any()))]);
-const oldMock = z.tuple([id, moment, count, count.min(1)]);
-const oldSession = z.tuple([id, id, id.nullable(), id, moment, moment]);
-const status = z.enum(['correct', 'incorrect']);
-const oldQuestion = z.object({ status, lastAnsweredAt: moment, attempts: count });
-const oldProgress = z.object({ questions: z.record(oldQuestion.nullable().catch(null)) });
+// These check only what converting needs. Today's columns check the result.
+const anything = (value) => value ?? null;
+const list = (value) => (Array.isArray(value) ? value : undefined);
+const OLD_ANSWER = {
+  questionId: text,
+  chosenIndex: anything,
+  isCorrect: anything,
+  timeMs: anything,
+};
+const OLD_TEST = { id: text, finishedAt: moment, rows: list };
+const OLD_MOCK = {
+  id: text,
+  finishedAt: moment,
+  score: count,
+  logPage: (page) => count(page) || undefined,
+};
+const OLD_SESSION = {
+  id: text,
+  kind: text,
+  topicId: orNull(text),
+  filter: text,
+  startedAt: moment,
+  finishedAt: moment,
+};
+const OLD_PAGE = { version: 1, schema: z.object({ records: z.custom(Array.isArray) }) };
 
-const keysInOrder = (vault, name) => keysOf(vault, name).sort((a, b) => pageOf(a) - pageOf(b));
-const readOld = async (vault, key, schema) =>
-  (await vault.isCurrent(key)) ? null : vault.read(key, schema, 1);
+const fieldsOf = (columns) =>
+  Object.fromEntries(Object.keys(columns).map((name) => [name, z.any()]));
 
-/** A test under way is converted as it is read. Resuming it writes it as format 2. */
-export const readOldActive = (vault, key) => readOld(vault, key, oldActive);
+/** A test as format 1 kept it while it was under way, or in the journal of tests yet to be filed. */
+export const formatOneTest = z.object({
+  ...fieldsOf(OLD_SESSION),
+  questionIds: z.array(z.string()),
+  answers: z.array(z.object(fieldsOf(OLD_ANSWER))),
+});
 
-/** The keys of a list that are still in format 1, and their good rows. */
-async function readOldList(vault, name, schema) {
-  const list = { keys: [], rows: [] };
-  for (const key of keysInOrder(vault, name)) {
-    const old = await readOld(vault, key, pageSchema);
-    if (old) list.keys.push(key);
-    if (old) list.rows.push(...old.records.filter((row) => schema.safeParse(row).success));
+const keysInOrder = (disk, name) => keysOf(disk, name).sort((a, b) => pageOf(a) - pageOf(b));
+const readOldPage = async (disk, key) =>
+  (await versionOf(disk, key)) === 1 ? readValue(disk, key, OLD_PAGE) : null;
+
+/** The keys of a list that are still in format 1, and their undamaged records. */
+async function readOldList(disk, name, columns) {
+  const keys = [];
+  const records = [];
+  for (const key of keysInOrder(disk, name)) {
+    const old = await readOldPage(disk, key);
+    if (!old) continue;
+    keys.push(key);
+    records.push(...old.records.flatMap((row) => unpackRow(columns, row) ?? []));
   }
-  return list;
+  return { keys, records };
 }
 
-async function convertLog(vault) {
-  const sessions = await readOldList(vault, 'sessions', oldSession);
-  const mocks = await readOldList(vault, 'mocks', oldMock);
-  const details = new Map(sessions.rows.map((row) => [row[0], row]));
-  function join([id, at, rows], score = null) {
-    const kind = score !== null || rows.length === MOCK_LENGTH ? 'mock' : 'practice';
-    return [...(details.get(id) ?? [id, kind, null, 'all', at, at]), score, packRows(rows)];
+async function convertLog(disk) {
+  const sessions = await readOldList(disk, 'sessions', OLD_SESSION);
+  const mocks = await readOldList(disk, 'mocks', OLD_MOCK);
+  const detailsById = new Map(sessions.records.map((details) => [details.id, details]));
+
+  function toRecord({ id, finishedAt, score = null }, answers) {
+    const kind = score !== null || answers.length === MOCK_LENGTH ? 'mock' : 'practice';
+    const guessed = { id, kind, filter: 'all', startedAt: finishedAt, finishedAt };
+    return packTest({ ...(detailsById.get(id) ?? guessed), score, questionIds: [], answers });
   }
-  const convert = (row) => oldAnswers.safeParse(row).success && join(row);
+  function convert(row) {
+    const test = unpackRow(OLD_TEST, row);
+    const answers = test?.rows.map((fields) => unpackRow(OLD_ANSWER, fields));
+    return answers?.every(Boolean) ? toRecord(test, answers) : null;
+  }
   const byFinish = (a, b) => unpackFinished(a).finishedAt - unpackFinished(b).finishedAt;
 
-  const pages = new Set([
-    ...keysInOrder(vault, LOG).map(pageOf),
-    ...mocks.rows.map((row) => row[3]),
-  ]);
-  for (const page of pages) {
-    const old = await readOld(vault, keyOf(LOG, page), pageSchema);
-    if (!old && mocks.rows.length === 0) continue;
-    const records = old ? old.records.map(convert) : await readPage(vault, page);
-    const good = records.filter(unpackFinished);
-    if (good.length < records.length) vault.onDamage(LOG);
-    // A mock whose answers are lost or bad enters the log with its score alone.
-    const scores = mocks.rows
-      .filter(([id, , , logPage]) => logPage === page && !good.some((record) => record[0] === id))
-      .map(([id, takenAt, score]) => join([id, takenAt, []], score))
+  const mockPages = mocks.records.map(({ logPage }) => logPage);
+  for (const page of new Set([...keysInOrder(disk, LOG).map(pageOf), ...mockPages])) {
+    const old = await readOldPage(disk, keyOf(LOG, page));
+    if (!old && !mockPages.includes(page)) continue;
+    const all = old ? old.records.map(convert) : (await readPage(disk, page)).records;
+    const records = all.filter(unpackFinished);
+    if (records.length < all.length) disk.onDamage(LOG);
+    // A mock whose answers are lost or damaged enters the log with its score alone.
+    const scores = mocks.records
+      .filter(({ id, logPage }) => logPage === page && !records.some((each) => idOf(each) === id))
+      .map((mock) => toRecord(mock, []))
       .filter(unpackFinished);
-    if (scores.length > 0) await writePage(vault, page, [...good, ...scores].sort(byFinish));
-    else if (old) await writePage(vault, page, good);
+    if (scores.length > 0)
+      await writePage(disk, page, { records: [...records, ...scores].sort(byFinish) });
+    else if (old) await writePage(disk, page, { records });
   }
-  await vault.erase([...sessions.keys, ...mocks.keys]);
+  await disk.erase([...sessions.keys, ...mocks.keys]);
 }
 
-/** The old progress may have outlived a page of answers, and so know more than the log. */
-function mergeQuestion(logged, old) {
-  const attempts = Math.max(old.attempts, logged?.attempts ?? 0);
-  if (logged?.lastAnsweredAt >= old.lastAnsweredAt) return { ...logged, attempts };
-  const isLatestKnown = logged?.latest.at > old.lastAnsweredAt;
-  return { ...old, attempts, latest: isLatestKnown ? logged.latest : null };
-}
-
-/** Converts format 1 in place. Each step skips what is done, and `progress` goes last. */
-export async function migrate(vault) {
-  const journal = keysInOrder(vault, 'finished');
-  if ((await vault.isCurrent(PROGRESS.key)) && journal.length === 0) return;
-  await convertLog(vault);
+/**
+ * Works in place and skips what is already done, so it can be killed at any write. `progress` is
+ * upgraded only after this has finished, so a later version there means that there is nothing to do.
+ */
+export async function migrate(disk) {
+  const journal = keysInOrder(disk, 'finished');
+  if ((await versionOf(disk, 'progress')) > 1 && journal.length === 0) return;
+  await convertLog(disk);
   for (const key of journal) {
-    const test = await readOld(vault, key, oldTest);
-    if (test) await append(vault, test);
-    await vault.erase([key]);
+    const test = await readValue(disk, key, { version: 1, schema: formatOneTest });
+    if (test) await append(disk, packTest(test));
+    await disk.erase([key]);
   }
-  const progress = await readOld(vault, PROGRESS.key, oldProgress);
-  if (!progress) return;
-  const summary = await foldLog(vault, PROGRESS, PROGRESS.empty);
-  const questions = { ...summary.questions };
-  for (const [id, old] of Object.entries(progress.questions)) {
-    if (old) questions[id] = mergeQuestion(questions[id], old);
-  }
-  await vault.write(PROGRESS.key, PROGRESS.pack({ ...summary, questions }));
 }

@@ -1,56 +1,78 @@
-import { z } from 'zod/v3';
+// How a test is stored, both in the log and while it is under way.
 import { STATUSES } from '../../rules/progress';
 import { MOCK_LENGTH } from '../../rules/selection';
+import { count, flag, moment, oneOf, orNull, packRow, text, unpackRow, upTo } from './rows';
 
-export const LATEST_DATE_MS = 8.64e15;
-export const id = z.string().min(1);
-export const count = z.number().int().min(0);
-export const moment = count.max(LATEST_DATE_MS);
+const LAST_OPTION = 4;
+export const option = orNull(upTo(LAST_OPTION));
+export const mockScore = upTo(MOCK_LENGTH);
 
-// A test's questions are one text: each is `id`, or `id:option:0 or 1:milliseconds` once answered.
-// That keeps a mock under way within 1,024 characters. iOS puts a longer value in a file of its
-// own, and forgets it for good if that file once fails to read.
-const questionsText = z.string().regex(/^([^ :]+:\d?:[01]:\d+( |$))*([^ :]+( |$))*$/);
+/** After the id, an answer's fields must be numbers or flags. */
+export const ANSWER_COLUMNS = {
+  questionId: text,
+  chosenIndex: option,
+  isCorrect: flag,
+  timeMs: count,
+};
 
-export const packRows = (rows) => rows.map((fields) => fields.join(':')).join(' ');
+export const SESSION_COLUMNS = {
+  id: text,
+  kind: oneOf(['practice', 'mock']),
+  topicId: orNull(text),
+  filter: oneOf(['all', ...STATUSES]),
+  startedAt: moment,
+  finishedAt: orNull(moment),
+};
 
-export function packTest({ id, kind, topicId, filter, startedAt, finishedAt, ...test }) {
-  const rows = test.questionIds.map((questionId, position) => {
-    const answer = test.answers[position];
-    if (!answer) return [questionId];
-    return [questionId, answer.chosenIndex, Number(answer.isCorrect), answer.timeMs];
-  });
-  return [id, kind, topicId, filter, startedAt, finishedAt ?? null, null, packRows(rows)];
+export const TEST_COLUMNS = {
+  ...SESSION_COLUMNS,
+  // Null, except for a mock from format 1 whose answers were lost.
+  score: orNull(mockScore),
+  questions: unpackQuestions,
+};
+
+// A test's questions are one text, such as `qb4bp:2:1:4200 qbr8b`: an answer's fields, or just the id
+// of a question not yet reached. That keeps a mock under way within 1,024 characters. iOS puts a
+// longer value in a file of its own, and forgets it for good if that file once fails to read.
+function packQuestions(questionIds, answers) {
+  const answered = answers.map((answer) => packRow(ANSWER_COLUMNS, answer).join(':'));
+  return [...answered, ...questionIds.slice(answers.length)].join(' ');
 }
 
-function unpackTest([id, kind, topicId, filter, startedAt, finishedAt, score, text]) {
-  const questions = (text.match(/[^ ]+/g) ?? []).map((question) => question.split(':'));
-  const questionIds = questions.map(([questionId]) => questionId);
-  const answers = questions
-    .filter((fields) => fields.length > 1)
-    .map(([questionId, option, isCorrect, timeMs]) => ({
-      questionId,
-      chosenIndex: option === '' ? null : Number(option),
-      isCorrect: isCorrect === '1',
-      timeMs: Number(timeMs),
-    }));
-  return { id, kind, topicId, filter, startedAt, finishedAt, score, questionIds, answers };
+const numberAfterId = (field, position) => (position === 0 ? field : field ? Number(field) : null);
+
+function unpackQuestions(packed) {
+  if (typeof packed !== 'string') return undefined;
+  const rows = (packed.match(/[^ ]+/g) ?? []).map((question) => question.split(':'));
+  const questionIds = rows.map((row) => row[0]);
+  const answers = rows
+    .filter((row) => row.length > 1)
+    .map((row) => unpackRow(ANSWER_COLUMNS, row.map(numberAfterId)));
+  const areInOrder = answers.every((answer, turn) => answer?.questionId === questionIds[turn]);
+  const areDistinct = new Set(questionIds).size === questionIds.length;
+  return areInOrder && areDistinct ? { questionIds, answers } : undefined;
 }
 
-const kind = z.enum(['practice', 'mock']);
-const filter = z.enum(['all', ...STATUSES]);
-// Stored only by the migration, for a mock whose answers are lost.
-const score = count.max(MOCK_LENGTH).nullable();
-const testSchema = (finishedAt) =>
-  z
-    .tuple([id, kind, id.nullable(), filter, moment, finishedAt, score, questionsText])
-    .transform(unpackTest)
-    .refine(({ questionIds }) => new Set(questionIds).size === questionIds.length)
-    .refine(({ kind, questionIds }) => kind !== 'mock' || questionIds.length <= MOCK_LENGTH);
+export const packTest = ({ questionIds, answers, ...details }) =>
+  packRow(TEST_COLUMNS, { ...details, questions: packQuestions(questionIds, answers) });
 
-export const activeSchema = z.object({ test: testSchema(z.null()) });
+function unpackTest(row) {
+  const { questions, ...details } = unpackRow(TEST_COLUMNS, row) ?? {};
+  const isTooLong = details.kind === 'mock' && questions.questionIds.length > MOCK_LENGTH;
+  return questions && !isTooLong ? { ...details, ...questions } : undefined;
+}
 
-const finishedSchema = testSchema(moment);
-export const idOf = (record) => String(record?.[0]);
-/** Undefined for a bad record, which so costs only itself. */
-export const unpackFinished = (record) => finishedSchema.safeParse(record).data;
+// These two return undefined if the row is damaged, so the caller can skip it and keep the others.
+
+export function unpackFinished(row) {
+  const test = unpackTest(row);
+  return test?.finishedAt === null ? undefined : test;
+}
+
+export function unpackUnfinished(row) {
+  const test = unpackTest(row);
+  return test?.finishedAt === null ? test : undefined;
+}
+
+/** A row's first column is its id. A damaged row is given one too, so it is reported only once. */
+export const idOf = (row) => String(row?.[0]);

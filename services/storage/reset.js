@@ -1,25 +1,28 @@
 import { keysOf } from './log';
+import { writeValue } from './vault';
 
 const MARKER = 'resetting';
-const ERASED = /^(answers|progress|mocks|sessions|activeSession|finished|gate|corrupt)(:|$)/;
+const ERASED =
+  /^(answers|progress|mocks|sessions|activeSession|bankNotice|finished|gate|corrupt)(:|$)/;
 
-export const isResetting = (vault) => vault.has(MARKER);
+export const isResetting = (disk) => disk.has(MARKER);
 
-/** Once the marker is written the reset is sure: the next opening of the history carries it out. */
-export async function beginReset(vault) {
-  const mark = () => vault.write(MARKER, {});
+/** Writes a marker. From then on the reset is certain: if it is cut short, a launch completes it. */
+export async function beginReset(disk) {
+  const mark = () => writeValue(disk, MARKER, { version: 2 }, {});
   try {
-    // A full disk has no room even for the marker, so a list that the log can rebuild goes first.
-    await mark().catch(() => vault.erase(keysOf(vault, 'sessions')).then(mark));
+    // A full disk has no room even for the marker. Erasing `sessions` makes some, and loses nothing,
+    // because the log can rebuild it.
+    await mark().catch(() => disk.erase(keysOf(disk, 'sessions')).then(mark));
   } catch (error) {
-    // iOS keeps the marker that it failed to write, and might save it later.
-    await vault.erase([MARKER]);
+    // iOS remembers a write that failed and may save it later, which would reset without warning.
+    await disk.erase([MARKER]);
     throw error;
   }
 }
 
-export async function finishReset(vault) {
-  if (!isResetting(vault)) return;
-  await vault.erase(vault.keys(ERASED));
-  await vault.erase([MARKER]);
+export async function finishReset(disk) {
+  if (!isResetting(disk)) return;
+  await disk.erase(disk.keys(ERASED));
+  await disk.erase([MARKER]);
 }

@@ -1,4 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+// Versioned JSON on the disk. A format is `{ version, schema, older }`, where `older` holds the
+// schema of each earlier version that today's schema cannot read, giving today's shape.
+import { openDisk } from './disk';
 
 function parseJson(text) {
   try {
@@ -8,56 +10,47 @@ function parseJson(text) {
   }
 }
 
-/** Versioned JSON over AsyncStorage. `onDamage(key)` hears of each value that is corrupt or gone. */
-export function openVault(version, onDamage = () => {}) {
-  // Each key's text as last read or saved: null if it is empty, undefined if it is only listed.
-  // No key is read twice, because iOS would read back a write that failed.
-  const texts = new Map();
-  const has = (key) => texts.has(key) && texts.get(key) !== null;
-  let storage = AsyncStorage;
+/** Returns `{ version, body }`. The body is undefined if the text is corrupt. */
+export function decode(text, { schema, older }) {
+  const value = parseJson(text);
+  const version = Number.isInteger(value?.v) && value.v > 0 ? value.v : undefined;
+  return { version, body: version && (older?.[version] ?? schema).safeParse(value).data };
+}
 
-  async function textOf(key) {
-    if (texts.get(key) !== undefined) return texts.get(key);
-    const text = await storage.getItem(key);
-    // Listed but empty: iOS forgets a value that once failed to read.
-    if (text === null && has(key)) onDamage(key);
-    texts.set(key, text);
-    return text;
-  }
+/** Every value starts with its version, so this does not parse the rest. Zero if there is none. */
+export async function versionOf(disk, key) {
+  return Number((await disk.read(key))?.match(/^\{"v":(\d+)/)?.[1] ?? 0);
+}
 
-  async function store(key, text) {
-    await storage.setItem(key, text);
-    texts.set(key, text);
-  }
+/** Keeps corrupt text under another key, where a later release might still make sense of it. */
+export async function moveAside(disk, key, text) {
+  await disk.write(`corrupt:${key}:${Date.now()}`, text);
+  await disk.erase([key]);
+  disk.onDamage(key);
+}
 
-  async function erase(keys) {
-    if (keys.length > 0) await storage.multiRemove(keys);
-    for (const key of keys) texts.set(key, null);
-  }
+/**
+ * Resolves to null if the key is empty, or was corrupt and has been moved aside. Rejects if it
+ * cannot be read or a newer release wrote it, so that the caller does not write over it.
+ */
+export async function readValue(disk, key, format) {
+  const text = await disk.read(key);
+  if (text === null) return null;
+  const { version, body } = decode(text, format);
+  if (version > format.version) throw new Error(`${key} is in format ${version}`);
+  if (!body) await moveAside(disk, key, text);
+  return body ?? null;
+}
 
-  /** Resolves to null for an empty key, and for corrupt text once that is moved aside. */
-  async function read(key, schema, format = version) {
-    const text = await textOf(key);
-    const value = parseJson(text);
-    if (value?.v > 0 && value.v !== format) throw new Error(`${key} is in format ${value.v}`);
-    const body = value?.v === format ? schema.safeParse(value).data : null;
-    if (body || text === null) return body;
-    await store(`corrupt:${key}:${Date.now()}`, text);
-    await erase([key]);
-    onDamage(key);
-    return null;
-  }
+export const writeValue = (disk, key, { version }, body) =>
+  disk.write(key, JSON.stringify({ v: version, ...body }));
 
+/** For a value that stands apart from the history. `onDamage(key)` is called if it was corrupt. */
+export function openVault(version, onDamage) {
+  const disk = openDisk({ onDamage });
   return {
-    has,
-    read,
-    erase,
-    onDamage,
-    write: (key, body) => store(key, JSON.stringify({ v: version, ...body })),
-    isCurrent: async (key) => parseJson(await textOf(key))?.v === version,
-    listKeys: async () => (await storage.getAllKeys()).forEach((key) => texts.set(key, undefined)),
-    keys: (pattern) => [...texts.keys()].filter((key) => pattern.test(key) && has(key)),
-    /** Makes every later use of the disk throw, in a job under way too. */
-    close: () => (storage = null),
+    read: (key, schema) => readValue(disk, key, { version, schema }),
+    write: (key, body) => writeValue(disk, key, { version }, body),
+    erase: disk.erase,
   };
 }

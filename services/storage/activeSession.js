@@ -1,0 +1,33 @@
+// The test under way, which is written after every answer so that it can be resumed.
+import { z } from 'zod/v3';
+import { formatOneTest } from './migration';
+import { packTest, unpackUnfinished } from './records';
+import { unpackedBy } from './rows';
+import { readValue, writeValue } from './vault';
+
+export const ACTIVE = 'activeSession';
+
+const origin = z.object({ place: z.string(), topicId: z.string().nullish() }).passthrough();
+const schema = z.object({
+  test: unpackedBy(unpackUnfinished),
+  // A damaged origin only changes where Done leads, so it does not cost the test.
+  origin: origin.optional().catch(undefined),
+});
+
+export const packActive = ({ origin, ...test }) => ({ test: packTest(test), origin });
+
+export const ACTIVE_FORMAT = {
+  version: 2,
+  schema,
+  older: { 1: formatOneTest.transform(packActive).pipe(schema) },
+};
+
+/** Resolves to the session, or to null if there is none. */
+export async function readActive(disk) {
+  const stored = await readValue(disk, ACTIVE, ACTIVE_FORMAT);
+  return stored && { ...stored.test, ...(stored.origin && { origin: stored.origin }) };
+}
+
+/** `packed` is from `packActive`, or null to leave nothing to resume. */
+export const writeActive = (disk, packed) =>
+  packed ? writeValue(disk, ACTIVE, ACTIVE_FORMAT, packed) : disk.erase([ACTIVE]);

@@ -1,0 +1,111 @@
+// The summary that Home is drawn from: a row for each question that she has met, and the last mock.
+import { z } from 'zod/v3';
+import { countSessions, NO_PROGRESS, STATUSES } from '../../rules/progress';
+import { mockScore, option } from './records';
+import { count, flag, moment, oneOf, orNull, packRow, rowsOf, text } from './rows';
+import { bookmarkSchema } from './summaries';
+
+const FORMAT_2_COLUMNS = {
+  id: text,
+  status: oneOf(STATUSES),
+  lastAnsweredAt: orNull(moment),
+  attempts: count,
+  // The latest answer. These are null if format 1 had lost it.
+  chosenIndex: option,
+  isCorrect: orNull(flag),
+  timeMs: orNull(count),
+  at: orNull(moment),
+};
+
+export const QUESTION_COLUMNS = {
+  ...FORMAT_2_COLUMNS,
+  misses: count,
+  run: count,
+  since: orNull(moment),
+};
+
+const packQuestion = ([id, { latest, ...question }]) =>
+  packRow(QUESTION_COLUMNS, { id, ...question, ...latest });
+
+function byId(rows) {
+  const questions = {};
+  for (const { id, chosenIndex, isCorrect, timeMs, at = null, ...question } of rows) {
+    questions[id] = {
+      ...question,
+      latest: at === null ? null : { chosenIndex, isCorrect, timeMs, at },
+    };
+  }
+  return questions;
+}
+
+const isPossible = ({ status, attempts, run }) =>
+  (status === 'unattempted') === (attempts === 0) &&
+  (run === 0 || status === 'correct') &&
+  run <= attempts;
+
+/** Formats 1 and 2 kept no stars. These values last only for a row whose answers the log has lost. */
+function withoutStar(row) {
+  const isMissed = row.status !== 'correct' || (Boolean(row.at) && !row.isCorrect);
+  return { ...row, misses: isMissed ? 1 : 0, run: 0, since: isMissed ? null : row.lastAnsweredAt };
+}
+
+const isA = (column) => z.custom((value) => column(value) !== undefined);
+
+const schemaOf = (rows) =>
+  z.object({
+    seen: bookmarkSchema,
+    questions: rows.pipe(z.custom((list) => list.every(isPossible))).transform(byId),
+    lastMock: z.object({ id: isA(text), takenAt: isA(moment), score: isA(mockScore) }).nullable(),
+  });
+
+const formatOneQuestion = z.object({
+  status: z.enum(['correct', 'incorrect']),
+  lastAnsweredAt: isA(moment),
+  attempts: z.number().int().min(1),
+});
+const formatOne = z
+  .object({ questions: z.record(formatOneQuestion.nullable().catch(null)) })
+  .transform(({ questions }) => {
+    const rows = Object.entries(questions).flatMap(([id, row]) => (row ? { id, ...row } : []));
+    return { questions: byId(rows.map(withoutStar)), lastMock: null };
+  });
+
+/** One question's row after an upgrade, from what the log holds of it and what the old summary did. */
+function keepLostAnswers(logged, old) {
+  if (!logged) return old;
+  if (logged.attempts > old.attempts) return logged;
+  if ((old.latest?.at ?? old.lastAnsweredAt) > logged.latest.at) return old;
+  if (logged.attempts === old.attempts) return logged;
+  // Only earlier answers are lost. They may have been misses, so the first in the log earns no star.
+  const run = logged.misses === 0 ? logged.run - 1 : logged.run;
+  const { status, lastAnsweredAt } = old.lastAnsweredAt > logged.lastAnsweredAt ? old : logged;
+  return { ...logged, status, lastAnsweredAt, attempts: old.attempts, run };
+}
+
+export const laterMock = (one, other) => (!one || other?.takenAt > one.takenAt ? other : one);
+
+export const PROGRESS = {
+  key: 'progress',
+  version: 3,
+  schema: schemaOf(rowsOf(QUESTION_COLUMNS)),
+  older: {
+    1: formatOne,
+    2: schemaOf(rowsOf(FORMAT_2_COLUMNS).transform((rows) => rows.map(withoutStar))),
+  },
+  firstPage: 1,
+  lastPage: Infinity,
+  empty: NO_PROGRESS,
+  add: countSessions,
+  pack: (summary) => ({
+    ...summary,
+    questions: Object.entries(summary.questions).map(packQuestion),
+  }),
+  hasCounted: ({ questions }, { answers, finishedAt }) =>
+    answers.every(({ questionId }) => questions[questionId]?.latest?.at >= finishedAt),
+  keepLost(rebuilt, old) {
+    const questions = { ...rebuilt.questions };
+    for (const id in old.questions)
+      questions[id] = keepLostAnswers(questions[id], old.questions[id]);
+    return { questions, lastMock: laterMock(rebuilt.lastMock, old.lastMock) };
+  },
+};
