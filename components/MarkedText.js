@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { BOLD } from '../theme/metrics';
+import { BOLD, TYPE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { AppText } from './AppText';
 
@@ -21,9 +21,17 @@ export function MarkedText({ pieces, ...props }) {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  stressed: { ...BOLD, color: theme.text },
-  quiet: { color: theme.secondary },
-  lit: { ...BOLD, color: theme.text, backgroundColor: theme.highlight, borderRadius: 4 },
-  struck: { textDecorationLine: 'line-through' },
-}));
+const useStyles = themedStyles((theme) => {
+  const stressed = { ...BOLD, color: theme.text };
+  const lit = { ...stressed, backgroundColor: theme.highlight, borderRadius: 4 };
+  // A term is a word in front of its meaning, and is set a size larger than the meaning.
+  const termSize = { fontSize: Math.round(TYPE.label.fontSize * theme.fit.scale) };
+  return {
+    stressed,
+    lit,
+    term: { ...stressed, ...termSize },
+    litTerm: { ...lit, ...termSize },
+    quiet: { color: theme.secondary },
+    struck: { ...BOLD, color: theme.incorrect.text, textDecorationLine: 'line-through' },
+  };
+});

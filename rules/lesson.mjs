@@ -1,6 +1,18 @@
 import { FORMS, optionsInOrder, promptGroups, wordsIn } from './forms.mjs';
 import { decidingPositions, mendedPositions, unmatchedPositions } from './letters.mjs';
-import { lightLetters, marked, markExplanation } from './marks.mjs';
+import {
+  lightLetters,
+  looseLetters,
+  marked,
+  markExplanation,
+  markInstructions,
+  markQuestion,
+} from './marks.mjs';
+
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+
+// The names of these letters begin with a vowel sound: "an f", but "a u".
+const LETTERS_AFTER_AN = 'aefhilmnorsx';
 
 const answerOf = ({ options, correctIndex }) => options[correctIndex];
 
@@ -13,31 +25,90 @@ function orderLesson(question) {
     isRespelt: asRead[index] !== words[index],
     isAnswer: words[index] === answerOf(question),
   }));
-  return { rows };
+  const showWrong = (option) => ({ note: [`This comes ${ORDINALS[words.indexOf(option)]}.`] });
+  return { picture: { rows }, showWrong, meaningsFollowWhy: true };
+}
+
+/** Names the first letter of `word` that `other` cannot match: "Only tricycle has a second c." */
+function spareLetterNote(word, other) {
+  const letter = word[unmatchedPositions(word, other)[0]];
+  const matched = [...other].filter((each) => each === letter).length;
+  const article = LETTERS_AFTER_AN.includes(letter) ? 'an' : 'a';
+  const which = matched > 0 ? `a ${ORDINALS[matched]}` : article;
+  return [`Only ${word} has ${which} `, looseLetters(letter), '.'];
+}
+
+function showWrongAnagram(option) {
+  const [first, second] = wordsIn(option);
+  const lit = (word, other) => lightLetters(word, unmatchedPositions(word, other));
+  return {
+    text: [...lit(first, second), ' – ', ...lit(second, first)],
+    note: spareLetterNote(first, second),
+  };
 }
 
 function anagramLesson(question) {
-  return { tiles: wordsIn(answerOf(question)).map((word) => ({ word, lit: [] })) };
+  const tiles = wordsIn(answerOf(question)).map((word) => ({ word, lit: [] }));
+  return { picture: { tiles }, showWrong: showWrongAnagram, meaningsFollowWhy: true };
 }
 
 function joinLesson(question) {
-  const [first, second] = wordsIn(answerOf(question));
+  const parts = wordsIn(answerOf(question));
+  const [first, second] = parts;
   const lit = [...second].map((_, position) => first.length + position);
-  return { tiles: [{ word: first + second, lit }], defines: question.keyWord };
+  const lines = promptGroups(question).map((group) =>
+    group.flatMap((word, index) => [
+      index > 0 ? ', ' : '',
+      parts.includes(word) ? marked('lit', word) : word,
+    ]),
+  );
+  const showWrong = (option) => ({
+    note: [`${option} makes no word: `, marked('struck', wordsIn(option).join(''))],
+  });
+  return {
+    asks: 'JOIN two words to make one.',
+    picture: { lines, tiles: [{ word: first + second, lit }] },
+    showWrong,
+    meaningsFollowWhy: true,
+  };
 }
 
 function spellingLesson(question) {
+  const { keyWord } = question;
   const misspelling = answerOf(question);
-  const tiles = [{ word: question.keyWord, lit: mendedPositions(misspelling, question.keyWord) }];
-  return { misspelling, tiles, defines: question.keyWord };
+  const tiles = [{ word: keyWord, lit: mendedPositions(misspelling, keyWord) }];
+  return {
+    picture: { misspelling, tiles, defines: keyWord },
+    showRight: () => ({
+      text: [keyWord],
+      note: ['It was misspelt as ', marked('struck', misspelling), '.'],
+      words: [keyWord],
+    }),
+    showWrong: () => ({ note: ['Spelt correctly.'] }),
+  };
 }
 
-const headwordLesson = ({ prompt }) => ({ headword: prompt, groups: [], defines: prompt });
+const headwordLesson =
+  (asks) =>
+  ({ prompt }) => ({ asks, picture: { headword: prompt, defines: prompt } });
 
-const groupsLesson = ({ keyWord }) => ({ defines: keyWord });
+const groupsLesson = (asks) => (question) => ({
+  asks,
+  picture: { groups: promptGroups(question) },
+});
 
-const oddOneOutLesson = ({ options, keyWord }) => ({ groups: [options], defines: keyWord });
+function oddOneOutLesson(question) {
+  const odd = answerOf(question);
+  return {
+    picture: { groups: [question.options.filter((option) => option !== odd), [odd]] },
+    showWrong: () => ({ note: ['This one belongs in the group.'] }),
+  };
+}
 
+// Each form's lesson has a `picture`, and may have:
+// - `asks`, a short form of the instructions, where the prompt is only words;
+// - `showRight` and `showWrong`, which return what to change in how that option is shown;
+// - `meaningsFollowWhy`, where the letters decide the answer and the meanings do not.
 const LESSONS = {
   order: orderLesson,
   'order-reversed': orderLesson,
@@ -45,61 +116,52 @@ const LESSONS = {
   anagram: anagramLesson,
   join: joinLesson,
   spelling: spellingLesson,
-  same: headwordLesson,
-  opposite: headwordLesson,
-  'opposite-pair': groupsLesson,
-  'same-set': groupsLesson,
-  'two-senses': groupsLesson,
+  same: headwordLesson('Which word means the SAME as this?'),
+  opposite: headwordLesson('Which word is the OPPOSITE of this?'),
+  'opposite-pair': groupsLesson('Which two words are OPPOSITE?'),
+  'same-set': groupsLesson('Which word means the SAME as these?'),
+  'two-senses': groupsLesson('Which word fits BOTH pairs?'),
   'odd-one-out': oddOneOutLesson,
 };
 
-/** An option as Review shows it: its `text`, the `words` to explain, and any `note` on it. */
-function describeOption(question, index) {
-  const option = question.options[index];
-  const words = wordsIn(option);
-  const isCorrect = index === question.correctIndex;
-  const plain = { index, text: [option], words };
-  if (question.form === 'spelling') {
-    if (!isCorrect) return { ...plain, note: 'Spelt correctly.' };
-    return {
-      index,
-      text: [marked('struck', option)],
-      words: [],
-      note: 'This one has the mistake.',
-    };
-  }
-  if (question.form === 'anagram' && !isCorrect) {
-    const [first, second] = words;
-    const lit = (word, other) => lightLetters(word, unmatchedPositions(word, other));
-    return { ...plain, text: [...lit(first, second), ' – ', ...lit(second, first)] };
-  }
-  return plain;
-}
-
 /**
- * All that a Review page shows, worked out from the question and the child's choice (null for a
- * skip). The picture is some of `groups` of words, a `headword`, ordered `rows`, a `misspelling`
- * and letter `tiles`; `defines` is the word whose meaning goes under it.
+ * What a Review page shows for a question and the child's choice (null for a skip). Each word's
+ * meaning is given once. Throws if the question's form has no lesson.
+ *
+ * - `asks` is the question, in a line.
+ * - `picture` has some of: a `headword`; `groups` of words, listed with their meanings; `lines` of
+ *   words without them; ordered `rows`; a `misspelling`; letter `tiles`; and the word it `defines`.
+ * - `right`, and `wrong` if she chose another option, have the option's `index`, `text` and `words`,
+ *   any `note` on it, and any word that it `defines`.
+ * - `why` is the explanation, and `otherWords` are the words whose meanings come after it.
  */
 export function lessonFor(question, chosenIndex) {
-  const picture = { groups: promptGroups(question), ...LESSONS[question.form](question) };
-  const right = describeOption(question, question.correctIndex);
-  const isMistake = chosenIndex !== null && chosenIndex !== question.correctIndex;
-  const wrong = isMistake ? describeOption(question, chosenIndex) : null;
-  const explained = [picture.defines, ...right.words, ...(wrong?.words ?? [])];
+  const { form, options, correctIndex, keyWord, explanation } = question;
+  if (!LESSONS[form]) throw new Error(`Review has no lesson for the form "${form}"`);
+  const { asks, picture, showRight, showWrong, meaningsFollowWhy } = LESSONS[form](question);
+  const inPicture = [picture.defines, ...(picture.groups?.flat() ?? [])].filter(Boolean);
+
+  function describeOption(index, show) {
+    const option = options[index];
+    const shown = { index, text: [option], words: wordsIn(option), ...show?.(option) };
+    if (meaningsFollowWhy) return shown;
+    return { ...shown, defines: shown.words.find((word) => !inPicture.includes(word)) };
+  }
+
+  const isMistake = chosenIndex !== null && chosenIndex !== correctIndex;
+  const right = describeOption(correctIndex, showRight);
+  const wrong = isMistake ? describeOption(chosenIndex, showWrong) : null;
+  const defined = [...inPicture, right.defines, wrong?.defines];
+  const mainWords = [keyWord, ...right.words, ...(wrong?.words ?? [])];
   return {
-    ...picture,
-    // The right answer comes next on the page, with its own meaning.
-    defines: right.words.includes(picture.defines) ? undefined : picture.defines,
-    groups: picture.groups.map((group) =>
-      group.flatMap((word, index) => [
-        index > 0 ? ', ' : '',
-        right.words.includes(word) ? marked('lit', word) : word,
-      ]),
-    ),
+    asks: asks ? markInstructions(asks) : markQuestion(question.prompt),
+    picture,
     right,
     wrong,
-    why: question.explanation && markExplanation(question.explanation, explained),
-    otherWords: question.words.filter((word) => !explained.includes(word)),
+    why: explanation && markExplanation(explanation, [picture.defines, ...mainWords]),
+    otherWords: [...new Set([...mainWords, ...question.words])].filter(
+      (word) => !defined.includes(word),
+    ),
+    meaningsFollowWhy,
   };
 }

@@ -3,7 +3,6 @@ import bank from '../assets/questionBank.json';
 import retired from '../assets/retiredQuestions.json';
 import { FORMS, wordsIn } from './forms.mjs';
 import { lessonFor } from './lesson.mjs';
-import { marked } from './marks.mjs';
 
 const plainText = (pieces) => pieces.map((piece) => piece.text ?? piece).join('');
 
@@ -16,8 +15,11 @@ const backwards = (word) => [...word].reverse().join('');
 const textsMarked = (mark, pieces) =>
   pieces.filter((piece) => piece.mark === mark).map(({ text }) => text);
 const unlit = (pieces) => pieces.filter((piece) => !piece.mark).join('');
-const explainedIn = ({ defines, right, wrong, otherWords }) =>
-  [defines, ...right.words, ...(wrong?.words ?? []), ...otherWords].filter(Boolean);
+const beforeWhy = ({ picture, right, wrong }) =>
+  [picture.defines, ...(picture.groups ?? []).flat(), right.defines, wrong?.defines].filter(
+    Boolean,
+  );
+const explainedIn = (lesson) => [...beforeWhy(lesson), ...lesson.otherWords];
 
 /** Checks the lesson for every choice and for a skip. A failure names its question. */
 function forEveryLesson(forms, check, questions = [...LIVE, ...retired]) {
@@ -36,19 +38,46 @@ function forEveryLesson(forms, check, questions = [...LIVE, ...retired]) {
 }
 
 const ALL_FORMS = Object.keys(FORMS);
+const ORDERS = ['order', 'order-reversed', 'order-backwards'];
+const LETTER_PUZZLES = [...ORDERS, 'anagram', 'join'];
+const MEANING_FORMS = ALL_FORMS.filter((form) => ![...LETTER_PUZZLES, 'spelling'].includes(form));
+
+test('a form with no lesson is refused by name', () => {
+  expect(() => lessonFor({ ...LIVE[0], form: 'rhyme' }, null)).toThrow(/no lesson.*"rhyme"/);
+});
 
 test('the right answer is always shown, and hers too when it was another', () => {
-  forEveryLesson(ALL_FORMS, ({ right, wrong }, { options, correctIndex }, chosen) => {
+  forEveryLesson(ALL_FORMS, ({ right, wrong }, question, chosen) => {
+    const { form, keyWord, options, correctIndex } = question;
     const shown = [right, wrong].filter(Boolean).map(({ index, text }) => [index, plainText(text)]);
-    const indexes = [...new Set([correctIndex, chosen ?? correctIndex])];
-    expect(shown).toEqual(indexes.map((index) => [index, options[index]]));
+    const hers = [null, correctIndex].includes(chosen) ? [] : [[chosen, options[chosen]]];
+    expect(shown).toEqual([
+      [correctIndex, form === 'spelling' ? keyWord : answerOf(question)],
+      ...hers,
+    ]);
   });
 });
 
-test('each word is explained once, or twice if her pair shares it with the right pair', () => {
+test('each word is explained exactly once', () => {
   forEveryLesson(ALL_FORMS, (lesson, { words }) => {
-    const shared = lesson.wrong?.words.filter((word) => lesson.right.words.includes(word)) ?? [];
-    expect(sorted(explainedIn(lesson))).toEqual(sorted([...words, ...shared]));
+    expect(sorted(explainedIn(lesson))).toEqual(sorted(words));
+  });
+});
+
+test("in a meaning topic, the prompt's words, the answer and hers are explained before Why", () => {
+  forEveryLesson(MEANING_FORMS, (lesson, question, chosen) => {
+    const asked = question.form === 'odd-one-out' ? question.options : [question.prompt];
+    const needed = wordsIn(
+      [...asked, answerOf(question), question.options[chosen] ?? ''].join(' '),
+    );
+    expect(new Set(beforeWhy(lesson))).toEqual(new Set(needed));
+  });
+});
+
+test("in a letter puzzle, every meaning follows Why, and the key word's is first", () => {
+  forEveryLesson(LETTER_PUZZLES, (lesson, { keyWord }) => {
+    expect(beforeWhy(lesson)).toEqual([]);
+    expect(lesson.otherWords[0]).toBe(keyWord);
   });
 });
 
@@ -73,11 +102,11 @@ test('a question with no explanation has no Why', () => {
 test('a misspelling is struck, is in no list, and is mended by the lit letters alone', () => {
   forEveryLesson(['spelling'], (lesson, question) => {
     const misspelling = answerOf(question);
-    expect(lesson.misspelling).toBe(misspelling);
-    expect(lesson.right.text).toEqual([marked('struck', misspelling)]);
+    expect(lesson.picture.misspelling).toBe(misspelling);
+    expect(textsMarked('struck', lesson.right.note)).toEqual([misspelling]);
     expect([...explainedIn(lesson), ...wordsIn(plainText(lesson.why))]).not.toContain(misspelling);
 
-    const [{ word, lit }] = lesson.tiles;
+    const [{ word, lit }] = lesson.picture.tiles;
     const withGaps = [...word].map((letter, at) => (lit.includes(at) ? '.*' : letter)).join('');
     expect(word).toBe(question.keyWord);
     expect(misspelling).toMatch(new RegExp(`^${withGaps}$`));
@@ -86,10 +115,8 @@ test('a misspelling is struck, is in no list, and is mended by the lit letters a
 });
 
 describe('an order', () => {
-  const ORDERS = ['order', 'order-reversed', 'order-backwards'];
-
   test('runs the way that its prompt says, with the answer in the place that it asks for', () => {
-    forEveryLesson(ORDERS, ({ rows }, question) => {
+    forEveryLesson(ORDERS, ({ picture: { rows } }, question) => {
       const read = question.prompt.includes('backwards') ? backwards : (word) => word;
       const inOrder = sorted(question.options.map(read));
       if (question.prompt.includes('reverse')) inOrder.reverse();
@@ -103,7 +130,7 @@ describe('an order', () => {
   });
 
   test('lights just the letters at which a word first differs from its neighbours', () => {
-    forEveryLesson(ORDERS, ({ rows }) => {
+    forEveryLesson(ORDERS, ({ picture: { rows } }) => {
       const words = rows.map(({ letters }) => plainText(letters));
       rows.forEach(({ letters }, row) => {
         const word = words[row];
@@ -120,7 +147,7 @@ describe('an order', () => {
 });
 
 test("an anagram's tiles match, and a wrong pair has just its spare letters lit", () => {
-  forEveryLesson(['anagram'], ({ tiles, wrong }, question) => {
+  forEveryLesson(['anagram'], ({ picture: { tiles }, wrong }, question) => {
     expect(tiles.map(({ word }) => word)).toEqual(wordsIn(answerOf(question)));
     expect(sorted(tiles[0].word)).toEqual(sorted(tiles[1].word));
     if (!wrong) return;
@@ -134,7 +161,8 @@ test("an anagram's tiles match, and a wrong pair has just its spare letters lit"
 });
 
 test("a joined word's tiles spell the key word, lit from the join", () => {
-  forEveryLesson(['join'], ({ tiles: [{ word, lit }] }, question) => {
+  forEveryLesson(['join'], ({ picture }, question) => {
+    const [{ word, lit }] = picture.tiles;
     expect(word).toBe(question.keyWord);
     expect(`${word.slice(0, lit[0])} + ${lit.map((at) => word[at]).join('')}`).toBe(
       answerOf(question),
@@ -142,13 +170,37 @@ test("a joined word's tiles spell the key word, lit from the join", () => {
   });
 });
 
-test("the question's words are all shown, with only the answer's lit", () => {
-  const answerIsAmongThem = ['opposite-pair', 'join', 'odd-one-out'];
-  const forms = [...answerIsAmongThem, 'same', 'opposite', 'same-set', 'two-senses'];
-  forEveryLesson(forms, ({ headword, groups }, question) => {
-    const asked = question.form === 'odd-one-out' ? question.options : wordsIn(question.prompt);
-    const lit = answerIsAmongThem.includes(question.form) ? wordsIn(answerOf(question)) : [];
-    expect(wordsIn(headword ?? groups.map(plainText).join(' '))).toEqual(asked);
-    expect(textsMarked('lit', groups.flat())).toEqual(lit);
+test("a joined word's two groups are shown, with the answer's parts lit", () => {
+  forEveryLesson(['join'], ({ picture: { lines } }, question) => {
+    expect(`(${lines.map(plainText).join(') (')})`).toBe(question.prompt);
+    expect(textsMarked('lit', lines.flat())).toEqual(wordsIn(answerOf(question)));
   });
+});
+
+test("a meaning question shows its prompt's words, in their groups", () => {
+  const forms = MEANING_FORMS.filter((form) => form !== 'odd-one-out');
+  forEveryLesson(forms, ({ picture: { headword, groups } }, { prompt }) => {
+    expect(groups ?? [[headword]]).toEqual(prompt.split(') (').map(wordsIn));
+  });
+});
+
+test('the odd word stands apart from the four that go together', () => {
+  forEveryLesson(['odd-one-out'], ({ picture: { groups } }, question) => {
+    expect(groups[1]).toEqual([answerOf(question)]);
+    expect(sorted(groups.flat())).toEqual(sorted(question.options));
+  });
+});
+
+test.each([
+  ['order', ['prosecute', 'prose', 'prosaic'], 'This comes second.'],
+  ['order-reversed', ['prose', 'prosaic', 'prosecute'], 'This comes third.'],
+  ['order-backwards', ['ant', 'zebra', 'bee'], 'This comes first.'],
+  ['anagram', ['alert – later', 'tricycle – literacy'], 'Only tricycle has a second c.'],
+  ['anagram', ['alert – later', 'needle – lender'], 'Only needle has a third e.'],
+  ['anagram', ['alert – later', 'horse – chore'], 'Only horse has an s.'],
+  ['anagram', ['alert – later', 'truce – crate'], 'Only truce has a u.'],
+  ['join', ['cart + ridge', 'chide + ire'], 'chide + ire makes no word: chideire'],
+])('%s: for the second of %j, the line is "%s"', (form, options, line) => {
+  const { wrong } = lessonFor({ ...LIVE[0], form, options, correctIndex: 0 }, 1);
+  expect(plainText(wrong.note).replaceAll('\u00A0', '')).toBe(line);
 });

@@ -7,7 +7,7 @@ function sharedStart(a, b) {
   return length;
 }
 
-/** For each word of a sorted list, the positions of the letters that part it from its neighbours. */
+/** For each word of a sorted list, the positions at which it first differs from each neighbour. */
 export function decidingPositions(words) {
   return words.map((word, index) => {
     const neighbours = [words[index - 1], words[index + 1]].filter(Boolean);
@@ -16,7 +16,7 @@ export function decidingPositions(words) {
   });
 }
 
-/** A double letter is remembered as a pair, so it counts as one run. */
+/** Splits "rabbit" into r, a, bb, i, t: a child learns a double letter as one thing. */
 const runsOf = (word) => word.match(/(.)\1*/g);
 
 function mendedRuns(wrong, right) {
@@ -26,11 +26,11 @@ function mendedRuns(wrong, right) {
   const start = sharedStart(wrong, right);
   const reversedRest = (runs) => runs.slice(start).reverse();
   const end = right.length - sharedStart(reversedRest(wrong), reversedRest(right));
-  // A letter too many leaves nothing to light but the sides of the gap.
+  // If the mistake is an extra letter, the right spelling lacks it, so its neighbours are lit.
   return start === end ? [start - 1, start] : range(start, end);
 }
 
-/** The positions in the right spelling that the wrong one got wrong. */
+/** The positions in the `right` spelling at which the `wrong` one has its mistake. */
 export function mendedPositions(wrong, right) {
   const runs = runsOf(right);
   const mended = mendedRuns(runsOf(wrong), runs);
@@ -38,7 +38,7 @@ export function mendedPositions(wrong, right) {
   return range(0, right.length).filter((position) => mended.includes(runAt[position]));
 }
 
-/** The positions of the letters that `word` has and `other` cannot supply. */
+/** The positions of the letters of `word` that are left over after pairing them off with `other`. */
 export function unmatchedPositions(word, other) {
   const spare = [...other];
   return range(0, word.length).filter((position) => {

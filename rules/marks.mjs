@@ -2,7 +2,10 @@
 
 export const marked = (mark, text) => ({ text, mark });
 
-/** Cuts `text` at each match of `pattern`'s one group, and lets `markMatch` turn that into a piece. */
+/** A phone ignores padding inside running text, so no-break spaces set these letters apart. */
+export const looseLetters = (letters) => marked('lit', `\u00A0${letters}\u00A0`);
+
+/** Splits `text` into pieces, passing each match of `pattern`'s one group through `markMatch`. */
 function markMatches(text, pattern, markMatch) {
   const pieces = [];
   text.split(pattern).forEach((part, index) => {
@@ -19,12 +22,17 @@ export function markInstructions(text) {
   return markMatches(text, /\b([A-Z]{3,})\b/, (word) => marked('stressed', word));
 }
 
+/** Stresses the words that vary from one order question to the next, which are easy to miss. */
+export function markQuestion(text) {
+  const pattern = /\b(first|second|third|fourth|fifth|reverse|backwards)\b/;
+  return markMatches(text, pattern, (word) => marked('stressed', word));
+}
+
 /** Stresses the first mention of each of `words`, and lights loose letters written as "[ance]". */
 export function markExplanation(text, words) {
   const unmentioned = new Set(words);
   return markMatches(text, /(\[[^\]]+\]|[A-Za-z'-]+)/, (token) => {
-    // No-break spaces pad the letters, which a phone cannot do with a style inside running text.
-    if (token.startsWith('[')) return marked('lit', `\u00A0${token.slice(1, -1)}\u00A0`);
+    if (token.startsWith('[')) return looseLetters(token.slice(1, -1));
     return unmentioned.delete(token.toLowerCase()) ? marked('stressed', token) : token;
   });
 }

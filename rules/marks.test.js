@@ -1,4 +1,4 @@
-import { marked, markExplanation, markInstructions } from './marks.mjs';
+import { marked, markExplanation, markInstructions, markQuestion } from './marks.mjs';
 
 test('instructions stress the words in capitals, but not a capital letter', () => {
   expect(markInstructions('A word that is NOT the SAME.')).toEqual([
@@ -8,6 +8,13 @@ test('instructions stress the words in capitals, but not a capital letter', () =
     marked('stressed', 'SAME'),
     '.',
   ]);
+});
+
+test('an order question stresses its place and its twist', () => {
+  const stressed = markQuestion('In reverse order, which word comes fourth?').filter(
+    ({ mark }) => mark,
+  );
+  expect(stressed).toEqual([marked('stressed', 'reverse'), marked('stressed', 'fourth')]);
 });
 
 test('an explanation stresses the first whole mention of a word, and lights loose letters', () => {

@@ -1,66 +1,88 @@
-import { StyleSheet } from 'react-native';
-import { Heading } from '../../components/AppText';
+import { View } from 'react-native';
+import { AppText, Heading } from '../../components/AppText';
 import { MarkedText } from '../../components/MarkedText';
 import { QuestionCard } from '../../components/QuestionCard';
-import { FORMS } from '../../rules/forms.mjs';
-import { marked, markInstructions } from '../../rules/marks.mjs';
-import { lookUp } from '../../stores/bankStore';
-import { useTheme } from '../../theme/theme';
-import { ExampleSentence } from './ExampleSentence';
-import { LetterTiles, OrderedWords } from './LessonPictures';
+import { marked } from '../../rules/marks.mjs';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles, useTheme } from '../../theme/theme';
+import { entryFor } from './entryFor';
+import { LetterTiles, Misspelling, OrderedWords } from './LessonPictures';
+import { WordMeaning } from './WordMeaning';
 
-function Definition({ word, isNamed, hasExample }) {
-  const entry = lookUp(word);
-  if (!entry) return null;
-  const name = isNamed ? [marked('stressed', `${word} `)] : [];
+/** The meaning of the large word above it. */
+function Definition({ entry: { partOfSpeech, meaning, example } }) {
+  const lead = partOfSpeech ? [marked('quiet', `(${partOfSpeech}) `)] : [];
   return (
-    <>
-      <MarkedText
-        centred
-        pieces={[...name, marked('quiet', `(${entry.partOfSpeech}) `), entry.meaning]}
-      />
-      {hasExample && <ExampleSentence word={word} centred />}
-    </>
+    <View>
+      {meaning && <MarkedText centred pieces={[...lead, marked('stressed', meaning)]} />}
+      {example && <AppText variant="caption" tone="secondary" centred>{`“${example}”`}</AppText>}
+    </View>
+  );
+}
+
+/** A group of the question's words, each with its meaning. Those of the right answer are lit. */
+function WordGroup({ question, words, answerWords }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      {words.map((word, index) => (
+        <WordMeaning
+          key={index}
+          word={word}
+          meaning={entryFor(question, word).meaning}
+          isLit={answerWords.includes(word)}
+        />
+      ))}
+    </View>
   );
 }
 
 /** The question, drawn so that its answer can be seen. */
-export function LessonCard({ topic, question, lesson }) {
-  const { groups, headword, rows, misspelling, tiles, defines } = lesson;
-  const isFixedQuestion = FORMS[question.form].groups.length === 0;
+export function LessonCard({ question, lesson }) {
+  const styles = useStyles();
   const { isWide } = useTheme().fit;
+  const { headword, groups, lines, rows, misspelling, tiles, defines } = lesson.picture;
   return (
-    <QuestionCard testID="lesson" topicId={topic.id} style={isWide && styles.filling}>
+    <QuestionCard testID="lesson" topicId={question.topicId} style={isWide && styles.filling}>
       <MarkedText
         role="heading"
         aria-level={2}
         variant="caption"
         tone="secondary"
         centred
-        pieces={markInstructions(isFixedQuestion ? question.prompt : topic.instructions)}
+        pieces={lesson.asks}
       />
       {headword && (
         <Heading level={3} variant="display" tone="text" centred>
           {headword}
         </Heading>
       )}
-      {groups.map((pieces, index) => (
+      {groups?.map((words, index) => (
+        <WordGroup key={index} question={question} words={words} answerWords={lesson.right.words} />
+      ))}
+      {lines?.map((pieces, index) => (
         <MarkedText key={index} variant="option" centred pieces={pieces} />
       ))}
       {rows && <OrderedWords rows={rows} />}
-      {misspelling && <MarkedText tone="secondary" pieces={[marked('struck', misspelling)]} />}
+      {misspelling && <Misspelling word={misspelling} />}
       {tiles?.map((tile, index) => (
         <LetterTiles key={index} {...tile} />
       ))}
-      {defines && (
-        <Definition
-          word={defines}
-          isNamed={!headword && !tiles}
-          hasExample={defines === question.keyWord}
-        />
-      )}
+      {defines && <Definition entry={entryFor(question, defines)} />}
     </QuestionCard>
   );
 }
 
-const styles = StyleSheet.create({ filling: { flexGrow: 1 } });
+const useStyles = themedStyles(({ fit, ...colors }) => ({
+  filling: { flexGrow: 1 },
+  group: {
+    alignSelf: 'stretch',
+    gap: fit.isShort ? 1 : 3,
+    paddingVertical: fit.spacing - 3,
+    paddingHorizontal: SPACE.tight,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

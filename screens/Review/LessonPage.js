@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { StatusIcon } from '../../components/Icon';
+import { Icon, StatusIcon } from '../../components/Icon';
 import { MarkedText } from '../../components/MarkedText';
 import { Page } from '../../components/Page';
 import { lessonFor } from '../../rules/lesson.mjs';
-import { marked } from '../../rules/marks.mjs';
-import { lookUp, useBankStore } from '../../stores/bankStore';
+import { markExplanation } from '../../rules/marks.mjs';
 import { RADIUS, ROW } from '../../theme/metrics';
+import { entryFor } from './entryFor';
 import { LessonCard } from './LessonCard';
 import { MarkedOption } from './MarkedOption';
+import { OtherWords } from './OtherWords';
+
+const STRETCH_LEVEL = 3;
 
 function Skipped() {
   return (
@@ -22,61 +25,68 @@ function Skipped() {
   );
 }
 
-/** A retired question's words may have left the glossary, and are then not listed. */
-function OtherWords({ words }) {
-  if (words.length === 0) return null;
+function StretchNote() {
   return (
-    <Card testID="other-words">
-      <Heading level={3}>The other words</Heading>
-      {words.map((word, index) => (
-        <MarkedText
-          key={index}
-          tone="secondary"
-          pieces={[marked('stressed', `${word} `), lookUp(word).meaning]}
-        />
-      ))}
+    <View testID="stretch" style={styles.stretch}>
+      <Icon name="trending-up" size="small" tone="accent" />
+      <AppText variant="tag" tone="accent">
+        A stretch question: it is meant to be hard.
+      </AppText>
+    </View>
+  );
+}
+
+function Note({ title, pieces, ...cardProps }) {
+  return (
+    <Card style={styles.note} {...cardProps}>
+      <Heading level={3} tone="accent">
+        {title}
+      </Heading>
+      <MarkedText pieces={pieces} />
     </Card>
   );
 }
 
 /**
- * One question as a lesson. `answer` is the child's; a worked example has none, and has its topic's
- * `tip` instead. The other props are Page's.
+ * One question as a lesson. `answer` is the child's, and is left out if she asked to be shown a
+ * worked example. `tip` is a topic's advice on method. The other props are Page's.
  */
 export function LessonPage({ question, answer, tip, ...pageProps }) {
-  const topic = useBankStore((bank) => bank.topicsById.get(question.topicId));
   const lesson = lessonFor(question, answer?.chosenIndex ?? null);
   const wasRight = answer?.chosenIndex === question.correctIndex;
+  // The lesson card and the last list give the key word's example with its meaning. If the meaning
+  // is anywhere else, the example comes after Why, so that it does not push the answers out of view.
+  const isExampleGiven = [lesson.picture.defines, ...lesson.otherWords].includes(question.keyWord);
+  const example = !isExampleGiven && entryFor(question, question.keyWord).example;
   return (
     <View testID={`question-${question.id}`} style={styles.page}>
-      <Page lead={<LessonCard topic={topic} question={question} lesson={lesson} />} {...pageProps}>
+      <Page lead={<LessonCard question={question} lesson={lesson} />} {...pageProps}>
         <MarkedOption
+          question={question}
           option={lesson.right}
           status="correct"
-          keyWord={question.keyWord}
           labels={wasRight ? ['Correct answer', 'Your answer'] : ['Correct answer']}
         />
         {lesson.wrong && (
-          <MarkedOption option={lesson.wrong} status="incorrect" labels={['Your answer']} />
+          <MarkedOption
+            question={question}
+            option={lesson.wrong}
+            status="incorrect"
+            labels={['Your answer']}
+          />
         )}
         {answer?.chosenIndex === null && <Skipped />}
-        {lesson.why && (
-          <Card testID="explanation" tone="accent" style={styles.note}>
-            <Heading level={3} tone="accent">
-              Why
-            </Heading>
-            <MarkedText pieces={lesson.why} />
-          </Card>
+        {answer && !wasRight && question.level === STRETCH_LEVEL && <StretchNote />}
+        {lesson.why && <Note testID="explanation" tone="accent" title="Why" pieces={lesson.why} />}
+        {tip && <Note testID="tip" title="Tip" pieces={[tip]} />}
+        {example && (
+          <Note
+            testID="in-a-sentence"
+            title="In a sentence"
+            pieces={markExplanation(example, [question.keyWord])}
+          />
         )}
-        {tip && (
-          <Card testID="tip" style={styles.note}>
-            <Heading level={3} tone="accent">
-              Tip
-            </Heading>
-            <AppText>{tip}</AppText>
-          </Card>
-        )}
-        <OtherWords words={lesson.otherWords.filter(lookUp)} />
+        <OtherWords question={question} lesson={lesson} />
       </Page>
     </View>
   );
@@ -85,5 +95,6 @@ export function LessonPage({ question, answer, tip, ...pageProps }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   skipped: { ...ROW, gap: 6, paddingVertical: 7, borderRadius: RADIUS.control },
+  stretch: { ...ROW, gap: 6, justifyContent: 'center' },
   note: { gap: 2, paddingVertical: 8 },
 });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MarkedText } from '../../components/MarkedText';
-import { spellOut } from '../../rules/marks.mjs';
+import { marked, spellOut } from '../../rules/marks.mjs';
 import { RADIUS, SPACE, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 
@@ -19,6 +19,15 @@ export function LetterTiles({ word, lit }) {
           {letter}
         </AppText>
       ))}
+    </View>
+  );
+}
+
+/** A screen reader cannot see the strike and may say the word as if it were right, so it is named. */
+export function Misspelling({ word }) {
+  return (
+    <View accessible role="img" aria-label={`Misspelling: ${spellOut(word)}`}>
+      <MarkedText variant="option" pieces={[marked('struck', word)]} />
     </View>
   );
 }
@@ -55,7 +64,7 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     overflow: 'hidden',
     borderRadius: 7,
     borderBottomWidth: 3,
-    borderColor: colors.card,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
   litTile: { borderColor: colors.text, backgroundColor: colors.highlight },

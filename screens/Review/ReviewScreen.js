@@ -10,6 +10,7 @@ import { useViewChange } from '../../components/tapGuard';
 import { formatDuration, MISSING_QUESTION } from '../../rules/wording';
 import { findQuestion, useBankStore } from '../../stores/bankStore';
 import { LessonPage } from './LessonPage';
+import { TryAgainButton } from './TryAgainButton';
 
 const PageButtons = memo(function PageButtons({ isFirst, isLast, onTurn, onFinish }) {
   return (
@@ -20,13 +21,17 @@ const PageButtons = memo(function PageButtons({ isFirst, isLast, onTurn, onFinis
   );
 });
 
-/** Pages through `answers`. `unit` names a page: 'question', 'mistake' or 'word'. */
+/**
+ * Pages through `answers`. `unit` names a page: 'question', 'mistake' or 'word'. `offersSecondTry`
+ * is set when they are the mistakes of the test that has just finished.
+ */
 export function ReviewScreen({ navigation, route }) {
-  const { answers, unit, firstPage } = route.params;
+  const { answers, unit, firstPage, offersSecondTry } = route.params;
   const [pageIndex, setPageIndex] = useState(firstPage);
   const page = useRef(null);
   useViewChange(pageIndex);
   const answer = answers[pageIndex];
+  const isLast = pageIndex === answers.length - 1;
   const question = findQuestion(answer.questionId);
   const topic = useBankStore((bank) => bank.topicsById.get(question?.topicId));
   const place = [topic?.title, `${unit} ${pageIndex + 1} of ${answers.length}`]
@@ -50,20 +55,26 @@ export function ReviewScreen({ navigation, route }) {
           subtitle={place}
           onBack={navigation.goBack}
           end={
-            <AppText variant="caption" tone="secondary" style={styles.time}>
-              {formatDuration(answer.timeMs)}
-            </AppText>
+            // An answer that comes from Words to learn may have no time.
+            Number.isFinite(answer.timeMs) && (
+              <AppText variant="caption" tone="secondary" style={styles.time}>
+                {formatDuration(answer.timeMs)}
+              </AppText>
+            )
           }
         />
       </Announced>
     ),
     footer: (
-      <PageButtons
-        isFirst={pageIndex === 0}
-        isLast={pageIndex === answers.length - 1}
-        onTurn={turn}
-        onFinish={navigation.goBack}
-      />
+      <>
+        {isLast && offersSecondTry && <TryAgainButton mistakes={answers} navigation={navigation} />}
+        <PageButtons
+          isFirst={pageIndex === 0}
+          isLast={isLast}
+          onTurn={turn}
+          onFinish={navigation.goBack}
+        />
+      </>
     ),
   };
 
