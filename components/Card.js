@@ -36,12 +36,12 @@ export function ListCard({ items, renderRow }) {
 }
 
 /** A title over a detail, taking the spare width of a row. */
-export function RowWords({ title, detail }) {
+export function RowWords({ title, detail, detailTone = 'secondary' }) {
   return (
     <View style={useStyles().words}>
       <AppText variant="label">{title}</AppText>
       {detail && (
-        <AppText variant="caption" tone="secondary">
+        <AppText variant="caption" tone={detailTone}>
           {detail}
         </AppText>
       )}
@@ -50,12 +50,12 @@ export function RowWords({ title, detail }) {
 }
 
 /** A row that opens something: a picture, its words, anything for the `end`, then an arrow. */
-export function LinkRow({ picture, title, detail, end, tone, style, ...props }) {
+export function LinkRow({ picture, title, detail, detailTone, end, tone, style, ...props }) {
   const styles = useStyles();
   return (
     <Tappable style={[style, styles[tone]]} {...props}>
       {picture}
-      <RowWords title={title} detail={detail} />
+      <RowWords title={title} detail={detail} detailTone={detailTone} />
       {end}
       <Icon name="chevron-forward" size="small" />
     </Tappable>

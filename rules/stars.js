@@ -20,3 +20,6 @@ export const hasStar = (progress, questionId) => progress.questions[questionId]?
 
 export const countStars = (questions, progress) =>
   questions.filter(({ id }) => hasStar(progress, id)).length;
+
+export const hasTrophy = (questions, progress) =>
+  questions.every(({ id }) => hasStar(progress, id));

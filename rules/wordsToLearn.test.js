@@ -4,7 +4,7 @@ import { longestWaiting, wordsToLearn } from './wordsToLearn';
 
 const RIGHT = 0;
 const IDS = [...'abcdefghijklmnop'];
-const topicOf = (ids) => ({ questions: ids.map((id) => ({ id })) });
+const QUESTIONS = IDS.map((id) => ({ id }));
 
 const anyHistory = fc.array(fc.tuple(fc.constantFrom(...IDS), fc.constantFrom(RIGHT, 1, 2, null)), {
   maxLength: 60,
@@ -23,13 +23,11 @@ test('a word waits while its latest answer is not right, and the ten oldest are 
         if (chosenIndex !== RIGHT) waiting.set(questionId, chosenIndex);
       });
 
-      const listed = wordsToLearn(topicOf(IDS), progress);
+      const listed = wordsToLearn(QUESTIONS, progress);
       expect(listed.map(({ answer }) => [answer.questionId, answer.chosenIndex])).toEqual([
         ...waiting,
       ]);
-
-      const twoTopics = [IDS.slice(0, 8), IDS.slice(8)].map(topicOf);
-      const practised = longestWaiting(twoTopics.flatMap((topic) => wordsToLearn(topic, progress)));
+      const practised = longestWaiting(listed);
       expect(practised.map(({ id }) => id)).toEqual([...waiting.keys()].slice(0, 10));
     }),
   );

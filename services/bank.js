@@ -51,11 +51,14 @@ export function loadBank(source = bundledBank) {
   return { topics, topicsById: byId(topics), questionsById: byId(questions) };
 }
 
-// These two large files are required when first needed. An import would load them at launch.
-const loadRetired = () => require('../assets/retiredQuestions.json');
+// The next two files are large, so each is required when first needed and not at launch.
 export const loadGlossary = () => require('../assets/glossary.json');
 
-export const findRetiredQuestion = (id) => loadRetired().find((question) => question.id === id);
+let retiredById;
+export function findRetiredQuestion(id) {
+  retiredById ??= byId(require('../assets/retiredQuestions.json'));
+  return retiredById.get(id);
+}
 
 export function lookUp(word) {
   const glossary = loadGlossary();

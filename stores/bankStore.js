@@ -14,3 +14,13 @@ export function findQuestion(id) {
   const question = questionsById.get(id) ?? findRetiredQuestion(id);
   return topicsById.has(question?.topicId) ? question : undefined;
 }
+
+/** The ids of the questions that she has met and the bank no longer has. */
+export const replacedIds = (progress) =>
+  Object.keys(progress.questions).filter((id) => isRetired({ id }));
+
+/** Those questions themselves, from every topic or from the one with `topicId`. */
+export const replacedQuestions = (progress, topicId) =>
+  replacedIds(progress)
+    .flatMap((id) => findQuestion(id) ?? [])
+    .filter((question) => !topicId || question.topicId === topicId);

@@ -5,16 +5,16 @@ import { HeaderBar, HeaderButton } from '../../components/HeaderBar';
 import { Icon } from '../../components/Icon';
 import { NotSavedNotice } from '../../components/NotSavedNotice';
 import { Page } from '../../components/Page';
-import { lockedTopics, playableTopics } from '../../rules/locks';
-import { countStatuses } from '../../rules/progress';
-import { wordsToLearn } from '../../rules/wordsToLearn';
+import { lockedTopics } from '../../rules/locks';
 import { useBankStore } from '../../stores/bankStore';
 import { askAdult } from '../../stores/gateStore';
 import { useHistoryStore } from '../../stores/historyStore';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { useProgress } from '../../stores/useProgress';
+import { useWordsToLearn } from '../../stores/useWordsToLearn';
 import { ROW, TOUCH_TARGET, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
+import { BankNotice } from './BankNotice';
 import { mockLine } from './mockLine';
 import { TopicCard } from './TopicCard';
 
@@ -25,6 +25,23 @@ function Shortcut({ icon, title, detail, ...props }) {
       <Icon name={icon} tone="accent" />
       <RowWords title={title} detail={detail} />
     </TappableCard>
+  );
+}
+
+function WordsShortcut({ progress, onPress }) {
+  const { waiting, checkSize } = useWordsToLearn(progress);
+  const parts = [
+    waiting.length > 0 && `${waiting.length} waiting`,
+    checkSize > 0 && `${checkSize} to check`,
+  ];
+  return (
+    <Shortcut
+      testID="words-card"
+      icon="bookmarks"
+      title="Words to learn"
+      detail={parts.filter(Boolean).join(', ') || 'None waiting'}
+      onPress={onPress}
+    />
   );
 }
 
@@ -62,9 +79,6 @@ export function HomeScreen({ navigation }) {
   const isUnsaved = useHistoryStore((state) => state.isUnsaved);
   const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
   const locked = lockedTopics(topics, fullUnlocked);
-  const words = playableTopics(topics, fullUnlocked).flatMap((each) =>
-    wordsToLearn(each, progress),
-  );
 
   const openUnlock = () => askAdult('unlock', () => navigation.navigate('Unlock'));
   const openTopic = (topic) =>
@@ -82,14 +96,9 @@ export function HomeScreen({ navigation }) {
       }
     >
       {isUnsaved && <NotSavedNotice />}
+      <BankNotice progress={progress} />
       <View style={styles.grid}>
-        <Shortcut
-          testID="words-card"
-          icon="bookmarks"
-          title="Words to learn"
-          detail={words.length > 0 ? `${words.length} waiting` : 'None waiting'}
-          onPress={() => navigation.navigate('Words')}
-        />
+        <WordsShortcut progress={progress} onPress={() => navigation.navigate('Words')} />
         <MockShortcut onPress={() => navigation.navigate('Mock')} />
       </View>
       {locked.length > 0 && <UnlockBanner lockedCount={locked.length} onPress={openUnlock} />}
@@ -98,7 +107,7 @@ export function HomeScreen({ navigation }) {
           <TopicCard
             key={topic.id}
             topic={topic}
-            counts={countStatuses(topic.questions, progress)}
+            progress={progress}
             isLocked={locked.includes(topic)}
             onPress={() => openTopic(topic)}
           />

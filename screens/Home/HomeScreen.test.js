@@ -41,14 +41,14 @@ test('a paid device has no locks or banner, and shows the latest mock', async ()
   expect(control('mock-card')).toHaveTextContent(/Last score 0\/50/);
 });
 
-test('Home follows a test: the tally, the words waiting and a finished topic', async () => {
+test('Home follows a test: the tally, the stars, the words waiting and a finished topic', async () => {
   await openDevice({ past: () => practise('antonyms', 'r'.repeat(40)) });
   await startPractice('synonyms', 5);
   await play('rrrws');
   await press('Done');
   await press('Back');
-  expect(control('topic-synonyms')).toHaveAccessibleName(/3\/40 correct$/);
-  expect(control('topic-antonyms')).toHaveAccessibleName(/40\/40 correct, 100%$/);
+  expect(control('topic-synonyms')).toHaveAccessibleName(/3\/40 correct, 3 stars$/);
+  expect(control('topic-antonyms')).toHaveAccessibleName(/40\/40 correct, 100%, 40 stars, trophy$/);
   expect(control('words-card')).toHaveTextContent(/2 waiting/);
 });
 

@@ -3,18 +3,30 @@ import { AppText } from '../../components/AppText';
 import { RowWords, TappableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Pie } from '../../components/Pie';
+import { StarCount } from '../../components/StarCount';
 import { TopicMark } from '../../components/TopicMark';
-import { isMastered } from '../../rules/progress';
-import { formatCorrect } from '../../rules/wording';
-import { ROW } from '../../theme/metrics';
+import { countStatuses, isMastered } from '../../rules/progress';
+import { countStars, hasTrophy } from '../../rules/stars';
+import { formatCorrect, formatCount } from '../../rules/wording';
+import { ROW, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles, useTheme } from '../../theme/theme';
 
-export function TopicCard({ topic, counts, isLocked, onPress }) {
+export function TopicCard({ topic, progress, isLocked, onPress }) {
   const styles = useStyles();
   const { scale } = useTheme().fit;
+  const counts = countStatuses(topic.questions, progress);
+  const stars = countStars(topic.questions, progress);
+  const isTrophy = hasTrophy(topic.questions, progress);
   const tally = formatCorrect(counts);
-  const mastered = isMastered(counts);
-  const spoken = [topic.title, topic.summary, tally, mastered && '100%', isLocked && 'locked'];
+  const spoken = [
+    topic.title,
+    topic.summary,
+    tally,
+    isMastered(counts) && '100%',
+    stars > 0 && formatCount(stars, 'star'),
+    isTrophy && 'trophy',
+    isLocked && 'locked',
+  ];
   return (
     <TappableCard
       testID={`topic-${topic.id}`}
@@ -25,16 +37,13 @@ export function TopicCard({ topic, counts, isLocked, onPress }) {
       <TopicMark topicId={topic.id} isQuiet={isLocked} />
       <RowWords title={topic.title} detail={topic.summary} />
       <View style={styles.progress}>
-        {(isLocked || mastered) && (
-          <Icon
-            name={isLocked ? 'lock-closed' : 'trophy'}
-            tone={isLocked ? 'secondary' : 'correct'}
-            size="small"
-            style={styles.sign}
-          />
+        {isLocked ? (
+          <Icon name="lock-closed" size="small" />
+        ) : (
+          <StarCount testID={`stars-${topic.id}`} count={stars} isTrophy={isTrophy} />
         )}
         <Pie counts={counts} size={30 * scale} />
-        <AppText variant="note" tone="secondary" centred>
+        <AppText variant="note" tone="secondary">
           {tally}
         </AppText>
       </View>
@@ -53,6 +62,10 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     width: fit.isTurned ? '45%' : '100%',
   },
   quiet: { backgroundColor: colors.background },
-  progress: fit.hasLargeText ? ROW : { alignItems: 'center', width: 80 * fit.scale },
-  sign: fit.hasLargeText ? {} : { position: 'absolute', left: 2, top: 7 * fit.scale },
+  // The tally wraps to a line of its own, under the stars and the pie.
+  progress: {
+    ...WRAPPING_ROW,
+    columnGap: 4,
+    ...(!fit.hasLargeText && { justifyContent: 'flex-end', width: 82 * fit.scale }),
+  },
 }));

@@ -1,117 +1,125 @@
-import { View } from 'react-native';
-import { Heading } from '../../components/AppText';
-import { LinkRow, useRowStyle } from '../../components/Card';
-import { HeaderBar } from '../../components/HeaderBar';
-import { STATUS_WORDS, StatusIcon } from '../../components/Icon';
+import { useState } from 'react';
+import { useRowStyle } from '../../components/Card';
+import { HeaderBar, HeaderMark } from '../../components/HeaderBar';
 import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
-import { TopicMark } from '../../components/TopicMark';
-import { playableTopics } from '../../rules/locks';
-import { outcomeOf } from '../../rules/scoring';
+import { noteViewChange } from '../../components/tapGuard';
 import { formatCount } from '../../rules/wording';
-import { longestWaiting, wordsToLearn } from '../../rules/wordsToLearn';
-import { lookUp, useBankStore } from '../../stores/bankStore';
-import { startWordsPractice } from '../../stores/starts';
-import { useUnlockStore } from '../../stores/unlockStore';
+import { longestWaiting, sectionsOf, wordsToLearn } from '../../rules/wordsToLearn';
+import { replacedQuestions, useBankStore } from '../../stores/bankStore';
+import { startCheck, startWordsPractice } from '../../stores/starts';
 import { useProgress } from '../../stores/useProgress';
-import { ROW, SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
+import { useWordsToLearn } from '../../stores/useWordsToLearn';
+import { CheckCard } from './CheckCard';
+import { CoverToggle } from './CoverToggle';
+import { PuzzleRow, SectionHeading, WordRow } from './WordRow';
 
-function WordRow({ word: { topic, question, answer, position, topicLength }, onPress }) {
-  const styles = useStyles();
-  const rowStyle = useRowStyle();
-  const outcome = outcomeOf(answer);
-  const meaning = lookUp(question.keyWord)?.meaning;
+const HOW_WORDS_GET_HERE =
+  'When you get a question wrong or skip it, its word waits here until you get it right. ' +
+  'Three days after a right answer, you can check here that you still know it.';
+
+function PractiseButton({ waiting, onStart }) {
+  const practice = longestWaiting(waiting);
+  const { length } = practice;
   return (
-    <>
-      {position === 0 && (
-        <View style={styles.topic}>
-          <TopicMark topicId={topic.id} size="small" />
-          <Heading>{topic.title}</Heading>
-        </View>
-      )}
-      <LinkRow
-        testID={`word-${question.id}`}
-        aria-label={[question.keyWord, meaning, STATUS_WORDS[outcome]].join(', ')}
-        picture={<StatusIcon status={outcome} />}
-        title={question.keyWord}
-        detail={meaning}
-        style={rowStyle(position, topicLength)}
-        onPress={onPress}
-      />
-    </>
+    <StartButton
+      label="Practise these"
+      starts={
+        length < waiting.length ? `The ${length} waiting longest` : formatCount(length, 'question')
+      }
+      onPress={() => onStart(practice)}
+    />
   );
 }
 
 /** The whole list, or with a `topicId` that topic's part of it. */
 export function WordsScreen({ navigation, route }) {
-  const { topics } = useBankStore();
+  const topicId = route.params?.topicId;
+  const { topics, topicsById } = useBankStore();
   const progress = useProgress();
-  const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
-  const words = playableTopics(topics, fullUnlocked)
-    .filter(({ id }) => id === (route.params?.topicId ?? id))
-    .flatMap((topic) =>
-      wordsToLearn(topic, progress).map((word, position, { length }) => ({
-        ...word,
-        topic,
-        position,
-        topicLength: length,
-      })),
-    );
-  const header = (
-    <HeaderBar
-      title="Words to learn"
-      subtitle="Get one right and it leaves this list"
-      onBack={navigation.goBack}
-    />
+  const rowStyle = useRowStyle();
+  // While the meanings are covered, the ids of the rows that she has uncovered. Otherwise null.
+  const [uncovered, setUncovered] = useState(null);
+  const { waiting, checkSize, drawCheck } = useWordsToLearn(progress, topicId);
+  const earlier = wordsToLearn(replacedQuestions(progress, topicId), progress);
+  const sections = sectionsOf(waiting, earlier, topics);
+  const rows = sections.flatMap((section) =>
+    section.words.map((word, position) => ({ ...word, section, position })),
   );
-  if (words.length === 0) {
-    return (
-      <Page header={header}>
-        <MessageCard
-          icon="bookmarks"
-          title="No words are waiting"
-          advice="When you get a question wrong or skip it, its word waits here until you get it right."
-        />
-      </Page>
-    );
+
+  async function openQuiz(start, questions) {
+    if (await start(questions, topicId)) navigation.navigate('Quiz');
   }
 
-  const practice = longestWaiting(words);
-  async function practise() {
-    if (await startWordsPractice(practice)) navigation.navigate('Quiz');
+  function review(firstPage) {
+    const answers = rows.map(({ answer }) => answer);
+    navigation.navigate('Review', { answers, unit: 'word', firstPage });
   }
-  const review = (firstPage) =>
-    navigation.navigate('Review', {
-      answers: words.map(({ answer }) => answer),
-      unit: 'word',
-      firstPage,
-    });
+
+  function uncover({ id }) {
+    // Otherwise a double tap would go straight on to Review.
+    noteViewChange();
+    setUncovered([...uncovered, id]);
+  }
+
+  function renderRow({ item: { question, section, position }, index }) {
+    const style = rowStyle(position, section.words.length);
+    const isCovered = uncovered !== null && !uncovered.includes(question.id);
+    return (
+      <>
+        {position === 0 && <SectionHeading section={section} />}
+        {section.kind === 'puzzles' ? (
+          <PuzzleRow question={question} style={style} onPress={() => review(index)} />
+        ) : (
+          <WordRow
+            question={question}
+            isCovered={isCovered}
+            style={style}
+            onPress={() => (isCovered ? uncover(question) : review(index))}
+          />
+        )}
+      </>
+    );
+  }
 
   return (
     <Page
-      header={header}
-      list={{
-        data: words,
-        keyExtractor: ({ question }) => question.id,
-        renderItem: ({ item, index }) => <WordRow word={item} onPress={() => review(index)} />,
-      }}
-      footer={
-        <StartButton
-          label="Practise these"
-          starts={
-            practice.length < words.length
-              ? `The ${practice.length} waiting longest`
-              : formatCount(practice.length, 'question')
-          }
-          onPress={practise}
+      header={
+        <HeaderBar
+          title="Words to learn"
+          subtitle={topicId ? `${topicsById.get(topicId).title} only` : 'All topics'}
+          onBack={navigation.goBack}
+          end={topicId && <HeaderMark topicId={topicId} />}
         />
       }
-    />
+      list={{
+        testID: 'words-list',
+        data: rows,
+        keyExtractor: ({ question }) => question.id,
+        renderItem: renderRow,
+      }}
+      footer={
+        waiting.length > 0 && (
+          <PractiseButton
+            waiting={waiting}
+            onStart={(questions) => openQuiz(startWordsPractice, questions)}
+          />
+        )
+      }
+    >
+      {checkSize > 0 && (
+        <CheckCard size={checkSize} onPress={() => openQuiz(startCheck, drawCheck())} />
+      )}
+      {waiting.length === 0 && (
+        <MessageCard icon="bookmarks" title="No words are waiting" advice={HOW_WORDS_GET_HERE} />
+      )}
+      {sections.some(({ kind }) => kind !== 'puzzles') && (
+        <CoverToggle
+          isOn={uncovered !== null}
+          onPress={() => setUncovered(uncovered ? null : [])}
+        />
+      )}
+    </Page>
   );
 }
-
-const useStyles = themedStyles(() => ({
-  topic: { ...ROW, gap: SPACE.tight, paddingVertical: SPACE.tight },
-}));
