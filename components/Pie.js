@@ -1,66 +1,63 @@
-import Svg, { G, Path, Text } from 'react-native-svg';
+import Svg, { Path, Text } from 'react-native-svg';
 import { pieSlices, pointAt, slicePath } from '../rules/pie';
 import { BOLD } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 
 // The pie is drawn 100 units across, whatever its size on the screen.
-const RADIUS = 50;
-const STEP_OUT = 4;
-const COUNT = { size: 11, distance: 29, smallestShare: 0.075 };
+const RADIUS = { whole: 50, chosen: 48.5, other: 42 };
+const COUNT = { size: 11, distance: 28, smallestShare: 0.075 };
 
-function Slice({ slice, radius }) {
+function Slice({ slice, radius, isChosen }) {
   const theme = useTheme();
+  const gap = slice.share === 1 ? 0 : 1.2;
   return (
     <Path
       d={slicePath(slice, radius)}
       fill={theme[slice.status].fill}
-      stroke={theme.card}
-      strokeWidth={slice.share === 1 ? 0 : 1.2}
+      stroke={isChosen ? theme.accent.text : theme.card}
+      strokeWidth={isChosen ? 2 : gap}
       strokeLinejoin="round"
     />
   );
 }
 
-function CountedSlice({ slice, count, isChosen }) {
-  const theme = useTheme();
-  const isWhole = slice.share === 1;
-  const shift = pointAt(slice.middle, isChosen && !isWhole ? STEP_OUT : 0);
-  const { x, y } = pointAt(slice.middle, isWhole ? 0 : COUNT.distance);
+function Count({ slice, count }) {
+  const { x, y } = pointAt(slice.middle, slice.share === 1 ? 0 : COUNT.distance);
   return (
-    <G transform={`translate(${shift.x} ${shift.y})`}>
-      <Slice slice={slice} radius={RADIUS - STEP_OUT} />
-      {slice.share >= COUNT.smallestShare && (
-        <Text
-          x={x}
-          y={y + COUNT.size * 0.35}
-          fill={theme[slice.status].onFill}
-          fontFamily={BOLD.fontFamily}
-          fontSize={COUNT.size}
-          textAnchor="middle"
-        >
-          {count}
-        </Text>
-      )}
-    </G>
+    <Text
+      x={x}
+      y={y + COUNT.size * 0.35}
+      fill={useTheme()[slice.status].onFill}
+      fontFamily={BOLD.fontFamily}
+      fontSize={COUNT.size}
+      textAnchor="middle"
+    >
+      {count}
+    </Text>
   );
 }
 
-/** With `chosen` (a status, or 'all'), slices carry their counts and the chosen one moves out. */
+/**
+ * With `chosen` (a status, or 'all'), slices carry their counts, and the chosen one is larger and
+ * outlined. Moving it out would not do: when it is most of the pie, the others would seem to move.
+ */
 export function Pie({ counts, size, chosen }) {
+  const slices = pieSlices(counts);
+  const chosenSlice = slices.find(({ status }) => status === chosen);
+  const radius = (chosenSlice && RADIUS.other) || (chosen ? RADIUS.chosen : RADIUS.whole);
+  const counted = chosen ? slices.filter(({ share }) => share >= COUNT.smallestShare) : [];
   return (
-    <Svg aria-hidden width={size} height={size} viewBox={`-${RADIUS} -${RADIUS} 100 100`}>
-      {pieSlices(counts).map((slice) =>
-        chosen ? (
-          <CountedSlice
-            key={slice.status}
-            slice={slice}
-            count={counts[slice.status]}
-            isChosen={slice.status === chosen}
-          />
-        ) : (
-          <Slice key={slice.status} slice={slice} radius={RADIUS} />
-        ),
-      )}
+    <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
+      {slices
+        .filter((slice) => slice !== chosenSlice)
+        .map((slice) => (
+          <Slice key={slice.status} slice={slice} radius={radius} />
+        ))}
+      {/* Drawn last, so that its neighbours do not cover its outline. */}
+      {chosenSlice && <Slice slice={chosenSlice} radius={RADIUS.chosen} isChosen />}
+      {counted.map((slice) => (
+        <Count key={`${slice.status} count`} slice={slice} count={counts[slice.status]} />
+      ))}
     </Svg>
   );
 }

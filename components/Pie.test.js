@@ -1,25 +1,35 @@
 import { render, screen } from '@testing-library/react-native';
-import { G, Path, Text } from 'react-native-svg';
+import { Path, Text } from 'react-native-svg';
 import { LIGHT } from '../theme/palettes';
 import { Pie } from './Pie';
 
 const all = (type) => screen.UNSAFE_queryAllByType(type).map(({ props }) => props);
-const shifts = () => all(G).flatMap(({ transform }) => transform ?? []);
+const radiusOf = ({ d }) => Number(d.match(/A ([\d.]+)/)[1]);
+const outlined = () => all(Path).filter(({ stroke }) => stroke === LIGHT.accent.text);
 
-test('large slices carry their counts, and the chosen one moves out with all colours kept', () => {
-  render(
-    <Pie counts={{ correct: 20, incorrect: 1, unattempted: 19 }} size={200} chosen="correct" />,
-  );
+test.each(['correct', 'incorrect', 'unattempted'])(
+  'of 3, 1 and 36, a chosen %s slice is the largest and the only one outlined',
+  (chosen) => {
+    render(
+      <Pie counts={{ correct: 3, incorrect: 1, unattempted: 36 }} size={200} chosen={chosen} />,
+    );
+    const [first, second, last] = all(Path);
+    expect(outlined()).toEqual([last]);
+    expect(last.fill).toBe(LIGHT[chosen].fill);
+    expect(radiusOf(last)).toBeGreaterThan(Math.max(radiusOf(first), radiusOf(second)));
+    expect(new Set([first.fill, second.fill, last.fill]).size).toBe(3);
+  },
+);
+
+test('with All chosen no slice stands out, and the large ones carry their counts', () => {
+  render(<Pie counts={{ correct: 20, incorrect: 1, unattempted: 19 }} size={200} chosen="all" />);
   expect(all(Text).map(({ children }) => children)).toEqual([20, 19]);
-  expect(shifts()).toEqual(['translate(4 0)', 'translate(0 0)', 'translate(0 0)']);
-  expect(all(Path).map(({ fill }) => fill)).toEqual(
-    [LIGHT.correct, LIGHT.incorrect, LIGHT.unattempted].map(({ fill }) => fill),
-  );
+  expect(outlined()).toEqual([]);
 });
 
-test('a whole pie stays in the middle when chosen', () => {
+test('a whole pie looks chosen too', () => {
   render(
     <Pie counts={{ correct: 40, incorrect: 0, unattempted: 0 }} size={200} chosen="correct" />,
   );
-  expect(shifts()).toEqual(['translate(0 0)']);
+  expect(outlined()).toHaveLength(1);
 });

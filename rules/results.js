@@ -1,42 +1,75 @@
-import { isMastered } from './progress';
+// The figures of a finished test. The sentences about them are in resultsWording.js.
+import { paceOf } from './pace';
+import { countStatuses, isMastered, statusOf } from './progress';
 import { summarise } from './scoring';
+import { hasStar, hasTrophy } from './stars';
 
-const HEADINGS = [
-  [1, 'Full marks!'],
-  [0.8, 'Great work!'],
-  [0.6, 'Good work!'],
-  [0.4, 'Getting there'],
-  [0, 'Some words to learn'],
-];
+/** The least share of right answers that earns praise of any kind. */
+export const GOOD_SHARE = 0.6;
 
-export function headingFor({ correct, total }) {
-  return HEADINGS.find(([share]) => correct / total >= share)[1];
-}
+export const shareOf = ({ correct, total }) => correct / total;
 
-const areOrIs = (count) => (count === 1 ? 'is' : 'are');
-
-/** What a test did to a pie. A cleared red slice and a finished topic are milestones. */
-export function pieChange(before, after) {
-  if (isMastered(after)) {
-    return { words: `All ${after.correct} are green!`, isMilestone: !isMastered(before) };
-  }
-  if (before.incorrect > 0 && after.incorrect === 0) {
-    return { words: 'The red slice is gone!', isMilestone: true };
-  }
-  const [greens, reds] = ['correct', 'incorrect'].map((status) => after[status] - before[status]);
-  if (greens > 0) return { words: `${greens} more ${areOrIs(greens)} green` };
-  if (reds > 0) return { words: `${reds} more to practise` };
-  return { words: 'The pie is unchanged' };
-}
-
-/** The score in each topic that was asked, weakest first. `topicIdOf` takes an answer. */
-export function topicScores(answers, topics, topicIdOf) {
-  const topicIds = answers.map((answer) => topicIdOf(answer));
+/** The score in each topic that was asked, weakest first. */
+function topicScores(answers, topics) {
   return topics
-    .map((topic) => ({
-      topic,
-      ...summarise(answers.filter((_, position) => topicIds[position] === topic.id)),
-    }))
+    .map((topic) => ({ topic, ...summarise(answers.filter((each) => each.topicId === topic.id)) }))
     .filter(({ total }) => total > 0)
-    .sort((a, b) => a.correct / a.total - b.correct / b.total);
+    .sort((a, b) => shareOf(a) - shareOf(b));
+}
+
+function milestoneOf({ questions }, before, after) {
+  const [was, is] = [before, after].map((progress) => countStatuses(questions, progress));
+  if (hasTrophy(questions, after) && !hasTrophy(questions, before)) return 'trophy';
+  if (isMastered(is) && !isMastered(was)) return 'all-green';
+  return was.incorrect > 0 && is.incorrect === 0 ? 'no-red' : null;
+}
+
+function pieChange(topic, before, after, wentWell) {
+  const turned = (status) =>
+    topic.questions.filter(
+      ({ id }) => statusOf(after, id) === status && statusOf(before, id) !== status,
+    ).length;
+  return {
+    counts: countStatuses(topic.questions, after),
+    turnedGreen: turned('correct'),
+    turnedRed: turned('incorrect'),
+    milestone: wentWell ? milestoneOf(topic, before, after) : null,
+  };
+}
+
+/** Lists of question ids. `toCome` were right, but must be right again days later for a star. */
+function starChange(answers, topics, before, after) {
+  const liveIds = new Set(topics.flatMap(({ questions }) => questions.map(({ id }) => id)));
+  const idsWhere = (holds) =>
+    answers
+      .filter(
+        ({ questionId: id, isCorrect }) =>
+          liveIds.has(id) &&
+          holds({ had: hasStar(before, id), has: hasStar(after, id), isCorrect }),
+      )
+      .map(({ questionId }) => questionId);
+  return {
+    won: idsWhere(({ had, has }) => has && !had),
+    lost: idsWhere(({ had, has }) => had && !has),
+    toCome: idsWhere(({ has, isCorrect }) => isCorrect && !has),
+  };
+}
+
+/**
+ * Each answer carries its `topicId` and `guideSeconds`. A test that has just ended comes with the
+ * progress `before` and `after` it, and then has `stars`, and a `pie` if it kept to one topic.
+ */
+export function resultsOf(answers, topics, { before, after } = {}) {
+  const summary = summarise(answers);
+  const scores = topicScores(answers, topics);
+  const topic = scores.length === 1 ? scores[0].topic : null;
+  const wentWell = shareOf(summary) >= GOOD_SHARE;
+  return {
+    summary,
+    scores,
+    topic,
+    pace: paceOf(answers),
+    pie: before && topic && pieChange(topic, before, after, wentWell),
+    stars: before && starChange(answers, topics, before, after),
+  };
 }

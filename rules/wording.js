@@ -7,8 +7,10 @@ export function formatPercent(part, whole) {
   return `${whole === 0 ? 0 : Math.round((part / whole) * 1000) / 10}%`;
 }
 
+export const tenthsOf = (ms) => Math.round(ms / 100);
+
 export function formatDuration(ms) {
-  const tenths = Math.round(ms / 100);
+  const tenths = tenthsOf(ms);
   if (tenths < 600) return `${(tenths / 10).toFixed(1)} s`;
   const seconds = Math.round(ms / 1000);
   return `${Math.floor(seconds / 60)} min ${String(seconds % 60).padStart(2, '0')} s`;
@@ -46,9 +48,14 @@ export function formatPlace(position, total) {
   return `Question ${position + 1} of ${total}`;
 }
 
-/** What a practice of `length` questions from a slice of the pie holds. */
-export function formatPractice(filter, length) {
-  if (filter === 'unattempted') return formatCount(length, 'new question');
-  const ending = { all: '', correct: ' you got right', incorrect: ' you got wrong' }[filter];
+/** What a practice of `length` questions holds, from a slice of `poolSize` with `skipped` in it. */
+export function formatPractice(filter, length, { poolSize, skipped }) {
+  if (filter === 'unattempted' && skipped === 0) return formatCount(length, 'new question');
+  const ending = {
+    all: '',
+    correct: ' you got right',
+    incorrect: ' you got wrong',
+    unattempted: skipped === poolSize ? ' you skipped' : ' not yet answered',
+  }[filter];
   return formatCount(length, 'question') + ending;
 }

@@ -44,10 +44,12 @@ test('a sample counts what it leaves out', () => {
 });
 
 test.each([
-  ['all', 10, '10 questions'],
-  ['unattempted', 1, '1 new question'],
-  ['incorrect', 1, '1 question you got wrong'],
-  ['correct', 5, '5 questions you got right'],
-])('a practice from %s, of %i, is "%s"', (filter, length, words) => {
-  expect(formatPractice(filter, length)).toBe(words);
+  ['all', 10, 2, '10 questions'],
+  ['unattempted', 1, 0, '1 new question'],
+  ['unattempted', 10, 2, '10 questions not yet answered'],
+  ['unattempted', 10, 12, '10 questions you skipped'],
+  ['incorrect', 1, 0, '1 question you got wrong'],
+  ['correct', 5, 0, '5 questions you got right'],
+])('a practice from 12 %s, of %i, with %i skipped, is "%s"', (filter, length, skipped, words) => {
+  expect(formatPractice(filter, length, { poolSize: 12, skipped })).toBe(words);
 });

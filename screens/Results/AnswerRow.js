@@ -1,18 +1,25 @@
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { RowWords } from '../../components/Card';
 import { Icon, STATUS_WORDS, StatusIcon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { isSlow } from '../../rules/pace';
+import { missLine } from '../../rules/resultsWording';
 import { outcomeOf } from '../../rules/scoring';
 import { formatDuration, MISSING_QUESTION } from '../../rules/wording';
 import { findQuestion } from '../../stores/bankStore';
+import { themedStyles } from '../../theme/theme';
 
-export function AnswerRow({ number, answer, style, onPress }) {
+export function AnswerRow({ number, answer, wonStar, style, onPress }) {
+  const styles = useStyles();
+  const question = findQuestion(answer.questionId);
+  const label = question?.keyWord ?? MISSING_QUESTION;
   const outcome = outcomeOf(answer);
-  const label = findQuestion(answer.questionId)?.keyWord ?? MISSING_QUESTION;
+  const miss = missLine(answer, question);
   const time = formatDuration(answer.timeMs);
-  const wasSlow = isSlow(answer.timeMs);
-  const spoken = [number, label, time, wasSlow && 'slow', STATUS_WORDS[outcome]];
+  const wasSlow = isSlow(answer);
+  // A skip's line already starts with its outcome.
+  const status = outcome === 'skipped' && miss ? null : STATUS_WORDS[outcome];
+  const spoken = [number, label, time, wasSlow && 'slow', status, miss, wonStar && 'star won'];
   return (
     <Tappable
       testID={`result-${number}`}
@@ -24,11 +31,14 @@ export function AnswerRow({ number, answer, style, onPress }) {
         {number}
       </AppText>
       <StatusIcon status={outcome} />
-      <AppText variant="label" style={styles.label}>
-        {label}
-      </AppText>
+      <RowWords title={label} detail={miss} />
+      {wonStar && <Icon name="star" size="small" tone="accent" />}
       {wasSlow && <Icon name="hourglass-outline" size="small" tone="text" />}
-      <AppText variant={wasSlow ? 'tag' : 'caption'} tone={wasSlow ? 'text' : 'secondary'}>
+      <AppText
+        variant={wasSlow ? 'tag' : 'caption'}
+        tone={wasSlow ? 'text' : 'secondary'}
+        style={styles.time}
+      >
         {time}
       </AppText>
       <Icon name="chevron-forward" size="small" />
@@ -36,8 +46,8 @@ export function AnswerRow({ number, answer, style, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', alignContent: 'center', gap: 6 },
-  number: { minWidth: 18 },
-  label: { flexGrow: 1 },
-});
+const useStyles = themedStyles(({ fit }) => ({
+  row: { flexWrap: fit.hasLargeText ? 'wrap' : 'nowrap', alignContent: 'center', gap: 6 },
+  number: { minWidth: 18, flexShrink: 0 },
+  time: { flexShrink: 0 },
+}));

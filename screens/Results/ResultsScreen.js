@@ -1,16 +1,12 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
-import { Card, ListCard, RowWords } from '../../components/Card';
+import { Card, RowWords, useRowStyle } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
 import { Icon } from '../../components/Icon';
 import { NotSavedNotice } from '../../components/NotSavedNotice';
 import { Page } from '../../components/Page';
-import { GUIDE_MS, isSlow } from '../../rules/pace';
-import { countStatuses } from '../../rules/progress';
-import { topicScores } from '../../rules/results';
-import { summarise } from '../../rules/scoring';
-import { formatDuration, formatRoughDuration } from '../../rules/wording';
+import { resultsOf } from '../../rules/results';
+import { paceLines } from '../../rules/resultsWording';
 import { findQuestion, useBankStore } from '../../stores/bankStore';
 import { useHistoryStore } from '../../stores/historyStore';
 import { ROW } from '../../theme/metrics';
@@ -18,38 +14,15 @@ import { AnswerRow } from './AnswerRow';
 import { ScoreCard } from './ScoreCard';
 import { TopicScores } from './TopicScores';
 
-function PaceCard({ summary: { timeMs, total } }) {
-  const guide = formatRoughDuration(GUIDE_MS);
-  const advice = isSlow(timeMs / total)
-    ? `Aim for under ${guide} each.`
-    : `The guide is ${guide} each.`;
+// As many as an upright phone has room for under the score. The list draws the rest just after.
+const ROWS_IN_VIEW = 5;
+
+function PaceCard({ results }) {
   return (
     <Card testID="pace" style={styles.pace}>
       <Icon name="speedometer-outline" tone="accent" />
-      <RowWords
-        title={`${formatRoughDuration(timeMs / total)} a question`}
-        detail={`${formatDuration(timeMs)} in all. ${advice}`}
-      />
+      <RowWords {...paceLines(results)} />
     </Card>
-  );
-}
-
-function AnswerList({ answers, rowsInView, onOpen }) {
-  // The rows in view are drawn with the score, and the rest of a mock's fifty just after.
-  const drawn = useDeferredValue(answers, answers.slice(0, rowsInView));
-  return (
-    <ListCard
-      items={drawn}
-      renderRow={(answer, style, position) => (
-        <AnswerRow
-          key={position}
-          number={position + 1}
-          answer={answer}
-          style={style}
-          onPress={() => onOpen(position)}
-        />
-      )}
-    />
   );
 }
 
@@ -72,56 +45,68 @@ function NextSteps({ mistakes, onReviewAll, onReviewMistakes, onDone }) {
   );
 }
 
-/** A test that has just ended comes with `progressBefore`, so that its pie can show the change. */
+function withTopic(answer, topicsById) {
+  const topic = topicsById.get(findQuestion(answer.questionId)?.topicId);
+  return { ...answer, topicId: topic?.id, guideSeconds: topic?.guideSeconds };
+}
+
+/** A test that has just ended comes with `progressBefore`, so that Results can show what it changed. */
 export function ResultsScreen({ navigation, route }) {
-  const { title, answers, progressBefore } = route.params;
-  const { topics } = useBankStore();
-  const progress = useHistoryStore((state) => state.progress);
+  const { title, progressBefore: before } = route.params;
+  const { topics, topicsById } = useBankStore();
+  const after = useHistoryStore((state) => state.progress);
   const isUnsaved = useHistoryStore((state) => state.isUnsaved);
-  const summary = summarise(answers);
-  const scores = topicScores(
-    answers,
-    topics,
-    ({ questionId }) => findQuestion(questionId)?.topicId,
-  );
-  const onlyTopic = scores.length === 1 ? scores[0].topic : null;
-  const countsIn = (each) => countStatuses(onlyTopic.questions, each);
-  const pie = onlyTopic &&
-    progressBefore && { before: countsIn(progressBefore), after: countsIn(progress) };
+  const rowStyle = useRowStyle();
+  const answers = route.params.answers.map((answer) => withTopic(answer, topicsById));
+  const results = resultsOf(answers, topics, { before, after });
   const mistakes = answers.filter(({ isCorrect }) => !isCorrect);
 
   const reviewAll = (firstPage) =>
     navigation.navigate('Review', { answers, unit: 'question', firstPage });
+  const reviewMistakes = () =>
+    navigation.navigate('Review', {
+      answers: mistakes,
+      unit: 'mistake',
+      firstPage: 0,
+      offersSecondTry: Boolean(before),
+    });
+  const renderRow = ({ item, index }) => (
+    <AnswerRow
+      number={index + 1}
+      answer={item}
+      wonStar={results.stars?.won.includes(item.questionId)}
+      style={rowStyle(index, answers.length)}
+      onPress={() => reviewAll(index)}
+    />
+  );
 
   return (
     <Page
-      header={<HeaderBar title="Results" subtitle={title} topicId={onlyTopic?.id} />}
+      header={<HeaderBar title="Results" subtitle={title} topicId={results.topic?.id} />}
       lead={
         <>
           {isUnsaved && <NotSavedNotice />}
-          <ScoreCard summary={summary} pie={pie} />
-          <PaceCard summary={summary} />
-          {scores.length > 1 && <TopicScores scores={scores} />}
+          <ScoreCard results={results} />
+          <PaceCard results={results} />
+          {results.scores.length > 1 && <TopicScores scores={results.scores} />}
         </>
       }
+      list={{
+        testID: 'answer-list',
+        data: answers,
+        keyExtractor: ({ questionId }) => questionId,
+        initialNumToRender: ROWS_IN_VIEW,
+        renderItem: renderRow,
+      }}
       footer={
         <NextSteps
           mistakes={mistakes.length}
           onReviewAll={() => reviewAll(0)}
-          onReviewMistakes={() =>
-            navigation.navigate('Review', {
-              answers: mistakes,
-              unit: 'mistake',
-              firstPage: 0,
-              offersSecondTry: Boolean(progressBefore),
-            })
-          }
+          onReviewMistakes={reviewMistakes}
           onDone={navigation.goBack}
         />
       }
-    >
-      <AnswerList answers={answers} rowsInView={onlyTopic ? 5 : 1} onOpen={reviewAll} />
-    </Page>
+    />
   );
 }
 

@@ -20,21 +20,28 @@ test('a practice gives its score, its pie change, its pace, and a row for each k
   expect(control('total-correct')).toHaveTextContent('3Correct');
   expect(control('total-incorrect')).toHaveTextContent('1Incorrect');
   expect(control('total-skipped')).toHaveTextContent('1Skipped');
-  expect(control('pie-change')).toHaveTextContent('3 more are green');
-  expect(control('pace')).toHaveTextContent(/7 s a question35.5 s in all. The guide is 30 s each/);
+  expect(control('pie-change')).toHaveTextContent('3 turned green, 1 red');
+  expect(control('star-change')).toHaveTextContent(/3 stars won\.$/);
+  expect(control('pace')).toHaveTextContent(
+    /1.0 s a question: fast enough1 of 4 answers went over the 30 s guide. 35.5 s in all/,
+  );
   expect(screen.queryByTestId(/^(score-|flourish)/)).toBeNull();
   [
-    '1.0 s, Correct',
-    '1.0 s, Incorrect',
-    '31.5 s, slow, Correct',
+    '1.0 s, Correct, star won$',
+    '1.0 s, Incorrect, You chose ',
+    '31.5 s, slow, Correct, star won$',
     '1.0 s, Skipped',
-    '1.0 s, Correct',
+    '1.0 s, Correct, star won$',
   ].forEach((ending, index) => {
     const { keyWord } = findQuestion(quiz().session.questionIds[index]);
     const row = control(`result-${index + 1}`);
-    expect(row).toHaveAccessibleName(`${index + 1}, ${keyWord}, ${ending}`);
+    expect(row).toHaveAccessibleName(new RegExp(`^${index + 1}, ${keyWord}, ${ending}`));
     expect(row).toHaveTextContent(keyWord, { exact: false });
   });
+  const { options, correctIndex } = findQuestion(quiz().session.questionIds[1]);
+  expect(control('result-2')).toHaveTextContent(
+    new RegExp(`You chose ${options[(correctIndex + 1) % 5]}`),
+  );
   expect(button('Review mistakes')).toHaveStyle(MAIN_BUTTON);
   expect(button('Done')).not.toHaveStyle(MAIN_BUTTON);
 });
@@ -46,9 +53,12 @@ test('clearing the red slice slowly earns a flourish, advice on pace, and Done',
   await play('r');
 
   expect(screen.getByRole('heading', { name: 'Full marks!' })).toBeVisible();
-  expect(control('pie-change')).toHaveTextContent('The red slice is gone!');
+  expect(control('pie-change')).toHaveTextContent('1 turned greenThe red slice is gone!');
+  expect(control('star-change')).toHaveTextContent(
+    /1 star to win if you are right again in 3 days/,
+  );
   expect(control('flourish')).toBeVisible();
-  expect(control('pace')).toHaveTextContent(/3 min 05 s in all. Aim for under 30 s each/);
+  expect(control('pace')).toHaveTextContent(/3 min 05 s a question: too slow/);
   expect(button('Review mistakes')).toBeDisabled();
   expect(button('Done')).toHaveStyle(MAIN_BUTTON);
 });
@@ -68,9 +78,37 @@ test('a mock gives its score in each topic, weakest first, and Done returns to t
   expect(scores[1]).toHaveTextContent(/Alphabetical order3\/1[67]$/i);
   expect(scores[2]).toHaveTextContent(/Antonyms8\/1[67]$/);
   expect(screen.queryByTestId('pie-change')).toBeNull();
-  expect(screen.getAllByTestId(/^result-/)).toHaveLength(50);
+  expect(screen.getByRole('heading', { name: 'By topic, weakest first' })).toBeVisible();
+  expect(control('star-change')).toHaveTextContent(/11 stars won/);
+  expect(control('answer-list').props.data).toHaveLength(50);
   await press('Done');
   expect(button('Start Mock')).toBeVisible();
+});
+
+test('careful sorting is inside its own guide, and Topic gives the same pace', async () => {
+  await openDevice();
+  await startPractice('alphabetical-order', 5);
+  for (let turn = 0; turn < 4; turn += 1) {
+    await wait(37_000);
+    await play('r');
+  }
+  await play('s');
+  expect(control('pace')).toHaveTextContent(
+    /38.0 s a question: fast enoughAll 4 answers were inside the 45 s guide/,
+  );
+  expect(screen.queryAllByRole('button', { name: /slow/ })).toEqual([]);
+  await press('Done');
+  expect(screen.getByText(/usually 38 s a question/)).toBeVisible();
+});
+
+test('skipping five in a finished topic tells one story', async () => {
+  await openDevice({ past: () => practise('synonyms', 'r'.repeat(40)) });
+  await startPractice('synonyms', 5);
+  await play('sssss');
+  expect(control('score')).toHaveTextContent('0%');
+  expect(control('pie-change')).toHaveTextContent('The pie is unchanged');
+  expect(control('star-change')).toHaveTextContent(/5 stars lost, for now\.$/);
+  expect(screen.queryByText(/!/)).toBeNull();
 });
 
 test("the system's Back leads to the topic, never into the quiz", async () => {

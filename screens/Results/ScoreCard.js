@@ -2,33 +2,48 @@ import { View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Flourish } from '../../components/Flourish';
-import { STATUS_WORDS } from '../../components/Icon';
+import { Icon, STATUS_WORDS } from '../../components/Icon';
 import { Pie } from '../../components/Pie';
-import { headingFor, pieChange } from '../../rules/results';
+import { headingFor, milestoneLine, pieLine, starsLine } from '../../rules/resultsWording';
 import { formatPercent } from '../../rules/wording';
-import { CENTRE, RADIUS, SPACE, WRAPPING_ROW } from '../../theme/metrics';
+import { CENTRE, RADIUS, ROW, SPACE, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles, useTheme } from '../../theme/theme';
 
-function PieChange({ before, after }) {
+function PieChange({ pie }) {
   const styles = useStyles();
-  const { words, isMilestone } = pieChange(before, after);
-  const pie = <Pie counts={after} size={62 * useTheme().fit.scale} />;
+  const picture = <Pie counts={pie.counts} size={62 * useTheme().fit.scale} />;
   return (
     <View testID="pie-change" style={styles.pie}>
-      {isMilestone ? <Flourish>{pie}</Flourish> : pie}
-      <AppText
-        variant={isMilestone ? 'tag' : 'caption'}
-        tone={isMilestone ? 'correct' : 'secondary'}
-        centred
-      >
-        {words}
+      {pie.milestone ? <Flourish>{picture}</Flourish> : picture}
+      <AppText variant="caption" tone="secondary" centred>
+        {pieLine(pie)}
+      </AppText>
+      {pie.milestone && (
+        <AppText variant="tag" tone={pie.milestone === 'trophy' ? 'accent' : 'correct'} centred>
+          {milestoneLine(pie)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function StarChange({ stars, isTrophy }) {
+  const styles = useStyles();
+  const line = starsLine(stars);
+  if (!line) return null;
+  const icon = (isTrophy && 'trophy') || (stars.won.length > 0 ? 'star' : 'star-outline');
+  return (
+    <View testID="star-change" style={styles.stars}>
+      <Icon name={icon} tone="accent" />
+      <AppText variant="tag" tone="accent">
+        {line}
       </AppText>
     </View>
   );
 }
 
-/** `pie`, for a practice in one topic, holds its counts `before` and `after`. */
-export function ScoreCard({ summary, pie }) {
+export function ScoreCard({ results }) {
+  const { summary, pie, stars } = results;
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -38,11 +53,12 @@ export function ScoreCard({ summary, pie }) {
             {formatPercent(summary.correct, summary.total)}
           </AppText>
           <Heading variant="label" tone="text" centred>
-            {headingFor(summary)}
+            {headingFor(results)}
           </Heading>
         </View>
-        {pie && <PieChange {...pie} />}
+        {pie && <PieChange pie={pie} />}
       </View>
+      {stars && <StarChange stars={stars} isTrophy={pie?.milestone === 'trophy'} />}
       <View style={[styles.figures, styles.totals]}>
         {['correct', 'incorrect', 'skipped'].map((outcome) => (
           <View key={outcome} testID={`total-${outcome}`} accessible>
@@ -63,5 +79,15 @@ const useStyles = themedStyles((colors) => ({
   card: { borderRadius: RADIUS.sheet },
   figures: { ...WRAPPING_ROW, justifyContent: 'space-around' },
   totals: { paddingTop: SPACE.tight, borderTopWidth: 1, borderTopColor: colors.border },
-  pie: { ...CENTRE, gap: 4, maxWidth: '100%' },
+  stars: {
+    ...ROW,
+    gap: 6,
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingVertical: 4,
+    paddingHorizontal: SPACE.gap,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.accent.tint,
+  },
+  pie: { ...CENTRE, gap: 2, maxWidth: '100%' },
 }));

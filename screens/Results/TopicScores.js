@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { TopicMark } from '../../components/TopicMark';
+import { scoresHeading } from '../../rules/resultsWording';
 import { ROW } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 
@@ -9,7 +10,7 @@ export function TopicScores({ scores }) {
   const styles = useStyles();
   return (
     <Card>
-      <Heading>By topic, weakest first</Heading>
+      <Heading>{scoresHeading(scores)}</Heading>
       {scores.map(({ topic, correct, total }) => (
         <View key={topic.id} testID={`score-${topic.id}`} accessible style={styles.row}>
           <TopicMark topicId={topic.id} size="small" />

@@ -1,7 +1,6 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useCallback, useContext, useState } from 'react';
 import { totalOf } from '../../rules/progress';
 import { countFits, DEFAULT_COUNT, mostUsefulFilter } from '../../rules/selection';
-import { useQuizStore } from '../../stores/quizStore';
 
 const ChoiceContext = createContext(null);
 
@@ -11,17 +10,13 @@ export const usePracticeChoice = () => useContext(ChoiceContext);
  * What Start would start: a slice of the pie, and how many of its questions. It is held apart from
  * the screen, so that a tap redraws only the pie's card and the footer.
  */
-export function PracticeChoice({ counts, navigation, children }) {
-  const [tappedFilter, chooseFilter] = useState(null);
+export function PracticeChoice({ counts, progress, children }) {
+  const [tapped, setTapped] = useState({});
   const [wantedCount, chooseCount] = useState(DEFAULT_COUNT);
-  useEffect(() => {
-    // A tapped slice is forgotten when the child comes back from a test.
-    const latestTest = () => useQuizStore.getState().session?.id;
-    const testBefore = latestTest();
-    return navigation.addListener('focus', () => latestTest() !== testBefore && chooseFilter(null));
-  }, [navigation, tappedFilter]);
+  const chooseFilter = useCallback((filter) => setTapped({ filter, progress }), [progress]);
 
-  const filter = tappedFilter ?? mostUsefulFilter(counts);
+  // A tapped slice holds until her progress changes: a finished test ends it, and Quit does not.
+  const filter = tapped.progress === progress ? tapped.filter : mostUsefulFilter(counts);
   const poolSize = filter === 'all' ? totalOf(counts) : counts[filter];
   const count = countFits(wantedCount, poolSize) ? wantedCount : 'all';
   return (

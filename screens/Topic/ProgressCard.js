@@ -63,7 +63,7 @@ function TappablePie({ counts, filter, onFilter }) {
   );
 }
 
-export function ProgressCard({ counts }) {
+export function ProgressCard({ counts, children }) {
   const { filter, chooseFilter: onFilter } = usePracticeChoice();
   const styles = useStyles();
   return (
@@ -91,6 +91,7 @@ export function ProgressCard({ counts }) {
           />
         ))}
       </View>
+      {children}
     </Card>
   );
 }

@@ -1,21 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { HeaderBar, HeaderMark } from '../../components/HeaderBar';
-import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
 import { isPlayable } from '../../rules/locks';
-import { usualTimeMs } from '../../rules/pace';
-import { countStatuses, isMastered, isUntried } from '../../rules/progress';
+import { topicPace } from '../../rules/pace';
+import { countStatuses, isMastered } from '../../rules/progress';
+import { filterPool } from '../../rules/selection';
 import { formatCorrect, formatPractice, formatRoughDuration } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
 import { startPractice } from '../../stores/starts';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { useProgress } from '../../stores/useProgress';
+import { AllGreenNotice } from './AllGreenNotice';
 import { CountPicker } from './CountPicker';
 import { PracticeChoice, usePracticeChoice } from './PracticeChoice';
 import { ProgressCard } from './ProgressCard';
 import { TopicLinks } from './TopicLinks';
+import { TopicStars } from './TopicStars';
 
 /** A refund can lock the topic while it is open. A test under way is left to finish. */
 function LeaveWhenInView({ navigation }) {
@@ -26,8 +28,12 @@ function LeaveWhenInView({ navigation }) {
   return null;
 }
 
-function StartControls({ topic, navigation }) {
+function StartControls({ topic, progress, navigation }) {
   const { filter, poolSize, count, chooseCount } = usePracticeChoice();
+  // An unattempted question has a record only if she has skipped it.
+  const { length: skipped } = filterPool(topic.questions, progress, 'unattempted').filter(
+    ({ id }) => progress.questions[id],
+  );
   async function start() {
     if (await startPractice(topic, filter, count)) navigation.navigate('Quiz');
   }
@@ -36,7 +42,7 @@ function StartControls({ topic, navigation }) {
       <CountPicker count={count} poolSize={poolSize} onCount={chooseCount} />
       <StartButton
         label="Start"
-        starts={formatPractice(filter, count === 'all' ? poolSize : count)}
+        starts={formatPractice(filter, count === 'all' ? poolSize : count, { poolSize, skipped })}
         obstacle={poolSize === 0 && 'No questions in this group'}
         onPress={start}
       />
@@ -51,12 +57,11 @@ export function TopicScreen({ navigation, route }) {
   if (!isPlayable(topic, fullUnlocked)) return <LeaveWhenInView navigation={navigation} />;
 
   const counts = countStatuses(topic.questions, progress);
-  const usualMs = usualTimeMs(topic.questions, progress);
-  const aside =
-    usualMs === null ? topic.summary : `usually ${formatRoughDuration(usualMs)} a question`;
+  const pace = topicPace(topic, progress);
+  const aside = pace ? `usually ${formatRoughDuration(pace.medianMs)} a question` : topic.summary;
 
   return (
-    <PracticeChoice counts={counts} navigation={navigation}>
+    <PracticeChoice counts={counts} progress={progress}>
       <Page
         header={
           <HeaderBar
@@ -66,22 +71,15 @@ export function TopicScreen({ navigation, route }) {
             end={<HeaderMark topicId={topic.id} />}
           />
         }
-        lead={<ProgressCard counts={counts} />}
-        footer={<StartControls topic={topic} navigation={navigation} />}
+        lead={
+          <ProgressCard counts={counts}>
+            <TopicStars questions={topic.questions} progress={progress} />
+          </ProgressCard>
+        }
+        footer={<StartControls topic={topic} progress={progress} navigation={navigation} />}
       >
-        {isMastered(counts) && (
-          <Notice
-            tone="correct"
-            icon="trophy"
-            message={`Well done! All ${counts.correct} are green.`}
-          />
-        )}
-        <TopicLinks
-          topic={topic}
-          progress={progress}
-          isNew={isUntried(counts)}
-          navigation={navigation}
-        />
+        {isMastered(counts) && <AllGreenNotice questions={topic.questions} progress={progress} />}
+        <TopicLinks topic={topic} progress={progress} navigation={navigation} />
       </Page>
     </PracticeChoice>
   );

@@ -68,6 +68,24 @@ test('a count larger than the slice is disabled and falls back to All', async ()
   expect(chosen()).toEqual(['filter-unattempted', 'count-10']);
 });
 
+test('Quit keeps the slice that she chose', async () => {
+  await openSynonymsAfter('rrww');
+  for (const name of ['filter-incorrect', 'Start']) await press(name);
+  await play('r');
+  for (const name of ['Quit', 'Yes, quit']) await press(name);
+  expect(chosen()).toEqual(['filter-incorrect', 'count-all']);
+});
+
+test.each([
+  ['r'.repeat(38) + 'ss', /^2 questions you skipped\./],
+  ['rss', /^10 questions not yet answered\./],
+  ['ss', /^10 questions\./],
+])('a skipped question is not called new (%#)', async (moves, line) => {
+  await openSynonymsAfter(moves);
+  expect(startLine()).toHaveTextContent(line);
+  expect(control('how-it-works')).not.toHaveTextContent(/New to this\?/);
+});
+
 test('an empty slice can be chosen, and says why Start is disabled', async () => {
   await openSynonymsAfter('r');
   await press('Incorrect, 0, 0%');
@@ -80,10 +98,11 @@ test('four plain Starts meet all 40, a fifth clears the mistakes, and Start stil
   for (let round = 0; round < 4; round += 1) await takeTest('rrrrrrrrrw');
   expect(pie('synonyms')).toEqual({ correct: 36, incorrect: 4, unattempted: 0 });
   expect(chosen()).toEqual(['filter-incorrect', 'count-all']);
-  expect(screen.queryByText(/Well done/)).toBeNull();
+  expect(screen.queryByText(/All 40/)).toBeNull();
 
   await takeTest('rrrr');
-  expect(screen.getByText('Well done! All 40 are green.')).toBeVisible();
+  expect(screen.getByText('All 40 are green')).toBeVisible();
+  expect(screen.getByText(/^Win 4 more stars for the trophy/)).toBeVisible();
   expect(chosen()).toEqual(['filter-all', 'count-10']);
   expect(button('Start')).toBeEnabled();
 });
