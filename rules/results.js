@@ -50,6 +50,7 @@ function starChange(answers, topics, before, after) {
       .map(({ questionId }) => questionId);
   return {
     won: idsWhere(({ had, has }) => has && !had),
+    kept: idsWhere(({ had, has }) => had && has),
     lost: idsWhere(({ had, has }) => had && !has),
     toCome: idsWhere(({ has, isCorrect }) => isCorrect && !has),
   };

@@ -79,9 +79,14 @@ test.each([
 
 test.each([
   [['rrw'], 0, '2 stars won.'],
-  [['rrw', 'rsr'], 0, '1 star lost, for now. 1 star to win if you are right again in 3 days.'],
+  [
+    ['rrw', 'rsr'],
+    0,
+    '1 star kept. 1 star lost, for now. 1 star to win if you are right again in 3 days.',
+  ],
   [['w', 'r', 'r'], 3, '1 star won.'],
-  [['rw', 'rw'], 3, ''],
+  [['rw', 'rw'], 3, '1 star kept.'],
+  [['w', 'w'], 3, ''],
 ])('the stars after %j, %i days apart, read "%s"', (moves, daysApart, line) => {
   expect(starsLine(resultsAfter(moves, { daysApart }).stars)).toBe(line);
 });
@@ -97,7 +102,7 @@ test('20% at a second a question is told kindly that it was too quick', () => {
   expect(headingFor(results)).toBe('Take your time');
   expect(paceLines(results)).toEqual({
     title: '1.0 s a question: too quick to read',
-    detail: 'There is time to read every choice before you tap. 40.0 s in all.',
+    detail: 'There is time to read every choice before you tap.\n40.0 s in all.',
   });
 });
 

@@ -29,10 +29,11 @@ export const milestoneLine = ({ milestone, counts }) =>
   })[milestone];
 
 /** Empty if the test did nothing for her stars. */
-export function starsLine({ won, lost, toCome }) {
+export function starsLine({ won, kept, lost, toCome }) {
   const stars = ({ length }) => formatCount(length, 'star');
   return [
     won.length > 0 && `${stars(won)} won.`,
+    kept.length > 0 && `${stars(kept)} kept.`,
     lost.length > 0 && `${stars(lost)} lost, for now.`,
     toCome.length > 0 && `${stars(toCome)} to win if you are right again in 3 days.`,
   ]
@@ -60,7 +61,7 @@ export function paceLines({ summary, pace }) {
   if (!pace) return { title: total, detail: 'Every question was skipped.' };
   return {
     title: `${formatDuration(pace.medianMs)} a question: ${VERDICTS[pace.verdict]}`,
-    detail: `${paceReason(pace)} ${total}.`,
+    detail: `${paceReason(pace)}\n${total}.`,
   };
 }
 

@@ -50,12 +50,10 @@ export function formatPlace(position, total) {
 
 /** What a practice of `length` questions holds, from a slice of `poolSize` with `skipped` in it. */
 export function formatPractice(filter, length, { poolSize, skipped }) {
-  if (filter === 'unattempted' && skipped === 0) return formatCount(length, 'new question');
-  const ending = {
-    all: '',
-    correct: ' you got right',
-    incorrect: ' you got wrong',
-    unattempted: skipped === poolSize ? ' you skipped' : ' not yet answered',
-  }[filter];
-  return formatCount(length, 'question') + ending;
+  const questions = formatCount(length, 'question');
+  if (filter === 'all') return questions;
+  if (filter !== 'unattempted')
+    return `${questions} you got ${filter === 'correct' ? 'right' : 'wrong'}`;
+  if (skipped === poolSize) return `${questions} you skipped`;
+  return formatCount(length, skipped === 0 ? 'new question' : 'unanswered question');
 }

@@ -46,7 +46,7 @@ test('a sample counts what it leaves out', () => {
 test.each([
   ['all', 10, 2, '10 questions'],
   ['unattempted', 1, 0, '1 new question'],
-  ['unattempted', 10, 2, '10 questions not yet answered'],
+  ['unattempted', 10, 2, '10 unanswered questions'],
   ['unattempted', 10, 12, '10 questions you skipped'],
   ['incorrect', 1, 0, '1 question you got wrong'],
   ['correct', 5, 0, '5 questions you got right'],

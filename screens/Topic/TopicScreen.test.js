@@ -78,7 +78,7 @@ test('Quit keeps the slice that she chose', async () => {
 
 test.each([
   ['r'.repeat(38) + 'ss', /^2 questions you skipped\./],
-  ['rss', /^10 questions not yet answered\./],
+  ['rss', /^10 unanswered questions\./],
   ['ss', /^10 questions\./],
 ])('a skipped question is not called new (%#)', async (moves, line) => {
   await openSynonymsAfter(moves);

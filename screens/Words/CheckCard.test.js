@@ -38,7 +38,7 @@ test('Home, Topic and the list offer Check after 60 hours, and do not show its w
   expect([...quiz().session.questionIds].sort()).toEqual(known.sort());
   await play('rrw');
   expect(screen.getByText('Check')).toBeVisible();
-  expect(control('star-change')).toHaveTextContent(/1 star lost/);
+  expect(control('star-change')).toHaveTextContent(/2 stars kept. 1 star lost/);
   await press('Done');
   expect(screen.queryByTestId('check')).toBeNull();
   expect(screen.getAllByTestId(/^word-/)).toHaveLength(2);
@@ -98,7 +98,7 @@ test('a mended word comes back first in Check, and its star completes the trophy
   await pressEach('words-row', 'check');
   expect(quiz().session.questionIds).toContain(mended);
   await play('r'.repeat(10));
-  expect(control('star-change')).toHaveTextContent(/1 star won\.$/);
+  expect(control('star-change')).toHaveTextContent(/1 star won. 9 stars kept\.$/);
   expect(control('pie-change')).toHaveTextContent(/A star on every question!/);
   await pressEach('Done', 'Back');
   expect(control('trophy')).toHaveTextContent(/Well done! A star on all 40\./);
