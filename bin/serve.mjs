@@ -2,13 +2,19 @@
 import { parseArgs } from 'node:util';
 import { addressOf, serveBuild } from './staticServer.mjs';
 
-// A browser keeps progress for each address, so the port is fixed and never picked for you.
+// A browser keeps separate storage for each address. On another port her progress would seem to have
+// gone, so the command never moves to one by itself.
 const DEFAULT_PORT = '8411';
 const USAGE = `Usage: vocabulary-quiz-study [--port <number>]   (default ${DEFAULT_PORT})`;
 
-const portInUse = (port) =>
-  `Vocabulary Quiz Study may already be running: open ${addressOf(port)}\n` +
-  'If that is another program, close it and try again. Progress is kept for this address only.';
+function explain({ code, message, port }) {
+  if (code === 'NO_BUILD') return `${message}\nTo make one, run: npm run build:web`;
+  if (code !== 'EADDRINUSE') return `${message}\n${USAGE}`;
+  return (
+    `Vocabulary Quiz Study may already be running: open ${addressOf(port)}\n` +
+    'If that is another program, close it and try again. Progress is kept for this address only.'
+  );
+}
 
 try {
   const { port, help } = parseArgs({
@@ -24,6 +30,6 @@ try {
     console.log(`Vocabulary Quiz Study is at ${url}`);
   }
 } catch (error) {
-  console.error(error.code === 'EADDRINUSE' ? portInUse(error.port) : `${error.message}\n${USAGE}`);
+  console.error(explain(error));
   process.exitCode = 1;
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, renameSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -50,6 +50,43 @@ test('a build replaced under the running server is what a browser gets next', as
   const page = await fetch(url, { headers: { 'if-none-match': headers.get('etag') } });
   assert.match(await page.text(), /new\.js/);
   assert.equal(await (await fetch(`${url}new.js`)).text(), 'newBuild();');
+});
+
+test('any range, sensible or not, is answered with the whole file', async (t) => {
+  const { url } = await serve(t);
+  const whole = await (await fetch(url)).text();
+  const ranges = [
+    '10-5',
+    '0-0',
+    '-5',
+    '5--9',
+    '1e9-',
+    '99999999999999999999-',
+    '0-1,4-2',
+    'a-b',
+    '',
+  ];
+  for (const range of ranges) {
+    const response = await fetch(url, { headers: { range: `bytes=${range}` } });
+    assert.deepEqual([response.status, await response.text()], [200, whole], range);
+  }
+});
+
+test('a malformed address does not stop the server', async (t) => {
+  const { url } = await serve(t);
+  for (const path of ['%', '%00', '%E0%A4%A', 'index.html/x', 'x'.repeat(5000)]) {
+    await (await fetch(url + path)).arrayBuffer();
+  }
+  assert.equal((await fetch(url)).status, 200);
+});
+
+test('with no build, it says how to make one and gives no address', (t) => {
+  const [dist, hidden] = ['dist', 'hidden'].map((name) => join(folder, 'package', name));
+  renameSync(dist, hidden);
+  t.after(() => renameSync(hidden, dist));
+  const { stdout, stderr, status } = run('--port', '0');
+  assert.match(stderr, /^There is no build in .*\n.*npm run build:web/);
+  assert.deepEqual([stdout, status], ['', 1]);
 });
 
 test('a bad port or option is refused with its cause', () => {
