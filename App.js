@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { OpeningPage } from './components/OpeningPage';
 import { ProblemPage } from './components/ProblemPage';
 import { AppGate } from './navigation/AppGate';
 import { AppToast } from './navigation/AppToast';
@@ -13,7 +14,7 @@ import { watchPurchases } from './stores/unlockStore';
 import { loadFonts } from './theme/fonts';
 import { ThemeProvider } from './theme/theme';
 
-// Left alone, the splash would hide at the first frame, which is blank until storage has loaded.
+// By default the splash hides at the first frame, which would be blank until storage has loaded.
 SplashScreen.preventAutoHideAsync();
 
 // Started at once, so that the fonts arrive while the rest of the app loads.
@@ -46,7 +47,7 @@ function LaunchedApp() {
   );
 }
 
-function FirstPage({ status, onRetry }) {
+function FirstPage({ status, isRetry, onRetry }) {
   useEffect(() => SplashScreen.hide(), []);
   if (status === 'ready') {
     return (
@@ -67,7 +68,8 @@ function FirstPage({ status, onRetry }) {
       />
     );
   }
-  const isTrying = status === 'loading';
+  if (status === 'slow' && !isRetry) return <OpeningPage />;
+  const isTrying = status !== 'failed';
   return (
     <ProblemPage
       advice="The app could not open your saved work. Nothing has been deleted."
@@ -89,7 +91,11 @@ export default function App() {
       <ThemeProvider>
         <StatusBar style="auto" />
         {areFontsSettled && (status !== 'loading' || retries > 0) && (
-          <FirstPage status={status} onRetry={() => setRetries(retries + 1)} />
+          <FirstPage
+            status={status}
+            isRetry={retries > 0}
+            onRetry={() => setRetries(retries + 1)}
+          />
         )}
       </ThemeProvider>
     </SafeAreaProvider>

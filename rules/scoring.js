@@ -12,7 +12,7 @@ export function summarise(answers) {
   return summary;
 }
 
-/** A session has a `score` of its own only if its answers have been lost. */
+/** The score is counted from the answers. Only a mock whose answers were lost has one stored. */
 export function mockResultOf({ id, finishedAt, answers, score }) {
   return { id, takenAt: finishedAt, score: score ?? summarise(answers).correct };
 }

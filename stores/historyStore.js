@@ -67,14 +67,13 @@ function showNothing(opened = history()) {
 
 /** Rejects, and leaves what is shown alone, if the progress cannot be worked out. */
 async function showProgress() {
-  const { isWhole, ...stored } = await history().readProgress();
   // If this cannot be read, the worst that follows is that a notice shows again.
-  const dismissed = history()
+  const dismissed = await history()
     .readDismissed()
     .catch(() => 0);
-  setState({ ...stored, isUnreadable: !isWhole });
-  const dismissedReplacements = Math.max(await dismissed, getState().dismissedReplacements);
-  setState({ dismissedReplacements });
+  const { isWhole, ...stored } = await history().readProgress();
+  const dismissedReplacements = Math.max(dismissed, getState().dismissedReplacements);
+  setState({ ...stored, dismissedReplacements, isUnreadable: !isWhole });
 }
 
 async function showLastSavedProgress() {

@@ -13,11 +13,11 @@ import {
 import { dropGoodNews } from './toastStore';
 
 /**
- * `phase` is 'running', 'interrupted' (waiting for "Resume or discard") or 'idle'. While idle,
- * `session` stays as it was at its last question, so that the page does not go blank as it slides away. `hasUnreadSession` is
- * set while the disk may hold a session that has not been offered. `refusedStarts` goes up each
- * time Start is pressed while a session is interrupted, which means that iOS failed to show
- * "Resume or discard" and has to be asked again.
+ * - `phase` is 'running', 'interrupted' (waiting for "Resume or discard") or 'idle'.
+ * - `session` stays at its last question after a test, so the page does not go blank as it slides away.
+ * - `hasUnreadSession`: the disk may hold a saved test that she has not been offered.
+ * - `refusedStarts` counts presses of Start while a session is interrupted. She can press it then
+ *   only if iOS failed to show "Resume or discard", so each press shows that dialog again.
  */
 export const useQuizStore = create(() => ({
   phase: 'idle',
@@ -34,7 +34,7 @@ export const shownPosition = ({ session }) => session.answers.length;
 export const shownQuestion = (state) =>
   findQuestion(state.session.questionIds[shownPosition(state)]);
 
-// A practice that has no one topic is told apart by the questions that it draws on.
+// A practice that spans topics has no topic to be named after, so its filter gives its title.
 const TITLES_BY_FILTER = { correct: 'Check', incorrect: 'Second try' };
 
 export function titleOf({ kind, topicId, filter }) {
@@ -49,7 +49,7 @@ function run(session) {
 }
 
 function begin(session) {
-  // Good news is hidden during a test, so what is showing as one begins would return after it.
+  // A success message is hidden during a test. If it were kept, it would come back on Results.
   dropGoodNews();
   run(session);
 }
@@ -85,7 +85,7 @@ export function answer(chosenIndex, timeMs) {
   return null;
 }
 
-/** Quit and Discard alike: the test leaves no trace. */
+/** For both Quit and Discard. Nothing of the test is kept. */
 export function abandon() {
   setState({ phase: 'idle' });
   keepActive(null);
@@ -112,13 +112,13 @@ export async function offerSavedSession() {
   if (saved) offer(saved);
 }
 
-/** History goes first: it knows whether the saved session was in fact finished. */
+/** The history is read first, because it shows whether the saved test was in fact finished. */
 export async function retryFailedReads() {
   await retryFailedRead();
   await offerSavedSession();
 }
 
-/** For when the screens have to start again under a running test. */
+/** After an error the screens start again from Home, so a running test is offered for resume. */
 export function interrupt() {
   if (getState().phase === 'running') setState({ phase: 'interrupted' });
 }

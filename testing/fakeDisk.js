@@ -8,14 +8,14 @@ const IOS_INLINE_LIMIT = 1024;
 
 const isChange = (type) => type === 'write' || type === 'remove';
 
-// Taken before any test fakes the clock.
+// Fake timers replace `nextTick`, so the real one is kept from before any test runs.
 const { nextTick } = process;
 
 let appRun = 0;
 /** On iOS a value whose write failed reads back, as if saved, until the app is closed. */
 const failedWrites = new Map();
 
-/** What is under AsyncStorage's own JavaScript: a disk with each phone's limits and faults. */
+/** Stands in for AsyncStorage's native side: a disk with each phone's limits and faults. */
 export const disk = {
   values: new Map(),
   /** Every operation so far, as `{ type: 'read' | 'list' | 'write' | 'remove', key }`. */
@@ -25,11 +25,14 @@ export const disk = {
   wasKilled: false,
   /** In characters. A write that would pass it fails. */
   capacity: Infinity,
+  /** How long each call takes, on the fake clock. */
+  delayMs: 0,
 
   wipe() {
     disk.kill();
     disk.values = new Map();
     disk.log = [];
+    disk.delayMs = 0;
     disk.capacity = Platform.OS === 'android' ? ANDROID_DEFAULT_CAPACITY : Infinity;
     disk.heal();
   },
@@ -37,7 +40,7 @@ export const disk = {
     disk.fault = () => undefined;
     disk.wasKilled = false;
   },
-  /** Calls under way never answer, which stops for good whatever was awaiting them. */
+  /** Closes the app: calls under way never answer, so the code that awaits them goes no further. */
   kill() {
     appRun += 1;
     failedWrites.clear();
@@ -61,7 +64,13 @@ export const disk = {
   changedKeys: () => disk.log.filter(({ type }) => isChange(type)).map(({ key }) => key),
   size: () => [...disk.values].reduce((sum, [key, text]) => sum + key.length + text.length, 0),
   json: (key) => JSON.parse(disk.values.get(key) ?? 'null'),
-  /** Resolves once the app has stopped using the disk: a tick waits for every promise before it. */
+  /** `change` alters the key's parsed value in place. */
+  edit(key, change) {
+    const value = disk.json(key);
+    change(value);
+    disk.values.set(key, JSON.stringify(value));
+  },
+  /** Resolves once the app has stopped using the disk. Node runs a tick after all pending promises. */
   async idle() {
     await null;
     await new Promise((resolve) => nextTick(resolve));
@@ -72,7 +81,7 @@ export const disk = {
 async function perform(type, keys, step, answer) {
   const caller = appRun;
   const errors = [];
-  await null;
+  await (disk.delayMs > 0 ? new Promise((resolve) => setTimeout(resolve, disk.delayMs)) : null);
   for (const key of keys) {
     if (caller !== appRun) return;
     const fault = disk.fault({ type, key });
@@ -90,7 +99,7 @@ function canRead(key, fails) {
   return !fails && !(Platform.OS === 'android' && length > ANDROID_READ_LIMIT);
 }
 
-/** iOS keeps its small values in one file, so writing one saves those that failed before. */
+/** iOS keeps all its small values in one file, so writing one also saves any whose write had failed. */
 function saveSmallFailedWrites() {
   for (const [key, text] of failedWrites) {
     if (text.length <= IOS_INLINE_LIMIT) disk.values.set(key, text);

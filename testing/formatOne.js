@@ -29,7 +29,7 @@ function dayOfTests(day, random) {
   });
 }
 
-/** That many days of three practices and a mock, and the values that format 1 kept them as. */
+/** A history of three practices and a mock each day. `values` is how format 1 stored it. */
 export function formatOneHistory(days) {
   const random = seededRandom(days);
   const tests = Array.from({ length: days }, (_, day) => dayOfTests(day, random)).flat();

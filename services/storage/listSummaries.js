@@ -1,10 +1,10 @@
 // The two summaries that have a row for each test. They grow without limit, so are kept in pages.
 import { z } from 'zod/v3';
 import { mockResultOf } from '../../rules/scoring';
+import { bookmarkSchema } from './fold';
 import { keyOf, lastPageOf, LOG } from './log';
 import { mockScore, SESSION_COLUMNS } from './records';
 import { count, moment, packRow, rowsOf, text } from './rows';
-import { bookmarkSchema } from './summaries';
 
 const LOG_PAGES_PER_LIST_PAGE = 20;
 

@@ -1,6 +1,7 @@
 // Converts format 1's log, which needs the details that format 1 kept under other keys.
 import { z } from 'zod/v3';
 import { MOCK_LENGTH } from '../../rules/selection';
+import { letPageDraw } from './letPageDraw';
 import { append, keyOf, keysOf, LOG, pageOf, readPage, writePage } from './log';
 import { idOf, packTest, unpackFinished } from './records';
 import { count, moment, orNull, text, unpackRow } from './rows';
@@ -78,6 +79,7 @@ async function convertLog(disk) {
 
   const mockPages = mocks.records.map(({ logPage }) => logPage);
   for (const page of new Set([...keysInOrder(disk, LOG).map(pageOf), ...mockPages])) {
+    await letPageDraw();
     const old = await readOldPage(disk, keyOf(LOG, page));
     if (!old && !mockPages.includes(page)) continue;
     const all = old ? old.records.map(convert) : (await readPage(disk, page)).records;

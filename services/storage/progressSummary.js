@@ -1,9 +1,9 @@
 // The summary that Home is drawn from: a row for each question that she has met, and the last mock.
 import { z } from 'zod/v3';
 import { countSessions, NO_PROGRESS, STATUSES } from '../../rules/progress';
-import { mockScore, option } from './records';
+import { bookmarkSchema } from './fold';
+import { ANSWER_COLUMNS, mockScore, option } from './records';
 import { count, flag, moment, oneOf, orNull, packRow, rowsOf, text } from './rows';
-import { bookmarkSchema } from './summaries';
 
 const FORMAT_2_COLUMNS = {
   id: text,
@@ -27,16 +27,16 @@ export const QUESTION_COLUMNS = {
 const packQuestion = ([id, { latest, ...question }]) =>
   packRow(QUESTION_COLUMNS, { id, ...question, ...latest });
 
-function byId(rows) {
-  const questions = {};
-  for (const { id, chosenIndex, isCorrect, timeMs, at = null, ...question } of rows) {
-    questions[id] = {
-      ...question,
-      latest: at === null ? null : { chosenIndex, isCorrect, timeMs, at },
-    };
-  }
-  return questions;
+/** A row is flat, so this gathers the latest answer's fields under `latest` again. */
+function unpackQuestion({ id, at, ...row }) {
+  const question = {};
+  const answer = { at };
+  for (const name in row) (name in ANSWER_COLUMNS ? answer : question)[name] = row[name];
+  question.latest = at === null ? null : answer;
+  return [id, question];
 }
+
+const byId = (rows) => Object.fromEntries(rows.map(unpackQuestion));
 
 const isPossible = ({ status, attempts, run }) =>
   (status === 'unattempted') === (attempts === 0) &&
@@ -45,7 +45,7 @@ const isPossible = ({ status, attempts, run }) =>
 
 /** Formats 1 and 2 kept no stars. These values last only for a row whose answers the log has lost. */
 function withoutStar(row) {
-  const isMissed = row.status !== 'correct' || (Boolean(row.at) && !row.isCorrect);
+  const isMissed = row.status !== 'correct' || (row.at !== null && !row.isCorrect);
   return { ...row, misses: isMissed ? 1 : 0, run: 0, since: isMissed ? null : row.lastAnsweredAt };
 }
 
@@ -66,7 +66,9 @@ const formatOneQuestion = z.object({
 const formatOne = z
   .object({ questions: z.record(formatOneQuestion.nullable().catch(null)) })
   .transform(({ questions }) => {
-    const rows = Object.entries(questions).flatMap(([id, row]) => (row ? { id, ...row } : []));
+    const rows = Object.entries(questions).flatMap(([id, row]) =>
+      row ? { id, at: null, ...row } : [],
+    );
     return { questions: byId(rows.map(withoutStar)), lastMock: null };
   });
 

@@ -1,0 +1,94 @@
+// Adds the log to a summary, a page at a time. See summaries.js for what a `kind` of summary is.
+import { z } from 'zod/v3';
+import { letPageDraw } from './letPageDraw';
+import { lastPageOf, LOG, readPage } from './log';
+import { idOf, unpackFinished } from './records';
+
+/**
+ * A summary's `seen` is its bookmark: the `page` of the log that it has reached, the `ids` of the
+ * last tests that it counted, and how many `gaps` (lost pages and damaged records) it had to skip.
+ */
+export const bookmarkSchema = z.object({
+  page: z.number().int().min(1),
+  ids: z.array(z.string()),
+  gaps: z.number().int().min(0).default(0),
+});
+
+// A test that is finished again after a kill can be on two pages of the log. To count it once, `ids`
+// also keeps some from the page before.
+const EARLIER_IDS_KEPT = 10;
+
+/** If the log has vanished but a list made from it remains, the log counts as one lost page. */
+const endOfLog = (disk) =>
+  Math.max(lastPageOf(disk, LOG), Number(disk.has('sessions') || disk.has('mocks')));
+
+const withBookmark = (summary, change) => ({ ...summary, seen: { ...summary.seen, ...change } });
+
+/** Returns the same summary if the page holds nothing new for it. */
+function addPage(kind, summary, page, { records, isLost }) {
+  const { seen } = summary;
+  const unseen = records.filter((record) => !seen.ids.includes(idOf(record)));
+  if (page === seen.page && unseen.length === 0) return summary;
+  const tests = unseen.map(unpackFinished).filter(Boolean);
+  const ids = [...seen.ids, ...unseen.map(idOf)].slice(-records.length - EARLIER_IDS_KEPT);
+  const gaps = seen.gaps + unseen.length - tests.length + (isLost ? 1 : 0);
+  return { ...kind.add(summary, tests, page), seen: { page, ids, gaps } };
+}
+
+async function addPagesUpTo(end, kind, summary, read) {
+  for (let page = Math.max(summary.seen.page, kind.firstPage); page <= end; page += 1) {
+    // The log has moved on from this summary's pages, so none of them need be read for it again.
+    if (page > kind.lastPage) {
+      return page === summary.seen.page ? summary : withBookmark(summary, { page });
+    }
+    summary = addPage(kind, summary, page, await read(page));
+  }
+  return summary;
+}
+
+/** If a bookmark were left past the log's end, new tests would go before it and never be counted. */
+async function moveBookmarkBack(disk, kind, summary, page) {
+  const tests = (await readPage(disk, page)).records.map(unpackFinished);
+  const counted = tests.filter((test) => test && kind.hasCounted(summary, test));
+  const ids = [...new Set([...summary.seen.ids, ...counted.map(({ id }) => id)])];
+  return withBookmark(summary, { page, ids });
+}
+
+/**
+ * Adds the tests that the summary has not seen. It skips one page that fails to read, and is then not
+ * whole. It rejects at a second, because iOS may forget every page that fails.
+ */
+export async function catchUp(disk, kind, from) {
+  let isWhole = true;
+  function skipUnreadablePage(error) {
+    if (!isWhole) throw error;
+    isWhole = false;
+    return { records: [] };
+  }
+  const read = (page) => readPage(disk, page).catch(skipUnreadablePage);
+  const end = endOfLog(disk);
+  const furthest = Math.max(end, kind.firstPage);
+  const start =
+    from.seen.page > furthest ? await moveBookmarkBack(disk, kind, from, furthest) : from;
+  const summary = await addPagesUpTo(end, kind, start, read);
+  if (summary.seen.gaps > from.seen.gaps) disk.onDamage(LOG);
+  return { summary, isWhole };
+}
+
+/**
+ * Works the summary out from nothing, and rejects at the first page that fails to read. `old` is the
+ * same summary in another version, if there is one. Its bookmark is page 0 if the log is empty.
+ */
+export async function rebuild(disk, kind, old) {
+  const empty = { ...kind.empty, seen: { page: 0, ids: [], gaps: 0 } };
+  const read = (page) => readPage(disk, page).finally(letPageDraw);
+  const rebuilt = await addPagesUpTo(endOfLog(disk), kind, empty, read);
+  if (!old) {
+    if (rebuilt.seen.gaps > 0) disk.onDamage(LOG);
+    return rebuilt;
+  }
+  // The old summary had counted the tests that the log has lost since, so those leave no new gap.
+  const page = Math.max(rebuilt.seen.page, kind.firstPage);
+  const seen = { ...rebuilt.seen, page, gaps: old.seen?.gaps ?? 0 };
+  return { ...kind.keepLost(rebuilt, old), seen };
+}
