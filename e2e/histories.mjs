@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { bank, wrongIndex } from './driver.mjs';
 
+export { asFormatTwo } from '../testing/formatTwo.mjs';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 const FIRST_DAY = Date.UTC(2026, 0, 5, 17);
 const BATCH = 200;
@@ -14,7 +16,7 @@ export const PAID = JSON.stringify({
   grantedBy: 'app-store',
 });
 
-// These are written as format 1, which never changes. The app's own code turns it into today's.
+// Sessions are written in format 1, which never changes. The app converts them to today's format.
 
 /** A session of the given questions, before or after `answers` are added to it. */
 export function sessionOf(questions, answers = [], day = 0) {

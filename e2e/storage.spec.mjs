@@ -2,9 +2,8 @@ import { readFileSync } from 'node:fs';
 import { drive } from './driver.mjs';
 import { expect, test } from './fixtures.mjs';
 
-const formatOne = JSON.parse(
-  readFileSync(new URL('../testing/storedFormats/1.json', import.meta.url)),
-);
+const fixture = (format) =>
+  JSON.parse(readFileSync(new URL(`../testing/storedFormats/${format}.json`, import.meta.url)));
 
 test('the tab opened last plays, and the other writes nothing until it takes over', async ({
   app,
@@ -52,21 +51,23 @@ test('a full browser says that the result is not saved, and saves it when there 
   await expect(app.id('topic-synonyms')).toContainText('3/40 correct');
 });
 
-test('what release 1.0.0 stored opens whole, and again once its summaries are damaged', async ({
-  app,
-}) => {
-  await app.relaunchWith(formatOne);
-  await app.press('Discard');
-  await expect(app.locks()).toHaveCount(0);
-  const home = await app.page.getByRole('main').innerText();
-  expect(home).toContain('Last score 42/50');
+for (const format of [1, 2]) {
+  test(`format ${format} opens whole, and again once its summaries are damaged`, async ({
+    app,
+  }) => {
+    await app.relaunchWith(fixture(format));
+    await app.press('Discard');
+    await expect(app.locks()).toHaveCount(0);
+    const home = await app.page.getByRole('main').innerText();
+    expect(home).toContain('Last score 42/50');
 
-  const { progress, mocks } = await app.stored();
-  await app.relaunchWith({
-    progress: progress.slice(0, -1),
-    mocks: mocks.slice(0, mocks.length / 2),
+    const { progress, mocks } = await app.stored();
+    await app.relaunchWith({
+      progress: progress.slice(0, -1),
+      mocks: mocks.slice(0, mocks.length / 2),
+    });
+    await expect(app.page.getByRole('main')).toHaveText(home, { useInnerText: true });
+    await app.tapId('mock-card');
+    await expect(app.id('mock-row-1')).toContainText('31/50');
   });
-  await expect(app.page.getByRole('main')).toHaveText(home, { useInnerText: true });
-  await app.tapId('mock-card');
-  await expect(app.id('mock-row-1')).toContainText('31/50');
-});
+}

@@ -20,11 +20,8 @@ const setAside = () =>
   [...disk.values].filter(([key]) => key.startsWith('corrupt:')).map(([, text]) => text);
 const rewrite = (key, change) => disk.values.set(key, change(disk.values.get(key)));
 const cutInHalf = (key) => rewrite(key, (text) => text.slice(0, text.length / 2));
-function spoilSecondRow(key) {
-  const value = disk.json(key);
-  (value.records ?? value.questions)[1] = null;
-  disk.values.set(key, JSON.stringify(value));
-}
+const spoilSecondRow = (key) =>
+  disk.edit(key, (value) => ((value.records ?? value.questions)[1] = null));
 
 beforeEach(async () => {
   await relaunch();
@@ -37,16 +34,64 @@ describe.each(['progress', 'mocks', 'sessions'])('%s', (key) => {
     ['cut in half', () => cutInHalf(key)],
     ['with one bad row', () => spoilSecondRow(key)],
     ['deleted', () => disk.values.delete(key)],
-  ])('%s is rebuilt from the log', async (_, damage) => {
+    ['of an earlier version', () => disk.edit(key, (value) => (value.v -= 1))],
+    ['of a later version', () => disk.edit(key, (value) => (value.v += 1))],
+    ['with a bookmark of 1e9', () => disk.edit(key, ({ seen }) => (seen.page = 1e9))],
+  ])('%s is mended from the log', async (_, damage) => {
     const shown = progress();
     damage();
     await relaunch();
     expect(progress()).toEqual(shown);
     expect(await scores()).toEqual(TAKEN);
     await practise('synonyms', 'r');
-    expect(disk.json('sessions').records).toHaveLength(TAKEN.length + 1);
+    await takeMock(7);
     expect(toast()).toBeUndefined();
+    await relaunch();
+    expect([attempts(), await scores()]).toEqual([24 * 50 + 1, [...TAKEN, 7]]);
+    expect(disk.json('sessions').records).toHaveLength(TAKEN.length + 2);
   });
+
+  test('that is corrupt on a full disk is rebuilt in memory, at every launch', async () => {
+    const shown = progress();
+    cutInHalf(key);
+    disk.capacity = 0;
+    for (let launch = 0; launch < 2; launch += 1) {
+      await relaunch();
+      expect([progress(), await scores(), toast()]).toEqual([shown, TAKEN, undefined]);
+    }
+  });
+});
+
+test.each([
+  ['a last score of 999', 'progress', ({ lastMock }) => (lastMock.score = 999)],
+  ['a score of 999', 'mocks', ({ records }) => (records[0][2] = 999)],
+  ['a date that no clock can show', 'mocks', ({ records }) => (records[0][1] = 9e15)],
+  ['option 9', 'progress', ({ questions }) => (questions[0][4] = 9)],
+  ['a run longer than its attempts', 'progress', ({ questions }) => (questions[0][9] = 999)],
+  ['a bookmark of 0', 'progress', ({ seen }) => (seen.page = 0)],
+])('a summary that holds %s is rebuilt', async (_, key, spoil) => {
+  const shown = [progress(), await loadMocks()];
+  disk.edit(key, spoil);
+  await relaunch();
+  expect([progress(), await loadMocks(), toast()]).toEqual([...shown, undefined]);
+});
+
+test('a record with option 9 is never reviewed, and a rebuild skips only it', async () => {
+  rewrite('answers', (text) => text.replace(/:\d:/, ':9:'));
+  await relaunch();
+  const [spoiled, next] = (await loadMocks()).mocks;
+  expect(await readMockAnswers(spoiled)).toBeNull();
+  expect(await readMockAnswers(next)).toHaveLength(50);
+  disk.values.delete('progress');
+  await relaunch();
+  expect([attempts(), toast()]).toEqual([22 * 50, LOST_TESTS]);
+});
+
+test('mocks of another version keep the scores that the log has lost', async () => {
+  disk.values.delete('answers:2');
+  disk.edit('mocks', (value) => (value.v += 1));
+  await relaunch();
+  expect([await scores(), toast()]).toEqual([TAKEN, undefined]);
 });
 
 test.each(

@@ -21,6 +21,7 @@ import { abandon, resume, retryFailedReads } from './quizStore';
 import { startMock, startPractice } from './starts';
 import { hideToast } from './toastStore';
 
+const UNREAD_TEST = 'The test you had started could not be read just now';
 const firstMock = async () => (await loadMocks()).mocks[0];
 
 async function relaunchHealthy() {
@@ -29,6 +30,7 @@ async function relaunchHealthy() {
 }
 
 beforeEach(relaunch);
+afterEach(() => jest.useRealTimers());
 
 describe('a kill while finishing', () => {
   const CHANGES_IN_A_FINISH = 5;
@@ -191,11 +193,37 @@ describe('a failed read', () => {
     const { session } = quiz();
     disk.failOnce('read', 'activeSession');
     await relaunch();
-    expect(quiz().phase).toBe('idle');
+    expect([quiz().phase, toast()]).toEqual(['idle', UNREAD_TEST]);
     expect(await startPractice(topic('synonyms'), 'all', 5)).toBe(false);
     expect(quiz()).toMatchObject({ phase: 'interrupted', session });
     abandon();
     expect(await startPractice(topic('synonyms'), 'all', 5)).toBe(true);
+  });
+
+  test.each(['read', 'list'])(
+    'of a saved mock, when a %s fails again at Start, says that it is replaced',
+    async (type) => {
+      await startMock();
+      await play('r'.repeat(30));
+      disk.fail(type);
+      await relaunch();
+      hideToast();
+      expect(await startPractice(topic('synonyms'), 'all', 5)).toBe(true);
+      await disk.idle();
+      disk.heal();
+      await play('rr');
+      expect(toast()).toMatch(/started earlier could not be read, so a new one has replaced it/);
+    },
+  );
+
+  test('at launch is caught up by the next finished test', async () => {
+    await takeMock(10);
+    disk.fail('list');
+    await relaunch();
+    await startMock();
+    disk.heal();
+    await play(mockMoves(20));
+    expect([attempts(), history().isUnreadable]).toEqual([100, false]);
   });
 
   test('on a new device does not stop the first test from being kept', async () => {
@@ -261,6 +289,36 @@ describe('a failed write', () => {
     expect(history().isUnsaved).toBe(false);
     await relaunch();
     expect([attempts(), await scores()]).toEqual([53, [30]]);
+  });
+
+  test('that never answers is not saved, and goes through when the disk recovers', async () => {
+    jest.useFakeTimers();
+    disk.fault = ({ type }) => (type === 'write' ? 'hang' : undefined);
+    await takeMock(30);
+    await jest.advanceTimersByTimeAsync(5000);
+    expect([history().isUnsaved, toast()]).toEqual([
+      true,
+      expect.stringMatching(/^Could not save/),
+    ]);
+    disk.heal();
+    retryFailedSave();
+    // The answers given meanwhile queued one more write between them, not one each.
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(history().isUnsaved).toBe(false);
+    await relaunch();
+    expect([attempts(), await scores()]).toEqual([50, [30]]);
+  });
+
+  test('that waits behind a read that never answers is still made', async () => {
+    jest.useFakeTimers();
+    await takeMock(10);
+    await relaunch();
+    disk.fault = ({ key }) => (key === 'mocks' ? 'hang' : undefined);
+    loadMocks();
+    await practise('synonyms', 'rr');
+    await jest.advanceTimersByTimeAsync(15_000);
+    await relaunchHealthy();
+    expect(attempts()).toBe(52);
   });
 
   test('of the log is made again, though iOS reads the failed value back', async () => {

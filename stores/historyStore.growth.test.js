@@ -78,6 +78,24 @@ test("a finished test is there after a relaunch, under the spec's keys", async (
   expect([...disk.values.keys()].sort()).toEqual(['answers', 'mocks', 'progress', 'sessions']);
 });
 
+test('`sessions` holds the details of each finished test', async () => {
+  const practice = await practise('synonyms', 'rw');
+  const mock = await takeMock(20);
+  expect(disk.json('sessions').records).toEqual([
+    [practice.id, 'practice', 'synonyms', 'all', practice.startedAt, practice.finishedAt],
+    [mock.id, 'mock', null, 'all', mock.startedAt, mock.finishedAt],
+  ]);
+});
+
+test('`progress` is parsed once at launch, and not again when a test is finished', async () => {
+  await takeMock(20);
+  const parse = jest.spyOn(JSON, 'parse');
+  await relaunch();
+  await takeMock(30);
+  expect(parse.mock.calls.filter(([text]) => text.includes('lastMock'))).toHaveLength(1);
+  parse.mockRestore();
+});
+
 test('425 mocks spill into small pages, which stay in order and are seldom touched', async () => {
   const scores = Array.from({ length: 425 }, (_, index) => index % 51);
   const sessions = [];

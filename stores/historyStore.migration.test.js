@@ -11,13 +11,14 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import { formatOneHistory } from '../testing/formatOne';
+import { recount } from '../testing/recount';
 import formatOne from '../testing/storedFormats/1.json';
+import formatTwo from '../testing/storedFormats/2.json';
 import { loadMocks, readMockAnswers } from './historyStore';
 import { retryFailedReads } from './quizStore';
 
 const BROWSER_CAPACITY = 5_000_000;
 const LOST_TESTS = 'Some past answers were damaged and could not be read';
-const fixture = () => new Map(Object.entries(formatOne));
 
 async function open(values) {
   disk.values = new Map(values);
@@ -50,6 +51,7 @@ test.each([
   expect(Math.max(...[...disk.values.values()].map((text) => text.length))).toBeLessThan(256_000);
   disk.heal();
   expect(progress().questions).toMatchObject(old.questions);
+  expect(progress().questions).toEqual(recount(old.tests));
   expect(await scores()).toEqual(old.scores);
   const { mocks } = await loadMocks();
   for (const day of [0, 6, days - 1]) {
@@ -57,23 +59,26 @@ test.each([
   }
 });
 
-test.each(['kill', 'fail'])(
-  'a %s at any write, with a journal and a saved test, changes nothing',
-  async (fault) => {
-    await open(fixture());
-    const writes = disk.changedKeys().length;
-    const unbroken = await outcome();
-    for (let allowed = 0; allowed < writes; allowed += 1) {
-      disk.breakAfterChanges(allowed, fault);
-      await open(fixture());
-      disk.heal();
-      // On iOS this reads back the write that failed, as if it had worked.
-      if (fault === 'fail') await retryFailedReads();
-      await relaunch();
-      expect(await outcome()).toEqual(unbroken);
-    }
-  },
-);
+test.each([
+  ['kill', 1, formatOne],
+  ['fail', 1, formatOne],
+  ['kill', 2, formatTwo],
+  ['fail', 2, formatTwo],
+])('a %s at any write of the upgrade from format %i changes nothing', async (fault, _, stored) => {
+  await open(Object.entries(stored));
+  const writes = disk.changedKeys().length;
+  const unbroken = await outcome();
+  expect(writes).toBeGreaterThan(0);
+  for (let allowed = 0; allowed < writes; allowed += 1) {
+    disk.breakAfterChanges(allowed, fault);
+    await open(Object.entries(stored));
+    disk.heal();
+    // On iOS this reads back the write that failed, as if it had worked.
+    if (fault === 'fail') await retryFailedReads();
+    await relaunch();
+    expect(await outcome()).toEqual(unbroken);
+  }
+});
 
 test('a test that was filed but is still in the journal and saved for resume counts once', async () => {
   const { values, tests, questions, scores: taken } = formatOneHistory(3);
@@ -99,7 +104,7 @@ test('mocks waiting in the journal are filed in the order they were taken', asyn
 });
 
 test('a reset under way is completed', async () => {
-  await open(fixture().set('resetting', '{"v":1}'));
+  await open(new Map(Object.entries(formatOne)).set('resetting', '{"v":1}'));
   expect([...disk.values.keys()]).toEqual(['entitlement']);
   expect([attempts(), quiz().phase]).toEqual([0, 'idle']);
 });
@@ -115,6 +120,16 @@ test.each(['answers', 'answers:2', 'progress', 'mocks', 'sessions'])(
     expect([progress().lastMock.score, await scores()]).toEqual([old.scores.at(-1), old.scores]);
   },
 );
+
+test('on a full disk, format 1 shows its old pies until it can be converted', async () => {
+  const old = formatOneHistory(10);
+  disk.capacity = 0;
+  await open(old.values);
+  expect(progress().questions).toMatchObject(old.questions);
+  disk.capacity = Infinity;
+  await retryFailedReads();
+  expect(progress().questions).toEqual(recount(old.tests));
+});
 
 test('tests taken while format 1 cannot be read are added to it later', async () => {
   const old = formatOneHistory(10);

@@ -13,7 +13,13 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
-import { loadMocks, resetHistory, retryFailedSave, useHistoryStore } from './historyStore';
+import {
+  dismissReplacements,
+  loadMocks,
+  resetHistory,
+  retryFailedSave,
+  useHistoryStore,
+} from './historyStore';
 import { answer } from './quizStore';
 import { startPractice } from './starts';
 import { useUnlockStore } from './unlockStore';
@@ -36,6 +42,17 @@ test('leaves only the purchase, and keys that are not ours', async () => {
   await relaunch();
   expect(storedKeys()).toEqual(['entitlement', 'another-app']);
   expect(useUnlockStore.getState().fullUnlocked).toBe(true);
+});
+
+test('forgets a dismissed notice, which a relaunch does not', async () => {
+  expect(history().dismissedReplacements).toBe(0);
+  dismissReplacements(12);
+  expect(history().dismissedReplacements).toBe(12);
+  await disk.idle();
+  await relaunch();
+  expect(history().dismissedReplacements).toBe(12);
+  await resetHistory();
+  expect([history().dismissedReplacements, storedKeys()]).toEqual([0, ['entitlement']]);
 });
 
 test.each(['queued', 'failed'])('is not undone by a %s write', async (kind) => {

@@ -14,7 +14,7 @@ import { disk } from '../testing/fakeDisk';
 import { seededRandom } from '../testing/seededRandom.cjs';
 import { useBankStore } from './bankStore';
 import { abandon, answer, resume, shownPosition, titleOf } from './quizStore';
-import { startMock, startPractice, startWordsPractice } from './starts';
+import { startCheck, startMock, startPractice, startWordsPractice } from './starts';
 import { useUnlockStore } from './unlockStore';
 
 const idsOf = (questions) => questions.map(({ id }) => id);
@@ -129,6 +129,22 @@ describe('a saved test', () => {
     expect(disk.values.size).toBe(0);
   });
 
+  test.each([
+    ['keeps its origin', (origin) => origin],
+    ['whose origin is damaged is still offered', () => undefined],
+  ])('%s', async (_, expected) => {
+    const origin = { place: 'words', topicId: 'synonyms' };
+    await startCheck(topic('synonyms').questions.slice(0, 2), 'synonyms');
+    await play('r');
+    disk.edit('activeSession', (saved) => expected(origin) ?? (saved.origin = 7));
+    await relaunch();
+    expect(quiz().session.origin).toEqual(expected(origin));
+    resume();
+    await play('r');
+    await relaunch();
+    expect([quiz().phase, pie('synonyms').correct]).toEqual(['idle', 2]);
+  });
+
   test('keeps its own questions, locked or retired', async () => {
     useUnlockStore.setState({ fullUnlocked: true });
     await startMock();
@@ -171,6 +187,7 @@ describe('a saved test', () => {
   test.each([
     ['asks a question twice', (text) => text.replace(/ (\w+)"/, ' $1 $1"')],
     ['has an answer out of turn', (text) => text.replace(/"]/, ':0:1:5"]')],
+    ['has option 9', (text) => text.replace(/:\d:/, ':9:')],
     ['has a broken answer', (text) => text.replace(':1000', ':soon')],
   ])('that %s is not offered and blocks nothing', async (_, damage) => {
     await startPractice(topic('synonyms'), 'all', 5);

@@ -1,7 +1,8 @@
-import { attempts, progress, quiz, relaunch, scores, toast } from '../testing/child';
+import { attempts, history, progress, quiz, relaunch, scores, toast } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
 import formatTwo from '../testing/storedFormats/2.json';
+import formatThree from '../testing/storedFormats/3.json';
 import { findQuestion } from './bankStore';
 import { loadMocks, readMockAnswers } from './historyStore';
 import { useUnlockStore } from './unlockStore';
@@ -15,7 +16,9 @@ function statusCounts(topicId) {
   );
 }
 
-// A fixture is what a device holds. Never edit one: every later release has to open it as it is.
+const withRunOf = (least) => Object.values(progress().questions).filter(({ run }) => run >= least);
+
+// A fixture is what a release left on a device. Never edit one, since every later release must open it.
 test.each([
   [1, formatOne],
   [2, formatTwo],
@@ -28,6 +31,8 @@ test.each([
   expect(useUnlockStore.getState().fullUnlocked).toBe(true);
   expect(disk.values.get('entitlement')).toBe(fixture.entitlement);
   expect(attempts()).toBe(120);
+  // These tests were all taken on one day, so only the questions that she never missed have a star.
+  expect([withRunOf(1).length, withRunOf(2).length]).toEqual([69, 0]);
   expect([statusCounts('synonyms'), statusCounts('antonyms')]).toEqual([
     [14, 5],
     [9, 3],
@@ -58,6 +63,27 @@ test.each([
         { isCorrect: true, timeMs: 1000 },
         { chosenIndex: null, timeMs: 2000 },
       ],
+    },
+  });
+});
+
+// Format 2's history, with a Check three days later and another under way.
+test('format 3 opens whole', async () => {
+  disk.values = new Map(Object.entries(formatThree));
+  await relaunch();
+
+  expect([toast(), useUnlockStore.getState().fullUnlocked]).toEqual([undefined, true]);
+  expect([attempts(), statusCounts('synonyms'), await scores()]).toEqual([129, [13, 6], [31, 42]]);
+  expect([withRunOf(1).length, withRunOf(2).length]).toEqual([70, 5]);
+  expect(progress().questions.qbr8b).toMatchObject({ misses: 0, run: 2, since: 1799476752052 });
+  expect(history().dismissedReplacements).toBe(7);
+  expect(quiz()).toMatchObject({
+    phase: 'interrupted',
+    session: {
+      filter: 'correct',
+      origin: { place: 'words', topicId: 'synonyms' },
+      questionIds: ['qkm22', 'qhm6p', 'q693d'],
+      answers: [{ isCorrect: true }],
     },
   });
 });
