@@ -14,6 +14,8 @@ const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 // The names of these letters begin with a vowel sound: "an f", but "a u".
 const LETTERS_AFTER_AN = 'aefhilmnorsx';
 
+export const isStretch = ({ level }) => level === 3;
+
 const answerOf = ({ options, correctIndex }) => options[correctIndex];
 
 function orderLesson(question) {

@@ -77,8 +77,8 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
   filling: { flexGrow: 1 },
   group: {
     alignSelf: 'stretch',
-    gap: fit.isShort ? 1 : 3,
-    paddingVertical: fit.spacing - 3,
+    gap: fit.isShort ? 0 : 3,
+    paddingVertical: fit.spacing - 4,
     paddingHorizontal: SPACE.tight,
     borderRadius: RADIUS.control,
     borderWidth: 1,

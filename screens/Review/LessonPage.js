@@ -4,15 +4,13 @@ import { Card } from '../../components/Card';
 import { Icon, StatusIcon } from '../../components/Icon';
 import { MarkedText } from '../../components/MarkedText';
 import { Page } from '../../components/Page';
-import { lessonFor } from '../../rules/lesson.mjs';
+import { isStretch, lessonFor } from '../../rules/lesson.mjs';
 import { markExplanation } from '../../rules/marks.mjs';
 import { RADIUS, ROW } from '../../theme/metrics';
 import { entryFor } from './entryFor';
 import { LessonCard } from './LessonCard';
 import { MarkedOption } from './MarkedOption';
 import { OtherWords } from './OtherWords';
-
-const STRETCH_LEVEL = 3;
 
 function Skipped() {
   return (
@@ -76,7 +74,7 @@ export function LessonPage({ question, answer, tip, ...pageProps }) {
           />
         )}
         {answer?.chosenIndex === null && <Skipped />}
-        {answer && !wasRight && question.level === STRETCH_LEVEL && <StretchNote />}
+        {answer && !wasRight && isStretch(question) && <StretchNote />}
         {lesson.why && <Note testID="explanation" tone="accent" title="Why" pieces={lesson.why} />}
         {tip && <Note testID="tip" title="Tip" pieces={[tip]} />}
         {example && (

@@ -3,6 +3,7 @@ import retired from '../../assets/retiredQuestions.json';
 import { FORMS, wordsIn } from '../../rules/forms.mjs';
 import { mendedPositions } from '../../rules/letters.mjs';
 import { lookUp, useBankStore } from '../../stores/bankStore';
+import { loadFonts } from '../../theme/fonts';
 import { LIGHT } from '../../theme/palettes';
 import { LessonPage } from './LessonPage';
 
@@ -17,6 +18,8 @@ const wrongIndex = ({ correctIndex, options }) => (correctIndex + 1) % options.l
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 const pageText = () => textOf(screen.root);
+
+beforeAll(loadFonts);
 
 function draw(question, chosenIndex = wrongIndex(question)) {
   render(<LessonPage question={question} answer={{ chosenIndex }} />);

@@ -32,7 +32,7 @@ export function MarkedOption({ question, option, status, labels }) {
 }
 
 const useStyles = themedStyles(({ fit }) => ({
-  card: { gap: 2, paddingVertical: 7, borderRadius: RADIUS.control },
+  card: { gap: 2, paddingVertical: fit.isShort ? 5 : 7, borderRadius: RADIUS.control },
   top: { ...WRAPPING_ROW, justifyContent: 'flex-start', columnGap: 6 },
   text: { flexGrow: 1 },
   labels: { marginLeft: 'auto', textAlign: 'right' },
