@@ -1,10 +1,12 @@
 import { checkExplanations } from './explanations.mjs';
 import { percent } from './faults.mjs';
+import { checkFormTables, checkLessons } from './formTables.mjs';
 import { checkPrefixGiveAways, checkSpellingGiveAways } from './giveAways.mjs';
-import { checkGlossaryEntries, checkWordsAreDefined } from './glossary.mjs';
+import { checkGlossaryEntries, checkOwnDefinitions, checkWordsAreDefined } from './glossary.mjs';
 import { bestTricks, checkGuessing } from './guessing.mjs';
 import { checkKeyWords, checkKeyWordsDiffer } from './keyWords.mjs';
 import { checkLayouts } from './layouts.mjs';
+import { checkLevels, countLevels } from './levels.mjs';
 import { checkMeanings } from './meanings.mjs';
 import { checkOptions } from './options.mjs';
 import { checkPositions } from './positions.mjs';
@@ -29,6 +31,8 @@ const CHECKS = [
   checkWordLists,
   checkKeyWords,
   checkKeyWordsDiffer,
+  checkLevels,
+  checkLessons,
   checkSolutions,
   checkMeanings,
   checkSpellingGiveAways,
@@ -41,12 +45,16 @@ const CHECKS = [
   checkCommonWords,
   checkWordsAreDefined,
   checkGlossaryEntries,
+  checkOwnDefinitions,
 ];
 
-/** The other checks take questions apart, so they wait until every one is laid out properly. */
+/** CHECKS would crash on a form with a missing row or a misshapen question, so those come first. */
 export function findFaults(bank, standard) {
-  const layoutFaults = checkLayouts(bank);
-  return layoutFaults.length ? layoutFaults : CHECKS.flatMap((check) => check(bank, standard));
+  for (const checks of [[checkFormTables], [checkLayouts], CHECKS]) {
+    const faults = checks.flatMap((check) => check(bank, standard));
+    if (faults.length) return faults;
+  }
+  return [];
 }
 
 export function describeFigures(bank) {
@@ -61,6 +69,11 @@ export function describeFigures(bank) {
     'Best trick:',
     ...bestTricks(bank).map(
       ({ topicId, name, score }) => `  ${topicId}: ${percent(score)} (${name})`,
+    ),
+    'Warm-up, typical and stretch questions:',
+    ...countLevels(bank).map(
+      ({ topicId, warmUps, typical, stretch }) =>
+        `  ${topicId}: ${warmUps}, ${typical}, ${stretch}`,
     ),
   ];
 }

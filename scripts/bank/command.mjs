@@ -25,7 +25,7 @@ function check(args, { files, standard }) {
     const before = readReleased(files.released);
     const released = record ? withNewIds(before, bank) : before;
     faults.push(...checkReleased(bank, released));
-    // A record is permanent, so a bank that still needs mending gets none.
+    // A recorded question can never change, so nothing is recorded while there are faults to mend.
     if (record && faults.length === 0) {
       writeReleased(files.released, released);
       notes.push(`New ids recorded: ${Object.keys(released).length - Object.keys(before).length}`);

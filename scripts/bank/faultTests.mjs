@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { findFaults } from './checkBank.mjs';
 import { SAMPLE_STANDARD } from './sampleBank.mjs';
 
-/** Both run every check, so that a check left out of the full run fails its own tests. */
+/** These helpers run every check, so a check that was never added to the full run fails its tests. */
 export function testFinds(name, bank, expectedFault, standard = {}) {
   test(`finds ${name}`, () => {
     const faults = findFaults(bank, { ...SAMPLE_STANDARD, ...standard });

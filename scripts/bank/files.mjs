@@ -38,7 +38,7 @@ function read(file, shape) {
   throw new InputError([`${file} has the wrong shape:`, ...issues].join('\n'));
 }
 
-/** Returns all that the checks look at, with the types that they rely on. */
+/** Reads the three files as one object. A file of the wrong shape is an InputError. */
 export const readBank = (files) => ({
   ...read(files.bank, bankShape),
   glossary: read(files.glossary, z.record(glossaryEntryShape)),

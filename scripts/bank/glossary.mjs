@@ -1,4 +1,4 @@
-import { causeIf, eachQuestion, fault, quoted } from './faults.mjs';
+import { causeIf, eachQuestion, fault, faultsAmong, quoted } from './faults.mjs';
 import { mentions } from './lexicon.mjs';
 import { proseCauses } from './prose.mjs';
 import { questionsAndExamples } from './questions.mjs';
@@ -14,16 +14,39 @@ const PARTS_OF_SPEECH = [
   'determiner',
 ];
 
-const entryCauses = (word, { partOfSpeech, meaning, example = '' }) => [
-  ...partOfSpeech
-    .split(', ')
-    .filter((part) => !PARTS_OF_SPEECH.includes(part))
-    .map((part) => `"${part}" is not a part of speech`),
+/** Review shows the labels before the senses, so two or more labels must pair off with the senses. */
+function labelCauses(partOfSpeech, meaning) {
+  const labels = partOfSpeech.split(', ');
+  const senses = meaning.split('; ');
+  const strays = labels.filter((label) => !PARTS_OF_SPEECH.includes(label));
+  if (strays.length) return strays.map((label) => `"${label}" is not a part of speech`);
+  if (labels.length === 1) return [];
+  if (labels.length !== senses.length) {
+    return [`needs one sense for each of its ${labels.length} labels, but has ${senses.length}`];
+  }
+  return senses.flatMap((sense, index) =>
+    causeIf(
+      /^to (?!do with)/.test(sense) && labels[index] !== 'verb',
+      `"${sense}" is a verb, but the label in its place is "${labels[index]}"`,
+    ),
+  );
+}
+
+const meaningCauses = (word, meaning) => [
   ...proseCauses('meaning', meaning),
   ...causeIf(/^[A-Z]|\.$/.test(meaning), 'the meaning should have no capital first or full stop'),
   ...causeIf(mentions(meaning, word), 'the meaning uses the word itself'),
+];
+
+const exampleCauses = (word, example = '') => [
   ...proseCauses('example', example),
   ...causeIf(example && !mentions(example, word), 'the example does not use the word'),
+];
+
+const entryCauses = (word, { partOfSpeech, meaning, example }) => [
+  ...labelCauses(partOfSpeech, meaning),
+  ...meaningCauses(word, meaning),
+  ...exampleCauses(word, example),
 ];
 
 export function checkGlossaryEntries(bank) {
@@ -44,3 +67,13 @@ export const checkWordsAreDefined = (bank) =>
     const missing = words.filter((word) => !Object.hasOwn(bank.glossary, word));
     return causeIf(missing.length, `the glossary lacks ${quoted(missing)}`);
   })(bank);
+
+/** A question's own example or meaning is shown in place of the glossary's, so has the same rules. */
+export const checkOwnDefinitions = (bank) => [
+  ...faultsAmong(questionsAndExamples(bank), ({ keyWord, keyWordExample }) =>
+    exampleCauses(keyWord, keyWordExample),
+  ),
+  ...faultsAmong(bank.retired, ({ keyWord, keyWordMeaning }) =>
+    meaningCauses(keyWord, keyWordMeaning),
+  ),
+];

@@ -1,5 +1,11 @@
 import { testAccepts, testFinds } from './faultTests.mjs';
-import { bankSwapping, SAMPLE_BANK } from './sampleBank.mjs';
+import {
+  asRetired,
+  bankChanging,
+  bankSwapping,
+  SAMPLE_BANK,
+  sampleQuestion,
+} from './sampleBank.mjs';
 
 const { glossary } = SAMPLE_BANK;
 
@@ -27,6 +33,15 @@ testFinds(
 
 for (const [changes, cause] of [
   [{ partOfSpeech: 'verb, doing word' }, '"doing word" is not a part of speech'],
+  [{ partOfSpeech: 'verb, noun' }, 'needs one sense for each of its 2 labels, but has 1'],
+  [
+    { partOfSpeech: 'verb, noun', meaning: 'to start; an opening; a source' },
+    'needs one sense for each of its 2 labels, but has 3',
+  ],
+  [
+    { partOfSpeech: 'noun, verb', meaning: 'to start; an opening' },
+    '"to start" is a verb, but the label in its place is "noun"',
+  ],
   [{ meaning: 'a'.repeat(71) }, 'the meaning has 71 characters, over 70'],
   [{ meaning: 'to start.' }, 'the meaning should have no capital first or full stop'],
   [{ meaning: 'to make a beginning' }, 'the meaning uses the word itself'],
@@ -42,9 +57,34 @@ for (const [changes, cause] of [
   );
 }
 
-testAccepts('two parts of speech', bankDefining('start', { partOfSpeech: 'noun, verb' }));
+testAccepts(
+  'two parts of speech in the order of their senses',
+  bankDefining('start', { partOfSpeech: 'noun, verb', meaning: 'the first part; to begin' }),
+);
+testAccepts('two senses with one label', bankDefining('start', { meaning: 'an opening; a jump' }));
 testAccepts('no example for an ordinary word', bankDefining('start', { example: undefined }));
 testAccepts(
   'an example with another form of the word',
   bankDefining('begin', { example: 'The race began at noon.' }),
+);
+
+testAccepts("a question's own example", bankChanging('qsyn1', { keyWordExample: 'We began.' }));
+for (const [keyWordExample, cause] of [
+  ['Let us start.', 'the example does not use the word'],
+  ['Begin'.padEnd(76, '.'), 'the example has 76 characters, over 75'],
+]) {
+  testFinds(
+    `a question where ${cause}`,
+    bankChanging('qsyn1', { keyWordExample }),
+    `qsyn1: ${cause}`,
+  );
+}
+
+const retired = { ...asRetired(sampleQuestion('qsyn1')), id: 'qold1' };
+
+testAccepts('a retired question with its meaning', { ...SAMPLE_BANK, retired: [retired] });
+testFinds(
+  'a retired meaning that uses its word',
+  { ...SAMPLE_BANK, retired: [{ ...retired, keyWordMeaning: 'to make a beginning' }] },
+  'qold1: the meaning uses the word itself',
 );

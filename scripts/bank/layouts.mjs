@@ -7,34 +7,32 @@ const PAIR = '<word> – <word>';
 const TWO = '<word>, <word>';
 const THREE = '<word>, <word>, <word>';
 
-/** Each topic's forms. A template is both the rule and what a fault shows to the writer. */
-const LAYOUTS = new Map(
-  Object.entries({
-    'alphabetical-order': {
-      order: { prompt: 'Which word comes <place>?', option: WORD },
-      'order-reversed': { prompt: 'In reverse order, which word comes <place>?', option: WORD },
-      'order-backwards': {
-        prompt: 'If each were spelt backwards, which would come <place>?',
-        option: WORD,
-      },
+/** The topics, and the forms of each. Text must match its template, which a fault also quotes. */
+export const LAYOUTS = {
+  'alphabetical-order': {
+    order: { prompt: 'Which word comes <place>?', option: WORD },
+    'order-reversed': { prompt: 'In reverse order, which word comes <place>?', option: WORD },
+    'order-backwards': {
+      prompt: 'If each were spelt backwards, which would come <place>?',
+      option: WORD,
     },
-    'anagram-pairs': {
-      anagram: { prompt: 'Which pair uses exactly the same letters?', option: PAIR },
-    },
-    'antonym-pairs': { 'opposite-pair': { prompt: `(${THREE}) (${THREE})`, option: PAIR } },
-    antonyms: { opposite: { prompt: WORD, option: WORD } },
-    'combined-words': { join: { prompt: `(${THREE}) (${THREE})`, option: '<word> + <word>' } },
-    'spelling-errors': { spelling: { prompt: 'Which word is spelt wrongly?', option: WORD } },
-    'synonym-sets': {
-      'same-set': { prompt: THREE, option: WORD },
-      'two-senses': { prompt: `(${TWO}) (${TWO})`, option: WORD },
-    },
-    synonyms: { same: { prompt: WORD, option: WORD } },
-    'odd-word-out': { 'odd-one-out': { prompt: 'Which word is the odd one out?', option: WORD } },
-  }),
-);
+  },
+  'anagram-pairs': {
+    anagram: { prompt: 'Which pair uses exactly the same letters?', option: PAIR },
+  },
+  'antonym-pairs': { 'opposite-pair': { prompt: `(${THREE}) (${THREE})`, option: PAIR } },
+  antonyms: { opposite: { prompt: WORD, option: WORD } },
+  'combined-words': { join: { prompt: `(${THREE}) (${THREE})`, option: '<word> + <word>' } },
+  'spelling-errors': { spelling: { prompt: 'Which word is spelt wrongly?', option: WORD } },
+  'synonym-sets': {
+    'same-set': { prompt: THREE, option: WORD },
+    'two-senses': { prompt: `(${TWO}) (${TWO})`, option: WORD },
+  },
+  synonyms: { same: { prompt: WORD, option: WORD } },
+  'odd-word-out': { 'odd-one-out': { prompt: 'Which word is the odd one out?', option: WORD } },
+};
 
-export const TOPIC_IDS = [...LAYOUTS.keys()];
+export const TOPIC_IDS = Object.keys(LAYOUTS);
 
 function mismatches(part, texts, template) {
   const pattern = template
@@ -46,8 +44,9 @@ function mismatches(part, texts, template) {
 }
 
 function layoutCauses({ topicId, form, prompt, options, correctIndex }) {
-  if (!LAYOUTS.has(topicId)) return [`"${topicId}" is not a topic`];
-  const layout = LAYOUTS.get(topicId)[form];
+  if (!TOPIC_IDS.includes(topicId))
+    return [`"${topicId}" is not a topic in scripts/bank/layouts.mjs`];
+  const layout = LAYOUTS[topicId][form];
   if (!layout) return [`"${form}" is not a form of ${topicId}`];
   if (options.length !== OPTIONS_PER_QUESTION) {
     return [`has ${options.length} options, not ${OPTIONS_PER_QUESTION}`];

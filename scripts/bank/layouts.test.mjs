@@ -4,7 +4,7 @@ import { bankChanging, bankSwapping, SAMPLE_BANK, sampleQuestion } from './sampl
 testFinds(
   'an unknown topic',
   bankChanging('qsyn1', { topicId: 'riddles' }),
-  'qsyn1: "riddles" is not a topic',
+  'qsyn1: "riddles" is not a topic in scripts/bank/layouts.mjs',
 );
 testFinds(
   'too few options',

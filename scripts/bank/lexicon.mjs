@@ -27,7 +27,7 @@ const commonWords = new Set(
 
 export const isBritish = (word) => british.correct(word);
 
-/** As wide as possible, rare and American words included, to find accidental answers. */
+/** Rare and American words count too, since any of them could be an accidental second answer. */
 export const isAnyWord = (word) => wordsOfAnyDialect.has(word) || isBritish(word);
 
 export const isCommon = (word) => commonWords.has(word);
@@ -37,7 +37,7 @@ export function naughtyPhrasesIn(text) {
   return naughtyPhrases.filter((phrase) => spaced.includes(` ${phrase} `));
 }
 
-/** A cuss rating of 0 is mostly harmless words. */
+/** Most words that cuss rates 0 are harmless, so only higher ratings count. */
 export const isProfane = (word) => cuss[word] >= 1 || naughtyPhrases.includes(word);
 
 const lemmasOf = (word) => [
@@ -46,7 +46,7 @@ const lemmasOf = (word) => [
   lemmatizer.adjective(word),
 ];
 
-/** A word that could be a form of another is taken to be one, so that the count errs low. */
+/** "Rose" could be a form of "rise", and is counted as one, so the bank's size is never overstated. */
 export function baseFormOf(word) {
   const lemmas = lemmasOf(word).filter((lemma) => lemma !== word);
   return lemmas.sort((a, b) => a.length - b.length)[0] ?? word;

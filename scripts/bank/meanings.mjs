@@ -9,7 +9,7 @@ const ANTONYMS = { name: 'antonyms', holds: areAntonyms };
 const promptWithWrongOptions = (question) =>
   pairings(promptWordsOf(question), wrongOptionsOf(question));
 
-/** Fitting one of the two senses is the form's usual trap, so only an option that fits both counts. */
+/** A wrong option that fits one group is a fair trap. Only one that fits both groups is a fault. */
 function promptWithOptionsFittingBoth(question) {
   const fitsBoth = (option) =>
     promptGroups(question).every((group) => group.some((word) => areSynonyms(word, option)));
@@ -21,8 +21,8 @@ const keyWithWrongOptions = (question) => pairings([answerOf(question)], wrongOp
 const pairingsOtherThanKey = (question) =>
   pairingsOf(question).filter((pairing) => `${pairing}` !== `${wordsIn(answerOf(question))}`);
 
-/** For each form, the pairs of words that would cast doubt on the key if the relation held. */
-const RIVALS = {
+/** For each meaning form: if the `relation` holds for one of these pairs, the key is in doubt. */
+export const RIVALS = {
   'opposite-pair': { relation: ANTONYMS, pairsOf: pairingsOtherThanKey },
   opposite: { relation: ANTONYMS, pairsOf: promptWithWrongOptions },
   'same-set': { relation: SYNONYMS, pairsOf: promptWithWrongOptions },

@@ -1,4 +1,4 @@
-import { FORMS, optionsInOrder, wordsIn } from '../../rules/forms.mjs';
+import { optionsInOrder, wordsIn } from '../../rules/forms.mjs';
 import { causeIf, eachQuestion, repeats } from './faults.mjs';
 import { pairingsOf, promptWordsOf } from './questions.mjs';
 
@@ -14,7 +14,7 @@ const optionsInPrompt = (question) =>
 
 const alreadyInOrder = (question) =>
   causeIf(
-    FORMS[question.form].read && `${optionsInOrder(question)}` === `${question.options}`,
+    `${optionsInOrder(question)}` === `${question.options}`,
     'the options are already in the order asked for',
   );
 
@@ -30,15 +30,22 @@ function optionsOutsideGroups(question) {
     .map((option) => `"${option}" is not a word from the first group, then one from the second`);
 }
 
-const PAIR_RULES = {
-  anagram: unequalPairs,
-  'opposite-pair': optionsOutsideGroups,
-  join: optionsOutsideGroups,
+/** What each form asks of its options, besides that none is repeated. */
+export const OPTION_RULES = {
+  order: [alreadyInOrder],
+  'order-reversed': [alreadyInOrder],
+  'order-backwards': [alreadyInOrder],
+  anagram: [unequalPairs],
+  'opposite-pair': [optionsOutsideGroups],
+  opposite: [optionsInPrompt],
+  join: [optionsOutsideGroups],
+  spelling: [],
+  'same-set': [optionsInPrompt],
+  'two-senses': [optionsInPrompt],
+  same: [optionsInPrompt],
+  'odd-one-out': [],
 };
 
-export const checkOptions = eachQuestion((question) => [
-  ...repeatedOptions(question),
-  ...optionsInPrompt(question),
-  ...alreadyInOrder(question),
-  ...(PAIR_RULES[question.form]?.(question) ?? []),
-]);
+export const checkOptions = eachQuestion((question) =>
+  [repeatedOptions, ...OPTION_RULES[question.form]].flatMap((rule) => rule(question)),
+);

@@ -3,7 +3,7 @@ import { questionsByTopic } from './questions.mjs';
 import { OPTIONS_PER_QUESTION, POSITIONS } from './standard.mjs';
 
 const LONGEST_RUN = 3;
-// Eight answers that echo earlier ones at a fixed distance almost never arise by chance.
+// Eight answers in a row that each repeat the one a fixed distance before are a pattern, not chance.
 const ECHOES_IN_A_CYCLE = 8;
 
 function imbalances(topicId, questions) {
@@ -15,7 +15,7 @@ function imbalances(topicId, questions) {
   });
 }
 
-/** The first question whose position comes round again every `period`, `echoes` times over. */
+/** Finds `echoes` questions in a row whose positions recur `period` later, and returns the first. */
 function startOfRepeat(questions, period, echoes) {
   const isEchoed = ({ correctIndex }, index) =>
     correctIndex === questions[index + period]?.correctIndex;

@@ -6,7 +6,7 @@ const MARKED_LETTERS = /\[[a-z]+\]/gi;
 // "a" is a word, and a letter beside an apostrophe or a hyphen is part of one.
 const LOOSE_LETTER_OR_BRACKET = /(?<![\w'’-])[b-z](?![\w'’-])|[[\]]/;
 
-/** The rules for any text that a child reads. `name` is its field. */
+/** The rules for any text that a child reads. `name` is its key in MAX_LENGTH. */
 export const proseCauses = (name, text) => [
   ...causeIf(
     text.length > MAX_LENGTH[name],

@@ -8,7 +8,7 @@ const fingerprintOf = ({ options, correctIndex }) =>
     .digest('hex')
     .slice(0, 10);
 
-/** Existing entries win, so recording never hides a change. */
+/** An id that is already recorded keeps its fingerprint, so recording cannot hide a change. */
 export function withNewIds(released, { questions, retired }) {
   const current = [...questions, ...retired].map((each) => [each.id, fingerprintOf(each)]);
   const merged = { ...Object.fromEntries(current), ...released };

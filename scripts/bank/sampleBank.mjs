@@ -3,24 +3,25 @@ import { EXAMPLES } from './sampleExamples.mjs';
 import { QUESTIONS } from './sampleQuestions.mjs';
 import { STANDARD } from './standard.mjs';
 
-/** With one question a topic, some trick always scores full marks. */
+/** The sample is tiny, so its limits are loose. With one question, some trick always scores 100%. */
 export const SAMPLE_STANDARD = {
   ...STANDARD,
   questionsPerTopic: 1,
+  minWarmUps: 0,
   baseFormsToExceed: 50,
   maxGuessingScore: 1,
 };
 
-const topicOf = (example, index) => ({
-  id: example.topicId,
-  title: example.topicId,
+const topicOf = (id, index, examples) => ({
+  id,
+  title: id,
   order: index + 1,
   freeInLite: false,
   instructions: 'Choose one answer.',
   summary: 'Five to choose from',
   tip: 'Read all five before you choose.',
   guideSeconds: 30,
-  examples: [example],
+  examples: examples.filter(({ topicId }) => topicId === id),
 });
 
 const entryOf = (word) => [
@@ -28,9 +29,9 @@ const entryOf = (word) => [
   { partOfSpeech: 'noun', meaning: 'a sample', example: `Say ${word}.` },
 ];
 
-/** Its glossary follows its questions, so that changing a word brings no glossary fault. */
+/** The glossary is made from the questions, so a test can change a word without defining it. */
 export const bankOf = (questions, examples = EXAMPLES) => ({
-  topics: examples.map(topicOf),
+  topics: QUESTIONS.map(({ topicId }, index) => topicOf(topicId, index, examples)),
   questions,
   glossary: Object.fromEntries(
     [...questions, ...examples].flatMap(({ words }) => words.map(entryOf)),

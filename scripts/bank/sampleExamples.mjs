@@ -1,4 +1,4 @@
-// One sound worked example for each topic. They take the forms that the sample questions do not.
+// One sound worked example for each form.
 import { vocabularyOf } from './questions.mjs';
 
 const example = (topicId, form, prompt, options, keyWord, explanation) => ({
@@ -14,6 +14,22 @@ const example = (topicId, form, prompt, options, keyWord, explanation) => ({
 });
 
 export const EXAMPLES = [
+  example(
+    'alphabetical-order',
+    'order',
+    'Which word comes second?',
+    'stark, start, stab, stew, stop',
+    'stark',
+    'Stab leads, and the [k] of stark comes before [t].',
+  ),
+  example(
+    'alphabetical-order',
+    'order-backwards',
+    'If each were spelt backwards, which would come first?',
+    'sofa, owl, desk, jug, car',
+    'sofa',
+    'Sofa ends with [a].',
+  ),
   example(
     'alphabetical-order',
     'order-reversed',
@@ -61,6 +77,14 @@ export const EXAMPLES = [
     'beleive, busy, forty, people, guard',
     'believe',
     'Never believe a [lie].',
+  ),
+  example(
+    'synonym-sets',
+    'same-set',
+    'huge, vast, immense',
+    'enormous, damp, proud, sleepy, yellow',
+    'vast',
+    'A vast desert is enormous.',
   ),
   example(
     'synonym-sets',

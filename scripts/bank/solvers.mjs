@@ -18,7 +18,7 @@ const ORDER_SOLVER = {
 };
 
 /** For each form that a program can work out. `solve` lists every right answer, without the key. */
-const SOLVERS = {
+export const SOLVERS = {
   order: ORDER_SOLVER,
   'order-reversed': ORDER_SOLVER,
   'order-backwards': ORDER_SOLVER,

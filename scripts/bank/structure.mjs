@@ -6,9 +6,10 @@ import { looseLetterCauses, proseCauses } from './prose.mjs';
 
 const ID_FORM = /^q[0-9a-z]{4}$/;
 
-function topicCauses({ id, summary, tip, examples }) {
+function topicCauses({ id, instructions, summary, tip, examples }) {
   return [
-    ...causeIf(!TOPIC_IDS.includes(id), 'is not one of the nine topics'),
+    ...causeIf(!TOPIC_IDS.includes(id), 'is not a topic in scripts/bank/layouts.mjs'),
+    ...proseCauses('instruction', instructions),
     ...proseCauses('summary', summary),
     ...proseCauses('tip', tip),
     ...looseLetterCauses('tip', tip),
@@ -43,7 +44,7 @@ export function checkIds({ questions, retired }) {
   ];
 }
 
-/** The words that set the problem: those of the prompt or, if it is fixed, of the options. */
+/** Two questions are the same if their prompts' words are. With a fixed prompt, the options decide. */
 function problemOf(question) {
   const promptWords = promptWordsOf(question);
   const words = promptWords.length ? promptWords : question.options.flatMap(wordsIn);

@@ -1,5 +1,5 @@
 import { testAccepts, testFinds } from './faultTests.mjs';
-import { bankChanging, bankOf, SAMPLE_BANK, sampleQuestion } from './sampleBank.mjs';
+import { asRetired, bankChanging, bankOf, SAMPLE_BANK, sampleQuestion } from './sampleBank.mjs';
 
 const { topics, questions } = SAMPLE_BANK;
 
@@ -20,9 +20,9 @@ testFinds(
   'alphabetical-order: is missing from topics',
 );
 testFinds(
-  'a tenth topic',
+  'a topic with no layouts',
   { ...SAMPLE_BANK, topics: [...topics, { ...topics[0], id: 'riddles' }] },
-  'riddles: is not one of the nine topics',
+  'riddles: is not a topic in scripts/bank/layouts.mjs',
 );
 testFinds(
   'a topic listed twice',
@@ -56,7 +56,7 @@ testFinds(
 );
 testFinds(
   'an id that is both live and retired',
-  { ...SAMPLE_BANK, retired: [sampleQuestion('qsyn1')] },
+  { ...SAMPLE_BANK, retired: [asRetired(sampleQuestion('qsyn1'))] },
   'qsyn1: this id is used by more than one question',
 );
 testFinds(
@@ -78,6 +78,11 @@ testFinds(
   'a long summary',
   bankWithFirstTopic({ summary: 'a'.repeat(25) }),
   'alphabetical-order: the summary has 25 characters, over 24',
+);
+testFinds(
+  'long instructions',
+  bankWithFirstTopic({ instructions: 'a'.repeat(111) }),
+  'alphabetical-order: the instruction has 111 characters, over 110',
 );
 testFinds(
   'a long tip',

@@ -1,7 +1,7 @@
 import { eachQuestion, quoted, repeats } from './faults.mjs';
 import { vocabularyOf } from './questions.mjs';
 
-/** The vocabulary count rests on `words`, so it must hold what the child sees and no more. */
+/** The bank's vocabulary is counted from `words`, so it must list exactly what the child sees. */
 export const checkWordLists = eachQuestion((question) => {
   const { words } = question;
   const expected = vocabularyOf(question);

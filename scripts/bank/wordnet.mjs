@@ -39,7 +39,7 @@ const meaningsOf = (word) =>
     return (entry?.match(/\b\d{8}\b/g) ?? []).map((offset) => synsetAt(part, offset));
   });
 
-/** Most adjectives are satellites of a head ("frugal" of "thrifty"), and only heads have antonyms. */
+/** WordNet files most adjectives under a head ("frugal" under "thrifty"). Only heads have antonyms. */
 const headsOf = (synset) => (synset.type === SATELLITE ? follow(synset, SIMILAR_TO) : [synset]);
 
 const overlap = (some, others) => some.some(({ id }) => others.some((other) => other.id === id));
