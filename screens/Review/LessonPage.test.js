@@ -104,10 +104,12 @@ test('a worked example has its meanings and tip, and no answer of hers', () => {
   }
 });
 
-test.each([...new Set(retired.map(({ form }) => form))])(
+const retiredInGlossary = retired.filter(({ keyWord }) => lookUp(keyWord)?.example);
+
+test.each([...new Set(retiredInGlossary.map(({ form }) => form))])(
   '%s: a retired question shows its stored meaning and explanation, and nothing from the glossary',
   (form) => {
-    const question = retired.find((each) => each.form === form && lookUp(each.keyWord)?.example);
+    const question = retiredInGlossary.find((each) => each.form === form);
     draw({ ...question, keyWordMeaning: 'STORED MEANING', explanation: 'ITS OWN WHY' });
     expect(pageText()).toContain('STORED MEANING');
     expectIn('explanation', 'ITS OWN WHY');
