@@ -21,6 +21,7 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
   const [footerHeight, setFooterHeight] = useState(0);
   const frame = {
     pageRef: ref,
+    hasBody: Boolean(children) || list?.data.length > 0,
     lead,
     isSplit,
     footerUnder,
@@ -103,5 +104,9 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
   underPane: { position: 'absolute', bottom: 0, backgroundColor: colors.background },
   lead: { left: fit.gutter / 2, right: '50%' },
   body: { left: '50%', right: fit.gutter / 2 },
-  paneFooter: { paddingHorizontal: fit.gutter / 2, paddingTop: 2, paddingBottom: fit.margin },
+  paneFooter: {
+    paddingHorizontal: fit.gutter / 2,
+    paddingTop: fit.isShort ? 2 : fit.spacing,
+    paddingBottom: fit.margin,
+  },
 }));

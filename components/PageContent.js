@@ -16,6 +16,7 @@ export function PageContent({
   lead,
   isSplit,
   isList,
+  hasBody,
   footerUnder,
   footerHeight,
   onScroll,
@@ -78,8 +79,8 @@ export function PageContent({
       <Scroller
         ref={leadPane}
         isIdle={!isSplit}
-        frameStyle={roomForFooter('lead')}
-        style={[styles.stack, isSplit ? styles.paneContent : styles.aboveBody]}
+        frameStyle={[!hasBody && styles.growing, roomForFooter('lead')]}
+        style={[styles.stack, isSplit ? styles.paneContent : hasBody && styles.aboveBody]}
         onLayout={keepPlace}
       >
         {lead}
@@ -88,7 +89,7 @@ export function PageContent({
         {...(isSplit && moverProps)}
         ref={bodyPane}
         isIdle={!isSplit}
-        frameStyle={[styles.growing, roomForFooter('body')]}
+        frameStyle={[hasBody && styles.growing, roomForFooter('body')]}
         style={[gaps, isSplit && styles.paneContent]}
       >
         {children}

@@ -56,6 +56,8 @@ export function Scroller({ ref, isIdle, frameStyle, style, children, ...props })
           props.onContentSizeChange?.(width, contentHeight);
         }}
         onScroll={(event) => {
+          // A browser reports an offset of 0 for a screen that is under another, yet keeps its place.
+          if (event.nativeEvent.layoutMeasurement?.height === 0) return;
           measure({ offset: event.nativeEvent.contentOffset.y });
           props.onScroll?.(event);
         }}
