@@ -4,6 +4,7 @@ import { CENTRE, RADIUS, SPACE, WRAPPING_ROW } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { AppText, Heading } from './AppText';
 import { Button, ButtonRow } from './Button';
+import { useCountAsOpenDialog } from './openDialogs';
 import { Scroller } from './Scroller';
 import { useViewChange } from './tapGuard';
 import { useBrowserBack } from './useBrowserBack';
@@ -24,6 +25,7 @@ export function Dialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   useViewChange(title);
+  useCountAsOpenDialog();
   useBrowserBack(onEscape);
   return (
     <Modal

@@ -1,31 +1,38 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { announce } from '../stores/toastStore';
-import { openDevice, PHONE, TABLET, TURNED_PHONE } from '../testing/device';
+import { openDevice } from '../testing/device';
 import { control } from '../testing/finger';
 import { play, press, startPractice, wait } from '../testing/phone';
+import { Toast } from './Toast';
 
 const show = (tone) => act(async () => announce(tone, 'Some news'));
 
-/** Adds up a style's value over an element and everything that holds it. */
-function inherited(element, name) {
-  if (!element) return 0;
-  const own = typeof element.type === 'string' && StyleSheet.flatten(element.props.style)?.[name];
-  return (own || 0) + inherited(element.parent, name);
-}
+const placeOfToast = () =>
+  StyleSheet.flatten(screen.UNSAFE_getByType(Toast).findByType(View).props.style);
 
-test.each([PHONE, TURNED_PHONE, TABLET])('at %j a toast lies below Back', async (size) => {
-  await openDevice({ size });
-  await press('topic-synonyms');
+test('a toast takes room of its own, except in a test, where it lies over the header', async () => {
+  await openDevice();
   await show('error');
-  const back = control('Back');
-  const backBottom = inherited(back, 'paddingVertical') + inherited(back, 'height');
-  expect(backBottom).toBeGreaterThanOrEqual(48);
-  expect(inherited(control('toast'), 'top')).toBeGreaterThanOrEqual(backBottom);
+  expect(placeOfToast().position).toBeUndefined();
+  await startPractice('synonyms', 5);
+  await show('error');
+  expect(placeOfToast()).toMatchObject({ position: 'absolute', top: 0, pointerEvents: 'none' });
+});
+
+test('a toast waits for a dialog to close, and then has all of its time', async () => {
+  await openDevice();
+  await show('error');
+  await press('unlock-banner');
+  expect(screen.queryByTestId('toast', { includeHiddenElements: true })).toBeNull();
+  await wait(10_000);
+  await press('dialog-cancel');
+  await wait(4000);
+  expect(control('toast')).toHaveTextContent(/Some news/);
 });
 
 test.each([
-  [false, -16],
+  [false, 16],
   [true, 0],
 ])('with reduced motion %s, it slides from %i', async (reducesMotion, translateY) => {
   await openDevice({ reducesMotion });

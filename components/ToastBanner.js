@@ -1,42 +1,48 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform } from 'react-native';
-import { RADIUS, SPACE } from '../theme/metrics';
+import { RADIUS, ROW, SPACE, TOUCH_TARGET, WIDEST_COLUMN } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
-import { IsConfined } from './AppText';
-import { Notice } from './Notice';
+import { AppText, IsConfined } from './AppText';
+import { Icon } from './Icon';
 
 const SHOWN_MS = 4500;
-const LOOKS = {
-  success: { tone: 'accent', icon: 'checkmark-circle' },
-  error: { tone: 'unattempted', icon: 'alert-circle' },
-};
+const ICONS = { success: 'checkmark-circle', error: 'alert-circle' };
 
-/** In a file of its own, so that the animation library loads with the first toast, not at launch. */
-export function ToastBanner({ toast, slides, onDone }) {
+/** Slides in from the nearer edge of the screen, and calls `onDone` when it has had its time. */
+export function ToastBanner({ toast, isCompact, slides, onDone }) {
   const styles = useStyles();
-  const [offset] = useState(() => new Animated.Value(slides ? -SPACE.edge : 0));
+  const start = isCompact ? -SPACE.edge : SPACE.edge;
+  const [offset] = useState(() => new Animated.Value(slides ? start : 0));
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';
     Animated.timing(offset, { toValue: 0, duration: 220, useNativeDriver }).start();
     const shown = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(shown);
   }, [offset, onDone, toast]);
+  const look = [styles.banner, styles[toast.tone], isCompact ? styles.compact : styles.roomy];
   return (
-    <Animated.View testID="toast" style={[styles.banner, { transform: [{ translateY: offset }] }]}>
+    <Animated.View testID="toast" style={[look, { transform: [{ translateY: offset }] }]}>
+      {!isCompact && <Icon name={ICONS[toast.tone]} tone="onFill" />}
       <IsConfined value>
-        <Notice {...LOOKS[toast.tone]} message={toast.message} />
+        <AppText variant={isCompact ? 'tag' : 'label'} tone="onFill">
+          {toast.message}
+        </AppText>
       </IsConfined>
     </Animated.View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  banner: {
+const useStyles = themedStyles(({ fit, ...colors }) => ({
+  banner: { ...ROW, borderRadius: RADIUS.control },
+  roomy: {
     width: '100%',
-    maxWidth: 640,
+    maxWidth: WIDEST_COLUMN - 2 * fit.gutter,
     alignSelf: 'center',
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.card,
-    boxShadow: `0 4px 14px -6px ${colors.scrim}`,
+    marginVertical: fit.spacing,
+    paddingVertical: fit.spacing + 2,
+    paddingHorizontal: SPACE.gap,
   },
+  compact: { minHeight: (TOUCH_TARGET + 2) * fit.scale, paddingHorizontal: SPACE.tight },
+  success: { backgroundColor: colors.accent.fill },
+  error: { backgroundColor: colors.danger },
 }));

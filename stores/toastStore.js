@@ -8,10 +8,10 @@ function show(toast) {
   setState(({ toasts }) => ({ toasts: [...toasts.filter(({ isLoss }) => isLoss), toast] }));
 }
 
-/** `tone` is 'success' or 'error'. Later news takes its place. */
+/** `tone` is 'success' or 'error'. The next toast replaces this one, even if it is still showing. */
 export const announce = (tone, message) => show({ tone, message });
 
-/** A loss is told only once, so later news waits for it. */
+/** For lost data, which is reported only once. Later toasts queue behind this one, so it is seen. */
 export const announceLoss = (message) => show({ tone: 'error', message, isLoss: true });
 
 export function hideToast() {
