@@ -1,6 +1,6 @@
-import { useImperativeHandle, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import { memo, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 import { Tappable } from '../../components/Tappable';
 import { MOCK_LENGTH } from '../../rules/selection';
 import { themedStyles, useTheme } from '../../theme/theme';
@@ -9,93 +9,108 @@ import { describeMock } from './mockWording';
 export const MARKS = [MOCK_LENGTH, MOCK_LENGTH / 2, 0];
 export const CHART_HEIGHT = 168;
 const MARGIN = 8;
-const BAR_SHARE = 0.66;
+// A score of 0 still gets a stub, to show that the mock was taken.
+const LEAST_HEIGHT = 2;
 
-const percent = (share) => `${100 * share}%`;
 const heightOf = (score) => (score / MOCK_LENGTH) * (CHART_HEIGHT - 2 * MARGIN);
-const yOf = (score) => CHART_HEIGHT - MARGIN - heightOf(score);
+
+/** The whole column is the button, so that a low score is as easy to tap as a high one. */
+const Bar = memo(function Bar({ mock, index, width, isChosen, onChoose }) {
+  const styles = useStyles();
+  const { accent } = useTheme();
+  const height = Math.max(heightOf(mock.score), LEAST_HEIGHT);
+  return (
+    <Tappable
+      testID={`mock-bar-${index + 1}`}
+      aria-label={describeMock(mock, index + 1)}
+      selected={isChosen}
+      style={[styles.column, isChosen && styles.chosen, { width }]}
+      onPress={() => onChoose(index)}
+    >
+      <Svg aria-hidden width="100%" height={height}>
+        <Rect x="17%" width="66%" height={height} rx={3} fill={accent.fill} />
+      </Svg>
+    </Tappable>
+  );
+});
 
 /**
- * Shows `slots` bars from position `first`, which may lie between two. The picture stays put and is
- * redrawn from `first`, so however hard the buttons under it are flung, it is never blank.
+ * Shows `slots` bars at a time, each `slotWidth` wide, starting at the newest. `onMove` gets the
+ * number of the last mock in view, and `listRef` gets the FlatList.
  */
-export function Bars({ ref, mocks, slots, first, chosen, onScroll, onChoose }) {
+export const Bars = memo(function Bars({
+  listRef,
+  mocks,
+  slots,
+  slotWidth,
+  chosen,
+  onMove,
+  onChoose,
+}) {
   const styles = useStyles();
-  const { accent, border } = useTheme();
-  const scroller = useRef(null);
-  const slotWidth = useRef(0);
-  const length = Math.max(mocks.length, slots);
-  // One more on each side lets a keyboard or a screen reader move on, which scrolls the chart.
-  const from = Math.max(Math.floor(first) - 1, 0);
-  const near = mocks.slice(from, Math.ceil(first) + slots + 1);
+  const place = useRef({ lastInView: Math.max(mocks.length, slots), slotWidth });
 
-  const scrollTo = (position) =>
-    scroller.current.scrollTo({ x: position * slotWidth.current, animated: false });
-  useImperativeHandle(ref, () => ({ scrollTo }));
-
+  /** Turning the phone resizes the bars, so the same offset would show other mocks. */
   function keepPlace(contentWidth) {
-    slotWidth.current = contentWidth / length;
-    if (contentWidth > 0) scrollTo(first);
+    // A browser gives no size to a screen that is under another.
+    if (contentWidth === 0) return;
+    place.current.slotWidth = slotWidth;
+    const offset = Math.max(place.current.lastInView - slots, 0) * slotWidth;
+    listRef.current.scrollToOffset({ offset, animated: false });
   }
 
   function follow({ nativeEvent: { contentOffset, contentSize } }) {
-    if (contentSize.width > 0) onScroll((contentOffset.x / contentSize.width) * length);
+    const isBeingResized = contentSize.width === 0 || place.current.slotWidth !== slotWidth;
+    if (isBeingResized) return;
+    place.current.lastInView = Math.round(contentOffset.x / slotWidth) + slots;
+    onMove(place.current.lastInView);
   }
 
   return (
-    <View style={styles.plot}>
-      <ScrollView
-        ref={scroller}
+    <View style={{ width: slots * slotWidth, height: CHART_HEIGHT }}>
+      <View style={styles.grid}>
+        {MARKS.map((mark) => (
+          <View key={mark} style={styles.gridLine} />
+        ))}
+      </View>
+      <FlatList
+        ref={listRef}
         testID="mock-chart"
         horizontal
         bounces={false}
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={1}
-        contentContainerStyle={{ width: percent(length / slots) }}
+        data={mocks}
+        getItemLayout={(_, index) => ({ index, length: slotWidth, offset: index * slotWidth })}
+        initialScrollIndex={Math.max(mocks.length - slots, 0)}
+        initialNumToRender={slots}
+        windowSize={3}
         onContentSizeChange={keepPlace}
         onScroll={follow}
-      >
-        {near.map((mock, offset) => (
-          // The whole column is the button, so that a score of 0 can be tapped.
-          <Tappable
-            key={mock.id}
-            testID={`mock-bar-${from + offset + 1}`}
-            aria-label={describeMock(mock, from + offset + 1)}
-            selected={from + offset === chosen}
-            style={[
-              styles.column,
-              from + offset === chosen && styles.chosen,
-              { left: percent((from + offset) / length), width: percent(1 / length) },
-            ]}
-            onPress={() => onChoose(from + offset)}
+        renderItem={({ item, index }) => (
+          <Bar
+            mock={item}
+            index={index}
+            width={slotWidth}
+            isChosen={index === chosen}
+            onChoose={onChoose}
           />
-        ))}
-      </ScrollView>
-      <View aria-hidden style={styles.picture}>
-        <Svg testID="mock-picture" width="100%" height={CHART_HEIGHT}>
-          {MARKS.map((mark) => (
-            <Line key={mark} x1={0} x2="100%" y1={yOf(mark)} y2={yOf(mark)} stroke={border} />
-          ))}
-          {near.map(({ id, score }, offset) => (
-            <Rect
-              key={id}
-              x={percent((from + offset - first + (1 - BAR_SHARE) / 2) / slots)}
-              y={Math.min(yOf(score), yOf(0) - 2)}
-              width={percent(BAR_SHARE / slots)}
-              height={Math.max(heightOf(score), 2)}
-              rx={3}
-              fill={accent.fill}
-            />
-          ))}
-        </Svg>
-      </View>
+        )}
+      />
     </View>
   );
-}
+});
 
-const useStyles = themedStyles(({ accent }) => ({
-  plot: { flex: 1, height: CHART_HEIGHT },
-  picture: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  column: { position: 'absolute', height: CHART_HEIGHT, borderRadius: 6, outlineOffset: -2 },
-  chosen: { backgroundColor: accent.tint, borderWidth: 1, borderColor: accent.fill },
+const useStyles = themedStyles(({ accent, border }) => ({
+  grid: { ...StyleSheet.absoluteFill, marginVertical: MARGIN - 1, justifyContent: 'space-between' },
+  gridLine: { height: 1, backgroundColor: border },
+  column: {
+    height: CHART_HEIGHT,
+    justifyContent: 'flex-end',
+    paddingBottom: MARGIN - 1,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    outlineOffset: -2,
+  },
+  chosen: { backgroundColor: accent.tint, borderColor: accent.fill },
 }));

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { LinkRow, useRowStyle } from '../../components/Card';
@@ -17,12 +17,28 @@ import { SPACE } from '../../theme/metrics';
 import { dateOf } from './mockWording';
 import { Scores } from './Scores';
 
-// Rows are added as the end comes near and never taken away, so no fling can outrun them.
-const GROWING_LIST = {
-  disableVirtualization: true,
-  initialNumToRender: 6,
-  maxToRenderPerBatch: 15,
-};
+// The chart fills most of the first screen, and a row is quick to draw as she nears it.
+const FEW_ROWS_AHEAD = { initialNumToRender: 6, windowSize: 5 };
+
+const MockRow = memo(function MockRow({ mock, index, count, onOpen }) {
+  const rowStyle = useRowStyle();
+  const number = count - index;
+  const title = `Mock ${number}`;
+  return (
+    <LinkRow
+      testID={`mock-row-${number}`}
+      style={rowStyle(index, count)}
+      title={title}
+      detail={dateOf(mock)}
+      end={
+        <AppText variant="title" tone="accent" style={styles.score}>
+          {formatMockScore(mock.score)}
+        </AppText>
+      }
+      onPress={() => onOpen(mock, title)}
+    />
+  );
+});
 
 export function MockScreen({ navigation }) {
   const { topics } = useBankStore();
@@ -33,38 +49,31 @@ export function MockScreen({ navigation }) {
     : formatList(playable.map(({ title }) => title));
   const [newestFirst, setNewestFirst] = useState([]);
   const refresh = useCallback(() => {
-    // The chart is drawn first, and the rows follow it.
-    loadMocks().then(({ mocks }) => startTransition(() => setNewestFirst([...mocks].reverse())));
+    loadMocks().then(({ mocks }) => setNewestFirst([...mocks].reverse()));
   }, []);
-  // On coming into view, and not when a mock ends: redrawing the hidden hub would delay Results.
+  // The rows are read when the hub comes into view. Redrawing them as a mock ends would delay Results.
   useFocusEffect(refresh);
-  const rowStyle = useRowStyle();
 
-  async function openResults(mock, title) {
-    const answers = await readMockAnswers(mock);
-    if (answers && navigation.isFocused()) navigation.navigate('Results', { title, answers });
-  }
+  // She may have started the mock from far down the list, and should come back to its new bar.
+  const page = useRef(null);
+  const count = newestFirst.length;
+  useEffect(() => page.current.scrollToTop(), [count]);
 
-  function renderRow({ item, index }) {
-    const number = newestFirst.length - index;
-    return (
-      <LinkRow
-        testID={`mock-row-${number}`}
-        style={rowStyle(index, newestFirst.length)}
-        title={`Mock ${number}`}
-        detail={dateOf(item)}
-        end={
-          <AppText variant="title" tone="accent">
-            {formatMockScore(item.score)}
-          </AppText>
-        }
-        onPress={() => openResults(item, `Mock ${number}`)}
-      />
-    );
-  }
+  const openResults = useCallback(
+    async (mock, title) => {
+      const answers = await readMockAnswers(mock);
+      // She may have left the hub while the answers were being read.
+      if (answers && navigation.isFocused()) navigation.navigate('Results', { title, answers });
+    },
+    [navigation],
+  );
+  const renderRow = ({ item, index }) => (
+    <MockRow mock={item} index={index} count={count} onOpen={openResults} />
+  );
 
   return (
     <Page
+      ref={page}
       header={
         <HeaderBar
           title="Mock Test"
@@ -78,7 +87,7 @@ export function MockScreen({ navigation }) {
           <Scores onRetry={refresh} />
         </>
       }
-      list={{ ...GROWING_LIST, testID: 'mock-list', data: newestFirst, renderItem: renderRow }}
+      list={{ ...FEW_ROWS_AHEAD, testID: 'mock-list', data: newestFirst, renderItem: renderRow }}
       footer={
         <StartButton
           label="Start Mock"
@@ -90,11 +99,13 @@ export function MockScreen({ navigation }) {
         />
       }
     >
-      {newestFirst.length > 0 && <Heading style={styles.heading}>Past mocks</Heading>}
+      {count > 0 && <Heading style={styles.heading}>Past mocks</Heading>}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { marginTop: 4, marginBottom: SPACE.tight },
+  // With large text, a phone would otherwise squeeze "33/50" onto two lines.
+  score: { flexShrink: 0 },
 });

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Announced } from '../../components/Announced';
 import { AppText, IsConfined } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { useLeadWidth } from '../../components/Page';
 import { Tappable } from '../../components/Tappable';
 import { CENTRE, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -12,13 +13,17 @@ import { describeMock } from './mockWording';
 
 const SLOTS = { fewest: 6, most: 12 };
 const NARROWEST_SLOT = 24;
-const AXIS_AND_MARGINS = 72;
+const AXIS_WIDTH = 22;
+// The card's padding and border, on both sides.
+const CARD_EDGES = 2 * (SPACE.tight + 1);
 
-/** How many bars are in view. */
+/** How many bars are in view, and how much width each has. */
 function useSlots(mockCount) {
-  const paneWidth = useWindowDimensions().width / (useTheme().fit.isTurned ? 2 : 1);
-  const fitting = Math.floor((paneWidth - AXIS_AND_MARGINS) / NARROWEST_SLOT);
-  return Math.max(SLOTS.fewest, Math.min(mockCount, fitting, SLOTS.most));
+  const axisWidth = AXIS_WIDTH * useTheme().fit.scale;
+  const width = useLeadWidth() - CARD_EDGES - axisWidth;
+  const fitting = Math.floor(width / NARROWEST_SLOT);
+  const slots = Math.max(SLOTS.fewest, Math.min(mockCount, fitting, SLOTS.most));
+  return { axisWidth, slots, slotWidth: Math.floor(width / slots) };
 }
 
 function Arrow({ icon, label, ...props }) {
@@ -30,19 +35,20 @@ function Arrow({ icon, label, ...props }) {
 }
 
 export function ScoreChart({ mocks }) {
-  const slots = useSlots(mocks.length);
-  const last = Math.max(mocks.length - slots, 0);
-  const [scrolledTo, setScrolledTo] = useState(last);
+  const { axisWidth, slots, slotWidth } = useSlots(mocks.length);
+  const [lastInView, setLastInView] = useState(mocks.length);
   const [chosen, setChosen] = useState(null);
-  const bars = useRef(null);
-  const first = Math.min(Math.max(scrolledTo, 0), last);
-  const nearest = Math.round(first);
+  const list = useRef(null);
+  const hiddenCount = Math.max(mocks.length - slots, 0);
+  const first = Math.min(Math.max(lastInView - slots, 0), hiddenCount);
+  const moveBy = (bars) =>
+    list.current.scrollToOffset({ offset: (first + bars) * slotWidth, animated: false });
   const caption = chosen === null ? undefined : describeMock(mocks[chosen], chosen + 1);
 
   return (
     <Card style={styles.card}>
       <View style={styles.chart}>
-        <View aria-hidden style={styles.axis}>
+        <View aria-hidden style={[styles.axis, { width: axisWidth }]}>
           <IsConfined value>
             {MARKS.map((mark) => (
               <AppText key={mark} variant="note" tone="secondary">
@@ -52,12 +58,12 @@ export function ScoreChart({ mocks }) {
           </IsConfined>
         </View>
         <Bars
-          ref={bars}
+          listRef={list}
           mocks={mocks}
           slots={slots}
-          first={first}
+          slotWidth={slotWidth}
           chosen={chosen}
-          onScroll={setScrolledTo}
+          onMove={setLastInView}
           onChoose={setChosen}
         />
       </View>
@@ -71,22 +77,22 @@ export function ScoreChart({ mocks }) {
           {caption ?? 'Tap a bar to see its date and score'}
         </AppText>
       </Announced>
-      {last > 0 && (
+      {hiddenCount > 0 && (
         <View style={styles.pager}>
           <Arrow
             icon="chevron-back"
             label="Earlier mocks"
-            disabled={nearest === 0}
-            onPress={() => bars.current.scrollTo(nearest - slots)}
+            disabled={first === 0}
+            onPress={() => moveBy(-slots)}
           />
           <AppText testID="mock-range" variant="caption" tone="secondary" centred>
-            {`Mocks ${nearest + 1} to ${nearest + slots} of ${mocks.length}`}
+            {`Mocks ${first + 1} to ${first + slots} of ${mocks.length}`}
           </AppText>
           <Arrow
             icon="chevron-forward"
             label="Later mocks"
-            disabled={nearest === last}
-            onPress={() => bars.current.scrollTo(nearest + slots)}
+            disabled={first === hiddenCount}
+            onPress={() => moveBy(slots)}
           />
         </View>
       )}
@@ -96,8 +102,13 @@ export function ScoreChart({ mocks }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.tight, paddingBottom: SPACE.tight, gap: 4 },
-  chart: { flexDirection: 'row', gap: 4 },
-  axis: { height: CHART_HEIGHT, justifyContent: 'space-between', alignItems: 'flex-end' },
+  chart: { flexDirection: 'row' },
+  axis: {
+    paddingRight: 2,
+    height: CHART_HEIGHT,
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+  },
   pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   arrow: { ...CENTRE, width: TOUCH_TARGET, height: TOUCH_TARGET },
 });
