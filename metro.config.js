@@ -5,10 +5,14 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // With inlineRequires, a named import runs its module when it is first used, not at launch. The
-// screens are exempt, so that loading one ahead of its use also loads everything that it imports.
-const screens = join(__dirname, 'screens');
+// screens and the parts of a question are exempt, so that loading a screen ahead of its use also
+// loads everything that it imports.
+const filesIn = (folder) =>
+  readdirSync(join(__dirname, folder), { recursive: true }).map((file) =>
+    join(__dirname, folder, file),
+  );
 const blockList = Object.fromEntries(
-  readdirSync(screens, { recursive: true }).map((file) => [join(screens, file), true]),
+  ['screens', 'components/question'].flatMap(filesIn).map((file) => [file, true]),
 );
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList } },

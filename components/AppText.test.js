@@ -65,7 +65,7 @@ test.each(['light', 'dark'])(
       'Finish',
       'Back',
     );
-    await visit('topic-synonym-sets', 'how-it-works', 'Got it', 'count-5', 'Start');
+    await visit('topic-synonym-sets', 'how-it-works', 'Show me', 'Got it', 'count-5', 'Start');
     await play('rrrw');
     await visit('Skip', 'Review mistakes', 'Next');
     expect(faults).toEqual([]);

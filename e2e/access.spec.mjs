@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './fixtures.mjs';
 import { inPage } from './runInPage.mjs';
-import { switchScreen } from './screen.mjs';
+import { describeScreen, switchScreen } from './screen.mjs';
 import { TOURS } from './tour.mjs';
 
 const AXE_RULES = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
@@ -34,10 +34,13 @@ for (const [subject, tour] of Object.entries(TOURS)) {
     });
   }
 
-  for (const { width, height, hasLargestText } of SCREENS) {
-    const screen = `${width}×${height}${hasLargestText ? ' with the largest text' : ''}`;
-    test(`${subject}: all can be reached and read at ${screen}`, async ({ app, page }) => {
-      await switchScreen(page, { width, height, hasLargestText });
+  for (const screen of SCREENS) {
+    const { hasLargestText } = screen;
+    test(`${subject}: all can be reached and read at ${describeScreen(screen)}`, async ({
+      app,
+      page,
+    }) => {
+      await switchScreen(page, screen);
       const layout = inPage(page, 'layout');
       await tour(app, async (name, landmark) => {
         await landmark.waitFor();

@@ -1,10 +1,16 @@
+import { readFileSync } from 'node:fs';
 import { bank, PAST_THE_GUARD_MS } from './driver.mjs';
 import { expect, test } from './fixtures.mjs';
-import { PAID } from './histories.mjs';
+import { PAID, sessionOf } from './histories.mjs';
 import { inPage } from './runInPage.mjs';
-import { switchScreen } from './screen.mjs';
+import { describeScreen, switchScreen } from './screen.mjs';
 
-// How far the option that she chooses is from the right one. A right answer has a second label.
+const retired = JSON.parse(
+  readFileSync(new URL('../assets/retiredQuestions.json', import.meta.url)),
+);
+
+// How far the option that she chooses is from the right one. A right answer is checked too,
+// because Review gives it a second label.
 const RIGHT = [0];
 const WRONG = [1];
 const EVERY_WRONG = [1, 2, 3, 4];
@@ -15,18 +21,52 @@ const ROOMY = [...SMALL, 'her answer and Why'];
 const SCREENS = [
   { width: 320, height: 568, inView: SMALL, offsets: RIGHT },
   { width: 844, height: 390, inView: SMALL, offsets: RIGHT },
-  // The least room that gets the roomy layout, and what the system's bars leave of a 390×844 phone.
+  // The smallest window that gets the roomy layout.
   { width: 360, height: 700, inView: SMALL, offsets: RIGHT },
-  { width: 390, height: 763, inView: ROOMY, offsets: EVERY_WRONG },
-  { width: 768, height: 1024, inView: ROOMY, offsets: WRONG },
+  { width: 390, height: 844, bars: 81, inView: ROOMY, offsets: EVERY_WRONG },
+  { width: 600, height: 960, inView: ROOMY, offsets: WRONG },
   { width: 1024, height: 768, inView: ROOMY, offsets: WRONG },
   { width: 320, height: 568, inView: [], offsets: WRONG, hasLargestText: true },
 ];
 
-for (const { width, height, inView, offsets, hasLargestText } of SCREENS) {
-  const claim = hasLargestText ? 'is whole with the largest text' : 'fits';
-  test(`every question ${claim} at ${width}×${height}`, async ({ app, page }) => {
-    await switchScreen(page, { width, height, hasLargestText });
+const LONGEST_TEST = 50;
+
+// Only Quiz is promised to fit these, so the questions come in saved tests and Review is left out.
+const QUIZ_SCREENS = [
+  { width: 320, height: 568, bars: 72, hasRetired: true },
+  { width: 568, height: 320, bars: 48, hasRetired: true },
+  { width: 640, height: 360, bars: 48 },
+  { width: 780, height: 360, bars: 48 },
+  { width: 600, height: 960, bars: 72 },
+];
+
+for (const screen of QUIZ_SCREENS) {
+  test(`Quiz shows the whole of every question at ${describeScreen(screen)}`, async ({
+    app,
+    page,
+  }) => {
+    // A retired question is met only in a resumed test. It may scroll, but nothing in it may break.
+    const mayScroll = screen.hasRetired ? retired : [];
+    const waiting = [...bank.questions, ...mayScroll];
+    const plan = { mayScrollIds: mayScroll.map(({ id }) => id), guardMs: PAST_THE_GUARD_MS };
+    const faults = [];
+    await switchScreen(page, screen);
+    while (waiting.length > 0) {
+      const questions = waiting.splice(0, LONGEST_TEST);
+      await app.relaunchWith({ activeSession: JSON.stringify(sessionOf(questions)) });
+      await app.press('Resume');
+      await app.id('option-0').waitFor();
+      faults.push(...(await inPage(page, 'fit').checkQuiz({ ...plan, questions })));
+    }
+    expect(faults).toEqual([]);
+  });
+}
+
+for (const screen of SCREENS) {
+  const { inView, offsets, hasLargestText } = screen;
+  const claim = hasLargestText ? 'is whole' : 'fits';
+  test(`every question ${claim} at ${describeScreen(screen)}`, async ({ app, page }) => {
+    await switchScreen(page, screen);
     await app.relaunchWith({ entitlement: PAID });
     const faults = [];
     for (const topic of bank.topics) {
@@ -72,4 +112,34 @@ test('with the largest text, each question and Review page starts at its top', a
   await app.press('Next');
   await expect(firstLineOf('lesson')).toBeInViewport({ ratio: 1 });
   await expect(app.id('more-below')).toBeVisible();
+});
+
+test.describe('with a full disk', () => {
+  // Without motion, the toast is not measured halfway through its slide.
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  for (const screen of QUIZ_SCREENS.slice(0, 2)) {
+    test(`the toast covers no question, score or button at ${describeScreen(screen)}`, async ({
+      app,
+      page,
+    }) => {
+      await switchScreen(page, screen);
+      await app.id('mock-card').waitFor();
+      await page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+          throw new DOMException('The disk is full', 'QuotaExceededError');
+        };
+      });
+      await app.startPractice('synonyms', 5);
+      for (const [moves, landmark] of [
+        ['', 'prompt'],
+        ['rrrrr', 'score'],
+      ]) {
+        await app.play(moves);
+        await app.id(landmark).waitFor();
+        await expect(app.id('toast')).toBeInViewport({ ratio: 1 });
+        expect(await inPage(page, 'layout').toastFaults()).toEqual([]);
+      }
+    });
+  }
 });

@@ -28,6 +28,7 @@ test('a practice, its Review and Words work by keyboard, and each question is an
   await keyTo(app, app.id('topic-antonyms'));
   await expect(app.title()).toBeFocused();
   await keyTo(app, app.id('how-it-works'));
+  await keyTo(app, app.button('Show me'));
   await keyTo(app, app.button('Got it'));
   await keyTo(app, app.id('filter-unattempted'), 'Space');
   await expect(app.id('filter-unattempted')).toHaveAttribute('aria-pressed', 'true');
@@ -57,6 +58,7 @@ test('the keyboard scrolls a page that has only words on it', async ({ app, page
   await page.setViewportSize({ width: 320, height: 568 });
   await keyTo(app, app.id('topic-synonyms'));
   await keyTo(app, app.id('how-it-works'));
+  await keyTo(app, app.button('Show me'));
   await app.id('more-below').waitFor();
   await keyTo(app, page.locator('[tabindex="0"]').filter({ has: app.id('tip') }), 'End');
   await expect(app.id('other-words')).toBeInViewport();

@@ -61,6 +61,7 @@ test.describe('with the test store', () => {
   test('a topic for sale shows its worked example', async ({ app }) => {
     await app.openUnlock();
     await app.tapId('example-antonym-pairs');
+    await app.tapId('option-0');
     await expect(app.id('explanation')).toBeVisible();
     await app.press('Back');
     await expect(app.button('Buy for £2.99')).toBeEnabled();

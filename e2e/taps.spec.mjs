@@ -22,7 +22,8 @@ async function doubleTap(app, control, landmark) {
 
 test('a double tap falls through nowhere in a practice', async ({ app }) => {
   await doubleTap(app, app.id('topic-synonyms'), app.id('pie'));
-  await doubleTap(app, app.id('how-it-works'), app.id('tip'));
+  await doubleTap(app, app.id('how-it-works'), app.button('Show me'));
+  await doubleTap(app, app.button('Show me'), app.id('tip'));
   await doubleTap(app, app.button('Got it'), app.id('pie'));
   await app.tapId('count-5');
   await doubleTap(app, app.button('Start'), app.text('Question 1 of 5'));

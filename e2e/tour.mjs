@@ -14,6 +14,8 @@ async function learner(app, at) {
   await app.tapId('topic-synonyms');
   await at('new Topic', app.id('pie'));
   await app.tapId('how-it-works');
+  await at('example to try', app.button('Show me'));
+  await app.press('Show me');
   await at('worked example', app.id('tip'));
   await app.press('Got it');
 

@@ -1,4 +1,5 @@
 import { LARGEST_SCALE } from './metrics';
+import { questionFit } from './questionFit';
 
 const TABLET_SIDE = 600;
 const TURNED_PHONE_WIDTH = 560;
@@ -13,6 +14,8 @@ export function fitFor({ width, height, fontScale }, systemBars = 0) {
   const isTablet = Math.min(width, height) >= TABLET_SIDE;
   const isTurned = width > height && width >= TURNED_PHONE_WIDTH;
   const isShort = !isTablet && height - systemBars < ROOMY_HEIGHT;
+  const gutter = (isTablet && 20) || (isShort && 10) || 16;
+  const room = { width: width - 2 * gutter, height: height - systemBars, fontScale };
   return {
     isTablet,
     isTurned,
@@ -20,8 +23,9 @@ export function fitFor({ width, height, fontScale }, systemBars = 0) {
     hasLargeText: fontScale > LARGEST_SCALE.confined,
     isWide: isTablet || isTurned,
     scale: isTablet ? 1.3 : 1,
-    gutter: (isTablet && 20) || (isShort && 10) || 16,
+    gutter,
     margin: (isTablet && 16) || (isShort && 6) || 12,
     spacing: (isTablet && 14) || (isShort && 6) || 8,
+    question: questionFit(room, { isTablet, isTurned, isShort }),
   };
 }

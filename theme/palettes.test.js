@@ -31,6 +31,7 @@ describe.each([
       [palette.onFill, palette.accent.fill],
       [palette.onFill, palette.danger],
       [text, palette.highlight],
+      [text, palette.wordGroup.fill],
     ];
     expect(below(4.5, pairs)).toEqual([]);
   });
@@ -43,6 +44,13 @@ describe.each([
       ),
     ).toEqual([]);
   });
+});
+
+test("in the dark, a group of words stands out from every topic's card", () => {
+  const edges = Object.values(TOPIC_LOOKS).map(({ tint }) =>
+    contrast(DARK.wordGroup.edge, tint, DARK.background),
+  );
+  expect(Math.min(...edges)).toBeGreaterThanOrEqual(3);
 });
 
 test('no two topics share an icon or a colour', () => {

@@ -1,6 +1,7 @@
 import { LARGE_TYPE, LARGEST_SCALE, TYPE } from '../../theme/metrics.js';
 
 const CONFINED = ['page-header', 'page-footer', 'toast'].map((id) => `[data-testid="${id}"]`);
+const PROMPT = '[data-testid="prompt"] h2';
 const LARGE_SIZES = LARGE_TYPE.map((variant) => `${TYPE[variant].fontSize}px`);
 
 function enlarge({ selectorText, style: { fontSize, lineHeight } }) {
@@ -22,7 +23,7 @@ export function enlargeText() {
   const rules = [...document.getElementById('react-native-stylesheet').sheet.cssRules];
   enlarged.textContent = `
     :root { --scale: ${LARGEST_SCALE.reading} }
-    ${CONFINED.join()} { --scale: ${LARGEST_SCALE.confined} }
+    ${CONFINED.join()}, ${PROMPT} { --scale: ${LARGEST_SCALE.confined} }
     [style*='ionicons'] { --scale: 1 !important }
     ${rules
       .filter(({ selectorText }) => selectorText?.startsWith('.r-'))

@@ -5,6 +5,7 @@ import { useQuizStore } from '../../stores/quizStore';
 import { themedStyles } from '../../theme/theme';
 import { usePlace, useShown } from './useShown';
 
+// Only a browser acts on a Text's `aria-live`. A phone hears the place as part of the question.
 function Place() {
   const place = usePlace();
   return <Text aria-live="polite">{place}</Text>;
@@ -13,7 +14,7 @@ function Place() {
 function DoneSoFar() {
   const styles = useStyles();
   const done = useQuizStore(({ session }) => session.answers.length / session.questionIds.length);
-  return <View style={[styles.done, { transform: [{ scaleX: done }] }]} />;
+  return <View testID="done-so-far" style={[styles.done, { transform: [{ scaleX: done }] }]} />;
 }
 
 export function QuizHeader({ onQuit }) {
@@ -32,11 +33,13 @@ export function QuizHeader({ onQuit }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  // Scaled and not resized, so that an answer does not lay the header out again.
+  // The bar grows by a transform, so that an answer does not lay the header out again.
   done: {
-    width: '100%',
     transformOrigin: 'left',
     position: 'absolute',
+    // On a phone, a width of 100% would leave out the header's padding beside a notch.
+    left: 0,
+    right: 0,
     bottom: -1,
     height: 3,
     backgroundColor: colors.accent.fill,

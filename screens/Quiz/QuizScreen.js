@@ -1,17 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Page } from '../../components/Page';
-import { abandon, answer, titleOf, useQuizStore } from '../../stores/quizStore';
-import { Options } from './Options';
-import { QuestionWords } from './QuestionWords';
+import { Question } from '../../components/question/Question';
+import { useBankStore } from '../../stores/bankStore';
+import { abandon, answer, shownQuestion, titleOf, useQuizStore } from '../../stores/quizStore';
 import { QuizHeader } from './QuizHeader';
 import { useQuestionClock } from './useQuestionClock';
-import { useShown } from './useShown';
+import { usePlace, useShown } from './useShown';
 
-/** Hides the question while the clock is stopped, so that the pause is no thinking time. */
+/** Hides the question while the clock is stopped, so that she cannot use the pause to think. */
 function QuestionPage({ isCovered, children }) {
   const id = useShown((question) => question.id);
   return (
@@ -21,13 +20,29 @@ function QuestionPage({ isCovered, children }) {
   );
 }
 
+/** Calls `onShown` as each question appears. */
+function ShownQuestion({ onShown, onChoose }) {
+  const question = useQuizStore(shownQuestion);
+  const place = usePlace();
+  useLayoutEffect(() => onShown(), [onShown, question]);
+  return (
+    <Question
+      question={question}
+      instructions={useBankStore.getState().topicsById.get(question.topicId).instructions}
+      place={place}
+      passLabel="Skip"
+      onChoose={onChoose}
+    />
+  );
+}
+
 export function QuizScreen({ navigation }) {
   const [isQuitting, setQuitting] = useState(false);
   const clock = useQuestionClock(isQuitting);
   const page = useRef(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  // Back asks the same question as Quit. The iOS swipe, which this could not stop, is turned off.
+  // Back opens the same dialog as Quit. This cannot stop the iOS swipe, so the stack turns that off.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
@@ -38,13 +53,10 @@ export function QuizScreen({ navigation }) {
     [navigation],
   );
 
-  const beginQuestion = useCallback(
-    (question) => {
-      clock.time(question);
-      page.current?.scrollToTop();
-    },
-    [clock],
-  );
+  const beginQuestion = useCallback(() => {
+    clock.restart();
+    page.current?.scrollToTop();
+  }, [clock]);
 
   const choose = useCallback(
     (chosenIndex) => {
@@ -69,14 +81,8 @@ export function QuizScreen({ navigation }) {
   return (
     <>
       <QuestionPage isCovered={isQuitting}>
-        <Page
-          ref={page}
-          header={<QuizHeader onQuit={() => setQuitting(true)} />}
-          lead={<QuestionWords onShown={beginQuestion} />}
-          footer={<Button label="Skip" kind="outline" onPress={() => choose(null)} />}
-          footerUnder="lead"
-        >
-          <Options onChoose={choose} />
+        <Page ref={page} header={<QuizHeader onQuit={() => setQuitting(true)} />}>
+          <ShownQuestion onShown={beginQuestion} onChoose={choose} />
         </Page>
       </QuestionPage>
       {isQuitting && (

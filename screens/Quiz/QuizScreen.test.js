@@ -7,6 +7,7 @@ import { attempts, currentQuestion, progress, topic } from '../../testing/child'
 import { openDevice, pressSystemBack } from '../../testing/device';
 import { control } from '../../testing/finger';
 import { button, openApp, play, press, startPractice, wait } from '../../testing/phone';
+import { placeSentTo, scrollPage } from '../../testing/scrolling';
 import { BOLD } from '../../theme/metrics';
 
 test("each question of a mock has its own topic's instructions, and nothing gives it away", async () => {
@@ -60,7 +61,7 @@ describe('a practice', () => {
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
-  test("moves a screen reader's focus to each new question, which is a live region", async () => {
+  test("moves a screen reader's focus to each new question, and does not also announce it", async () => {
     await wait(20);
     AccessibilityInfo.sendAccessibilityEvent.mockClear();
     await play('r');
@@ -71,7 +72,25 @@ describe('a practice', () => {
       `Question 2 of 5. ${topic('antonyms').instructions} ${currentQuestion().prompt}`,
     );
     expect(control('prompt')).toHaveProp('accessible', true);
-    expect(control('prompt')).toHaveProp('aria-live', 'polite');
+    expect(control('prompt')).not.toHaveProp('aria-live');
+  });
+
+  test('fills its progress bar by a fifth at each answer, from edge to edge', async () => {
+    await play('rs');
+    expect(control('done-so-far')).toHaveStyle({ transform: [{ scaleX: 0.4 }], left: 0, right: 0 });
+  });
+
+  test('starts each question at the top of the page', async () => {
+    scrollPage('prompt', 200);
+    await play('r');
+    expect(placeSentTo('prompt')).toBe(0);
+  });
+
+  test('redraws only words at an answer, and none of the buttons', async () => {
+    const buttonProps = () => [control('option-0'), button('Skip')].map(({ props }) => props);
+    const before = buttonProps();
+    await play('r');
+    buttonProps().forEach((props, index) => expect(props.style).toBe(before[index].style));
   });
 
   test('writes progress once, at its end, and nothing for a skip', async () => {

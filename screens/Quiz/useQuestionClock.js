@@ -6,7 +6,6 @@ const isAway = (appState) => appState === 'background' || appState === 'inactive
 
 function createClock() {
   let timer = NEW_TIMER;
-  let timedQuestion = null;
   const pauses = { isAway: isAway(AppState.currentState), isShaded: false, isCovered: false };
   function pause(change) {
     const isPaused = Object.values(Object.assign(pauses, change)).includes(true);
@@ -16,10 +15,7 @@ function createClock() {
   return {
     pause,
     read: () => elapsedMs(timer, performance.now()),
-    /** Turning the phone draws the same question again, which must not restart its time. */
-    time(question) {
-      if (question === timedQuestion) return;
-      timedQuestion = question;
+    restart() {
       timer = NEW_TIMER;
       pause({});
     },

@@ -113,6 +113,7 @@ test('"How it works" is the worked example and tip, and a look at it keeps her s
   await openSynonymsAfter('rw');
   await press('filter-correct');
   await press('how-it-works');
+  await press('Show me');
   const page = within(control(`question-${example.id}`));
   expect(page.getByTestId(`option-${example.correctIndex}`)).toHaveTextContent(/Correct answer/);
   expect(page.getByTestId('explanation')).toBeVisible();

@@ -55,6 +55,7 @@ test('each locked topic opens its worked example, and comes back to the offer', 
   await openUnlock();
   expect(screen.getAllByTestId(/^example-/)).toHaveLength(6);
   await press('example-antonym-pairs');
+  await press('option-0');
   expect(screen.getByTestId('explanation')).toBeVisible();
   await press('Back');
   expect(button(BUY)).toBeEnabled();
