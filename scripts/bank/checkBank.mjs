@@ -6,7 +6,7 @@ import { checkGlossaryEntries, checkOwnDefinitions, checkWordsAreDefined } from 
 import { bestTricks, checkGuessing } from './guessing.mjs';
 import { checkKeyWords, checkKeyWordsDiffer } from './keyWords.mjs';
 import { checkLayouts } from './layouts.mjs';
-import { checkLevels, countLevels } from './levels.mjs';
+import { checkLevelCounts, checkLevels, checkWorkedExamples, countLevels } from './levels.mjs';
 import { checkMeanings } from './meanings.mjs';
 import { checkOptions } from './options.mjs';
 import { checkPositions } from './positions.mjs';
@@ -32,6 +32,8 @@ const CHECKS = [
   checkKeyWords,
   checkKeyWordsDiffer,
   checkLevels,
+  checkLevelCounts,
+  checkWorkedExamples,
   checkLessons,
   checkSolutions,
   checkMeanings,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { testFinds } from './faultTests.mjs';
-import { checkLevelCounts, checkWorkedExamples, LEVEL_RULES } from './levels.mjs';
+import { checkLevelCounts, LEVEL_RULES } from './levels.mjs';
 import { bankChanging, bankOf, SAMPLE_BANK, sampleQuestion } from './sampleBank.mjs';
 import { EXAMPLES } from './sampleExamples.mjs';
 import { STANDARD } from './standard.mjs';
@@ -44,26 +44,28 @@ test('accepts a topic of 12 warm-ups and 13 stretch questions', () => {
   assert.deepEqual(checkLevelCounts(topicOfLevels(12, 15, 13), STANDARD), []);
 });
 
-test('finds a topic with too few warm-ups and too many stretch questions', () => {
-  assert.deepEqual(checkLevelCounts(topicOfLevels(11, 15, 14), STANDARD), [
-    'synonyms: has 11 warm-ups, under 12',
-    'synonyms: has 14 stretch questions, over 13',
-  ]);
-});
-
-test('accepts a typical worked example for every form', () => {
-  assert.deepEqual(checkWorkedExamples(SAMPLE_BANK), []);
-});
-
-test('finds a worked example that is too easy', () => {
-  assert.deepEqual(checkWorkedExamples(bankChanging('example-same', { level: 1 })), [
-    'synonyms: needs a worked example of level 2 for the form "same"',
-  ]);
-});
-
-test('finds a form with no worked example, in a topic that has another', () => {
-  const examples = EXAMPLES.filter(({ form }) => form !== 'same-set');
-  assert.deepEqual(checkWorkedExamples(bankOf(SAMPLE_BANK.questions, examples)), [
-    'synonym-sets: needs a worked example of level 2 for the form "same-set"',
-  ]);
-});
+testFinds(
+  'too few warm-ups',
+  topicOfLevels(11, 16, 13),
+  'synonyms: has 11 warm-ups, under 12',
+  STANDARD,
+);
+testFinds(
+  'too many stretch questions',
+  topicOfLevels(12, 14, 14),
+  'synonyms: has 14 stretch questions, over 13',
+  STANDARD,
+);
+testFinds(
+  'a worked example that is too easy',
+  bankChanging('example-same', { level: 1 }),
+  'synonyms: needs a worked example of level 2 for the form "same"',
+);
+testFinds(
+  'a form with no worked example, in a topic that has another',
+  bankOf(
+    SAMPLE_BANK.questions,
+    EXAMPLES.filter(({ form }) => form !== 'same-set'),
+  ),
+  'synonym-sets: needs a worked example of level 2 for the form "same-set"',
+);
