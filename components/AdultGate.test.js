@@ -199,7 +199,7 @@ test('Reset needs the gate, then a confirmation that a double tap cannot give', 
   ]) {
     await passForReset();
     await pressAtOnce('dialog-confirm');
-    expect(screen.getByText(/deletes the progress in every topic/)).toBeVisible();
+    expect(screen.getByText(/progress in every topic, all stars, Words to learn/)).toBeVisible();
     await press(choice);
     expect(attempts()).toBe(left);
   }

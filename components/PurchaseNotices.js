@@ -4,7 +4,7 @@ import { Announced } from './Announced';
 import { Notice } from './Notice';
 
 const plain = (icon, message, detail) => ({ tone: 'unattempted', icon, message, detail });
-const cheerful = (icon, message, detail) => ({ tone: 'accent', icon, message, detail });
+const accented = (icon, message, detail) => ({ tone: 'accent', icon, message, detail });
 
 const NOTICES = {
   unavailable: plain('cloud-offline', 'Store unavailable, try later'),
@@ -20,23 +20,24 @@ const NOTICES = {
     'No purchase found',
     'If you have paid, check that this device is signed in to the account that you paid with.',
   ),
-  refunded: plain(
+  revoked: plain(
     'lock-closed',
-    'The purchase was refunded',
+    'Purchase refunded or no longer shared',
     'Its topics are locked again. All progress is kept.',
   ),
+  'still-pending': accented('refresh', 'Still waiting', 'Nothing has been approved so far.'),
   pending: plain(
     'time',
     'Waiting for approval',
     Platform.select({
-      // Apple never tells the app of a no.
+      // Apple never tells the app that a request was declined, so the words allow for that.
       ios: 'The topics unlock if it is approved. If it was declined, you can ask again.',
       default: 'The topics unlock as soon as it goes through.',
     }),
   ),
-  unlocked: cheerful('lock-open', 'Every topic is open on this device'),
-  restored: cheerful('lock-open', 'Purchase restored', 'Every topic is open on this device.'),
-  'unlocked-but-unlisted': cheerful(
+  unlocked: accented('lock-open', 'Every topic is open on this device'),
+  restored: accented('lock-open', 'Purchase restored', 'Every topic is open on this device.'),
+  'unlocked-but-unlisted': accented(
     'lock-open',
     'Every topic stays open on this device',
     'This store account had nothing to restore.',

@@ -1,11 +1,11 @@
 import { Button } from './Button';
 
-export function RestoreButton({ busy, onPress }) {
+export function RestoreButton({ busy, canSell, onPress }) {
   return (
     <Button
       label={busy === 'restore' ? 'Restoring…' : 'Restore purchase'}
       kind="outline"
-      disabled={Boolean(busy)}
+      disabled={!canSell || Boolean(busy)}
       onPress={onPress}
     />
   );

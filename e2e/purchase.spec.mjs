@@ -1,7 +1,9 @@
+import { bank } from './driver.mjs';
 import { expect, test } from './fixtures.mjs';
 import { PAID } from './histories.mjs';
 
 const BUY = /^Buy/;
+const LOCKS = bank.topics.filter((topic) => !topic.freeInLite).length;
 
 test.describe('with the test store', () => {
   test.use({ build: 'dist-demo' });
@@ -25,7 +27,7 @@ test.describe('with the test store', () => {
     await expect(app.text('Test store: no money is charged')).toBeVisible();
   });
 
-  test('check 7: a purchase unlocks all nine, also after a relaunch with no store', async ({
+  test('check 7: a purchase unlocks every topic, also after a relaunch with no store', async ({
     app,
     context,
     page,
@@ -35,7 +37,7 @@ test.describe('with the test store', () => {
     await expect(app.locks()).toHaveCount(0);
     await page.goto(`${app.url}?store=error`, { waitUntil: 'networkidle' });
     await context.setOffline(true);
-    await expect(app.id(/^topic-/)).toHaveCount(9);
+    await expect(app.id(/^topic-/)).toHaveCount(bank.topics.length);
     await expect(app.locks()).toHaveCount(0);
     await app.startPractice('odd-word-out', 5);
     expect((await app.question()).topicId).toBe('odd-word-out');
@@ -53,7 +55,7 @@ test.describe('with the test store', () => {
       await expect(app.text(message)).toBeVisible();
       await expect(app.button(BUY)).toBeEnabled();
       await app.press('Back');
-      await expect(app.locks()).toHaveCount(6);
+      await expect(app.locks()).toHaveCount(LOCKS);
       expect(await app.stored()).toEqual({});
     });
   }
@@ -76,6 +78,31 @@ test.describe('with the test store', () => {
     await expect(app.button(/^Wait \d+ s$/)).toBeDisabled();
   });
 
+  test('turned, the gate has room for its sum and Continue above a number pad', async ({
+    app,
+    page,
+  }) => {
+    const NUMBER_PAD_HEIGHT = 170;
+    await page.setViewportSize({ width: 568, height: 320 });
+    await app.tapId('unlock-banner');
+    await app.typeAtGate(1);
+    await page.setViewportSize({ width: 568, height: 320 - NUMBER_PAD_HEIGHT });
+    for (const part of [app.id('gate-question'), app.text(/^Not quite/), app.button('Continue')]) {
+      await expect(part).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test('Restore answers in view while a purchase waits, on a small phone', async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await pressInUnlock(app, 'pending', BUY);
+    await app.button('Privacy policy').scrollIntoViewIfNeeded();
+    await app.press('Restore purchase');
+    await expect(app.text('Still waiting')).toBeInViewport({ ratio: 1 });
+  });
+
   test('an approval unlocks a waiting purchase', async ({ app, page }) => {
     await pressInUnlock(app, 'pending', BUY);
     await page.evaluate(() => window.dispatchEvent(new Event('test-store-approve')));
@@ -93,13 +120,13 @@ test.describe('with the test store', () => {
     await app.openUnlock();
     await page.goBack();
     await page.goForward();
-    await expect(app.locks()).toHaveCount(6);
+    await expect(app.locks()).toHaveCount(LOCKS);
     await app.openUnlock();
     await page.reload();
-    await expect(app.locks()).toHaveCount(6);
+    await expect(app.locks()).toHaveCount(LOCKS);
     for (const path of ['Unlock', 'Topic?topicId=odd-word-out', 'Quiz', '#/Unlock']) {
       await page.goto(app.url + path);
-      await expect(app.locks()).toHaveCount(6);
+      await expect(app.locks()).toHaveCount(LOCKS);
     }
   });
 });
@@ -113,9 +140,8 @@ test('the release sells nothing in a browser, and a test purchase does not unloc
   await app.openUnlock();
   await expect(app.text('Buying needs the phone app')).toBeVisible();
   await expect(app.text('Store unavailable, try later')).toHaveCount(0);
-  await app.press('Buy');
-  await app.press('Restore purchase');
-  await expect(app.text('Store unavailable, try later')).toBeVisible();
+  await expect(app.button('Buy')).toBeDisabled();
+  await expect(app.button('Restore purchase')).toBeDisabled();
   await app.press('Back');
-  await expect(app.locks()).toHaveCount(6);
+  await expect(app.locks()).toHaveCount(LOCKS);
 });

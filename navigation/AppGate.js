@@ -8,12 +8,13 @@ import {
   useGateStore,
   watchForLeaving,
 } from '../stores/gateStore';
-import { useUnlockStore } from '../stores/unlockStore';
+import { retryUnreadPurchase, useUnlockStore } from '../stores/unlockStore';
 
 function OpenGate({ gate, request, hasPassed }) {
   const hasNothingToSell = useUnlockStore((state) => state.fullUnlocked);
   useEffect(() => watchForLeaving(), []);
-  // A purchase can be approved while the gate is open, which leaves nothing to buy behind it.
+  useEffect(() => retryUnreadPurchase(), []);
+  // A purchase can be approved, or read at last, while the gate is open. Nothing is then left to buy.
   useEffect(() => {
     if (request.purpose === 'unlock' && hasNothingToSell) closeGate();
   }, [request, hasNothingToSell]);

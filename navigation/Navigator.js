@@ -5,12 +5,18 @@ import {
 } from '@react-navigation/native';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { closeGate } from '../stores/gateStore';
+import { retryUnreadPurchase } from '../stores/unlockStore';
 import { useTheme } from '../theme/theme';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { LATER_SCREENS, useLoadAhead } from './laterScreens';
 import { ResumePrompt } from './ResumePrompt';
 import { Stack } from './Stack';
 import { useScreenGuard } from './useScreenGuard';
+
+function onNavigate() {
+  closeGate();
+  retryUnreadPurchase();
+}
 
 /** There is no `linking` on purpose: a URL that opened a screen would get round the adult gate. */
 export function Navigator() {
@@ -25,7 +31,7 @@ export function Navigator() {
       ref={navigation}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
-      onStateChange={closeGate}
+      onStateChange={onNavigate}
     >
       <Stack.Navigator
         // From iOS 26, a swipe anywhere on the screen means Back unless that is turned off.

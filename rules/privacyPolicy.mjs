@@ -8,9 +8,11 @@ const SECTIONS = [
   {
     heading: 'What stays on this device',
     text:
-      'The app keeps answers and how long they took, progress, mock scores, recent misses at the ' +
-      'question for parents, and whether and when the unlock was bought. It never asks for a ' +
-      'name, an age or a place. None of this is sent to us or to anyone else.',
+      'The app keeps answers and how long they took, progress and mock scores. For stars and Words ' +
+      'to learn, it keeps how often each question was missed and when it was last right. It also ' +
+      'keeps the number of replaced questions whose notice was dismissed, the unanswered question ' +
+      'for parents and recent misses at it, and whether and when the unlock was bought. It never ' +
+      'asks for a name, an age or a place. None of this is sent to us or to anyone else.',
   },
   {
     heading: 'The purchase',
@@ -29,12 +31,12 @@ const SECTIONS = [
     heading: 'Keeping and deleting',
     text:
       'Everything is kept until you delete it. Reset progress, in Settings, deletes all but the ' +
-      'unlock, and removing the app deletes the rest. Nothing goes into a cloud backup, though ' +
-      'some Android phones copy it when you move directly to a new one.',
+      'unlock, including stars and Words to learn. Removing the app deletes the rest. Nothing goes ' +
+      'into a cloud backup, though some Android phones copy it when you move directly to a new one.',
   },
 ];
 
-/** The policy's sections, each a heading and a text. The last is there once a publisher is named. */
+/** The policy's sections, each a heading and a text. "Who we are" is added once a publisher is named. */
 export function privacyPolicy({ name, contact }) {
   if (!name || !contact) return SECTIONS;
   const text = `This app is published by ${name}. For questions about privacy, write to ${contact}.`;

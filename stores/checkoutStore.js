@@ -8,17 +8,17 @@ import { checkPurchase, recordStatus, useUnlockStore } from './unlockStore';
 
 const PATIENCE_MS = 30_000;
 
-/** A parent's dealings with billing on the screen now open. */
+/** The price, and the latest request that the open screen has made to billing. */
 export const useCheckoutStore = create(() => ({
   price: null,
-  /** The latest request: `action` is 'price', 'buy' or 'restore', and `outcome` is null meanwhile. */
+  /** `action` is 'price', 'buy' or 'restore'. `outcome` is null until billing answers. */
   request: null,
 }));
 
 const { getState, setState } = useCheckoutStore;
 const billing = () => useUnlockStore.getState().billing;
 
-/** What a screen that offers Buy or Restore shows. Leaving the screen ends the visit. */
+/** What a screen with Buy or Restore shows. Leaving the screen forgets its price and its request. */
 export function useCheckout() {
   useEffect(() => {
     checkPurchase();
@@ -27,7 +27,10 @@ export function useCheckout() {
   return describeCheckout(useUnlockStore(), useCheckoutStore());
 }
 
-/** Loads the price, and again on each return to the app while it is missing. Returns a stop. */
+/**
+ * Loads the price. If that fails, tries again on each return to the app, until the returned function
+ * is called.
+ */
 export function watchPrice() {
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'active' && !getState().price) loadPrice();
@@ -50,11 +53,13 @@ export function loadPrice() {
 export function buy() {
   return askBilling('buy', async (isLatest) => {
     if (!getState().price) await fetchPrice();
-    // Before the payment sheet opens, the parent may have left and handed the phone back.
+    // Billing may be slow to open its sheet. If the parent has left the screen by then, the child may
+    // be holding the phone, so the sheet must not open.
     const isWanted = () => isLatest() && !useUnlockStore.getState().fullUnlocked;
+    const wasPending = useUnlockStore.getState().isPending;
     const outcome = await billing().buy(PRODUCT_ID, isWanted);
     await recordStatus(outcome);
-    return outcome;
+    return outcome === 'pending' && wasPending ? 'still-pending' : outcome;
   });
 }
 
@@ -62,7 +67,8 @@ export function restore() {
   return askBilling('restore', async () => {
     const isListed = (await billing().restore()).includes(PRODUCT_ID);
     if (isListed) await recordStatus('purchased');
-    // A list of what is owned leaves out a refund, and a payment that is waiting or was declined.
+    // Restore lists only what is owned. The full check also learns of a refund, or of a payment that
+    // is waiting or was declined.
     const isOwned = isListed || (await checkPurchase()) === 'purchased';
     return isOwned ? 'purchased' : 'nothing-found';
   });
@@ -72,8 +78,8 @@ async function fetchPrice() {
   setState({ price: await billing().getPrice(PRODUCT_ID) });
 }
 
-// Silence may be a lost call or a parent finding their card. So the buttons come back after a
-// while, and an answer still counts however late it is.
+// When billing does not answer, the call may be lost, or the parent may be looking for a card. So
+// the buttons come back after a while, and an answer still counts however late it is.
 async function askBilling(action, call) {
   if (busyWith(getState().request)) return;
   const id = Symbol(action);

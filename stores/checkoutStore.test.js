@@ -50,8 +50,9 @@ test('double-tapping Buy buys once', async () => {
   expect(billing.count('requestPurchase')).toBe(1);
 });
 
-test('cancelling changes nothing and says nothing', async () => {
-  billing.sheetAnswer = 'cancel';
+// Android's payment sheet ends with an empty result, but expo-iap may turn that into a rejection.
+test.each(['cancel', 'user-cancelled'])('"%s" changes nothing and says nothing', async (answer) => {
+  billing.sheetAnswer = answer;
   await buy();
   expect(app.state()).toMatchObject(lockedQuietly);
   expect(app.toasts).toEqual([]);

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { billing } from '../testing/fakeBilling';
 import { disk } from '../testing/fakeDisk';
 import { app } from '../testing/unlockApp';
@@ -12,6 +13,8 @@ const BUILDS = {
   'release without billing': {},
 };
 
+const PHONE_NOTE = Platform.OS === 'ios' ? null : expect.stringMatching(/Google does not share/);
+
 async function launch(build) {
   const { hasBilling, isDev = false, testStoreFlag = '' } = BUILDS[build];
   globalThis.__DEV__ = isDev;
@@ -24,8 +27,8 @@ async function launch(build) {
 beforeEach(app.install);
 
 test.each([
-  ['phone release', '£3.49', null],
-  ['phone development', '£3.49', null],
+  ['phone release', '£3.49', PHONE_NOTE],
+  ['phone development', '£3.49', PHONE_NOTE],
   ['development without billing', '£2.99', 'Test store: no money is charged'],
   ['demo', '£2.99', 'Test store: no money is charged'],
   ['phone demo', '£2.99', 'Test store: no money is charged'],

@@ -54,13 +54,18 @@ describe('the phone', () => {
     expect(app.toasts).toHaveLength(1);
   });
 
-  test('an entitlement that could not be read is read again, offline too', async () => {
+  test('an entitlement that could not be read is reported once and read again, offline too', async () => {
     await buy();
     await expectDelivered();
     billing.faults.initConnection = 'fail';
     disk.fail('read');
+    app.toasts = [];
     await app.launch();
+    await app.foreground();
     expect(app.state().fullUnlocked).toBe(false);
+    expect(app.toasts).toEqual([
+      expect.stringMatching(/^error: Could not read the saved purchase/),
+    ]);
 
     disk.heal();
     await app.foreground();
@@ -83,6 +88,23 @@ describe('the phone', () => {
     billing.faults = {};
     await restore();
     await expectDelivered();
+    expect(app.toasts.at(-1)).toBe('success: All topics unlocked');
+  });
+
+  test('a device that never paid hears nothing of a purchase when its reads fail', async () => {
+    disk.fail('read');
+    await app.launch();
+    expect(app.toasts).toEqual([]);
+  });
+
+  test('a read that fails only once is not reported', async () => {
+    await buy();
+    await expectDelivered();
+    app.toasts = [];
+    billing.faults.initConnection = 'fail';
+    disk.failOnce('read', 'entitlement');
+    await app.launch();
+    expect([app.state().fullUnlocked, app.toasts]).toEqual([true, []]);
   });
 
   test('a failed save is not taken as done because it reads back', async () => {

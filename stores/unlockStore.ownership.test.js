@@ -93,7 +93,7 @@ if (Platform.OS === 'ios') {
 
     billing.faults.initConnection = 'fail';
     await app.launch();
-    expect(app.state()).toMatchObject({ fullUnlocked: false, notices: ['refunded'] });
+    expect(app.state()).toMatchObject({ fullUnlocked: false, notices: ['revoked'] });
   });
 
   test('news of a refund that was overtaken by a new purchase does not lock', async () => {

@@ -68,7 +68,7 @@ async function play(script) {
   for (const [[name, ...args], turns] of script) {
     await STEPS[name](...args);
     for (let turn = 0; turn < turns; turn += 1) await null;
-    const hasEverPaid = inState('purchased').length + inState('refunded').length > 0;
+    const hasEverPaid = inState('purchased').length + inState('revoked').length > 0;
     if (!hasEverPaid) expect([app.state().fullUnlocked, isSaved()]).toEqual([false, false]);
   }
 
@@ -79,7 +79,7 @@ async function play(script) {
   expect(app.state().busy).toBeNull();
   const owns = inState('purchased').length > 0;
   // Google Play does not report refunds, so there a refunded purchase may stay unlocked.
-  if (!owns && Platform.OS === 'android' && inState('refunded').length > 0) return;
+  if (!owns && Platform.OS === 'android' && inState('revoked').length > 0) return;
   expect([app.state().fullUnlocked, isSaved()]).toEqual([owns, owns]);
   expect(inState('purchased').filter((each) => !each.isFinished)).toEqual([]);
 }

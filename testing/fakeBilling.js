@@ -12,8 +12,10 @@ let lastTransactionId = 1000;
 let listeners = [];
 let isConnected = false;
 let openSheet = null;
+// Error events that reach JavaScript only after their call's own result.
+let lateErrors = [];
 
-/** What is under expo-iap's own JavaScript: a store account, its payment sheet and its faults. */
+/** Stands in for expo-iap's native module: a store account, its payment sheet and its faults. */
 export const billing = {
   /** Gives the app a billing module with an empty account. Call it before `loadUnlock`. */
   install() {
@@ -27,8 +29,9 @@ export const billing = {
       signInAnswer: 'sign-in',
       /** By native call: 'fail', 'hang', 'slow' (a late, stale answer), or 'empty' for a listing. */
       faults: {},
+      /** Screen Time's ban on purchases. Android has none, so there it only stops a new connection. */
       isRestricted: false,
-      /** As `{ id, productId, state: 'pending' | 'purchased' | 'refunded', isFinished }`. */
+      /** As `{ id, productId, state: 'pending' | 'purchased' | 'revoked', isFinished }`. */
       transactions: [],
       /** The name of every native call so far. */
       calls: [],
@@ -45,6 +48,7 @@ export const billing = {
     listeners = [];
     isConnected = false;
     openSheet = null;
+    lateErrors = [];
   },
   dropConnection() {
     isConnected = false;
@@ -61,7 +65,11 @@ export const billing = {
   decline() {
     billing.transactions = billing.transactions.filter(({ state }) => state !== 'pending');
   },
-  refund: () => void move('purchased', 'refunded'),
+  refund: () => void move('purchased', 'revoked'),
+  /** Bought by a relative. Apple's Family Sharing lists it as owned; Google never shares it. */
+  shareFromFamily: () => isIos && billing.own(),
+  /** Apple reports this just as it does a refund. */
+  endFamilySharing: () => billing.refund(),
   announce: (transaction) => billing.emit('purchase-updated', toPurchase(transaction)),
   emit(event, payload) {
     if (!isConnected) return;
@@ -84,7 +92,7 @@ function addTransaction(state, productId) {
 function toPurchase({ id, productId, state, isFinished }) {
   const shared = { id, productId, transactionDate: 1.8e12, quantity: 1, isAutoRenewing: false };
   const purchaseState = state === 'pending' ? 'pending' : 'purchased';
-  const revocationDateIOS = state === 'refunded' ? 1.9e12 : undefined;
+  const revocationDateIOS = state === 'revoked' ? 1.9e12 : undefined;
   const own = isIos
     ? { store: 'apple', transactionId: id, revocationDateIOS }
     : { store: 'google', purchaseToken: `token-${id}`, isAcknowledgedAndroid: isFinished };
@@ -97,9 +105,25 @@ function failure(code, { broadcast }) {
   return Object.assign(new Error(`OPENIAP_ERROR_JSON:${JSON.stringify(details)}`), { code });
 }
 
+// expo-iap keeps an iOS error's code only for the price and the payment sheet.
+const failureWithNoCode = (message) =>
+  Object.assign(new Error(`UnexpectedException: ${message}`), { code: 'ERR_UNEXPECTED' });
+
+function refuseForScreenTime(call) {
+  const code = 'iap-not-available';
+  lateErrors.push({ code });
+  const keepsCode = call === 'fetchProducts' || call === 'requestPurchase';
+  throw keepsCode ? failure(code, { broadcast: false }) : failureWithNoCode('Not available');
+}
+
+function cancelOnAndroid() {
+  lateErrors.push({ code: 'user-cancelled' });
+  return [];
+}
+
 function sell(productId, answer) {
   const refuse = (code) => Promise.reject(failure(code, { broadcast: true }));
-  if (answer === 'cancel') return refuse('user-cancelled');
+  if (answer === 'cancel') return isIos ? refuse('user-cancelled') : cancelOnAndroid();
   if (answer !== 'pay' && answer !== 'ask') return refuse(answer);
   if (inState('purchased').some((each) => each.productId === productId)) {
     return refuse('already-owned');
@@ -118,11 +142,9 @@ async function requestPurchase(args) {
   return sell(productId, billing.sheetAnswer ?? (await showSheet()));
 }
 
-// Unlike the other calls, this one's error reaches JavaScript without expo-iap's code.
 async function syncIOS() {
   if ((billing.signInAnswer ?? (await showSheet())) === 'sign-in') return true;
-  const message = 'UnexpectedException: Request Canceled';
-  throw Object.assign(new Error(message), { code: 'ERR_UNEXPECTED' });
+  throw failureWithNoCode('Request Canceled');
 }
 
 function listProducts(skus) {
@@ -141,7 +163,8 @@ function finish(id) {
 
 const sharedCalls = {
   initConnection() {
-    isConnected = !billing.isRestricted;
+    // An open connection is not checked again, so it does not notice Screen Time.
+    isConnected ||= !billing.isRestricted;
     if (isConnected || isIos) return isConnected;
     throw failure('init-connection', { broadcast: false });
   },
@@ -150,7 +173,7 @@ const sharedCalls = {
 const iosCalls = {
   fetchProducts: ({ skus }) => listProducts(skus),
   getAvailableItems: () => inState('purchased').map(toPurchase),
-  getAllTransactionsIOS: () => inState('purchased', 'refunded').map(toPurchase),
+  getAllTransactionsIOS: () => inState('purchased', 'revoked').map(toPurchase),
   syncIOS,
   finishTransaction: ({ id }) => finish(id),
 };
@@ -161,14 +184,16 @@ const androidCalls = {
 };
 
 function perform(name, call, args) {
+  lateErrors.splice(0).forEach((error) => billing.emit('purchase-error', error));
   const fault = billing.faults[name];
   if (fault === 'hang') return never();
   if (name !== 'initConnection' && !isConnected) throw failure('not-prepared', {});
+  if (name !== 'initConnection' && isIos && billing.isRestricted) refuseForScreenTime(name);
   if (fault === 'empty') return [];
   if (fault === 'slow')
     return new Promise((resolve) => setTimeout(resolve, SLOW_ANSWER_MS, call(...args)));
   if (fault !== 'fail') return call(...args);
-  // The library reports success whatever Google Play answered.
+  // expo-iap reports success here even when Google Play refused.
   if (name === 'acknowledgePurchaseAndroid') return { responseCode: 0 };
   throw failure('network-error', { broadcast: isIos || name === 'requestPurchase' });
 }

@@ -12,7 +12,7 @@ export const FINISH_CALL =
 
 const appStateListeners = new Set();
 
-/** The unlock's side of the app, without screens, on a fake phone with a fake clock. */
+/** Runs the app's purchase code, without screens, on a fake phone with a fake clock. */
 export const app = {
   /** Every toast so far, as 'tone: message'. */
   toasts: [],
@@ -40,7 +40,7 @@ export const app = {
   kill() {
     disk.kill();
     billing.kill();
-    // Clearing the timers also winds back the date, which a restart does not.
+    // Clearing Jest's timers also winds the date back. A real restart does not, so the date is restored.
     const date = Date.now();
     jest.clearAllTimers();
     jest.setSystemTime(date);

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 import { noBilling } from '../../services/purchases/noBilling';
 import * as purchaseStore from '../../services/purchases/purchaseStore';
+import { buy } from '../../stores/checkoutStore';
 import { billing } from '../../testing/fakeBilling';
 import {
   button,
@@ -56,6 +57,14 @@ describe('Restore', () => {
     expect(button('Restore purchase')).toBeEnabled();
   });
 
+  test('says that a purchase is still waiting for approval', async () => {
+    billing.sheetAnswer = 'ask';
+    await act(buy);
+    expect(screen.queryByText('Still waiting')).toBeNull();
+    await press('Restore purchase');
+    expect(screen.getByText('Still waiting')).toBeVisible();
+  });
+
   test('gives an unlocked device one true message when the account lists nothing', async () => {
     billing.own();
     await press('Restore purchase');
@@ -66,12 +75,13 @@ describe('Restore', () => {
 });
 
 test('a build without billing says so, and does not promise the topics back', async () => {
-  expect(screen.getByText(/Get your topics back/)).toBeVisible();
+  expect(screen.getByText(/paid with this store account\? Get your topics back/)).toBeVisible();
   jest.spyOn(purchaseStore, 'openPurchaseStore').mockReturnValueOnce(noBilling);
   await openApp();
   await press('Settings');
   expect(screen.getByText('Buying needs the phone app')).toBeVisible();
   expect(screen.queryByText(/Get your topics back/)).toBeNull();
+  expect(button('Restore purchase')).toBeDisabled();
 });
 
 test('the version is shown', () => {
@@ -87,6 +97,7 @@ describe('the privacy policy', () => {
   test('is read in the app, with no link or name until a publisher sets them', async () => {
     await openPolicy({ name: '', contact: '', policyUrl: '' });
     expect(screen.getByText(/collects nothing and shares nothing/)).toBeVisible();
+    expect(screen.getByText(/how often each question was missed and when/)).toBeVisible();
     expect(screen.queryByText(/published by|on the web/)).toBeNull();
   });
 

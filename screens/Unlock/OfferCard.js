@@ -1,19 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { describeOffer } from '../../rules/offer';
 import { SPACE } from '../../theme/metrics';
 
-/** What the purchase adds. Every figure is counted from the bank. */
+/** What the purchase adds. */
 export function OfferCard({ topicsForSale, topicCount }) {
   const questions = topicsForSale.flatMap((topic) => topic.questions);
-  const isAllExplained = questions.every((question) => question.explanation);
+  const { headline, details } = describeOffer(questions, topicCount);
   return (
     <Card tone="accent" style={styles.card}>
       <Heading variant="prompt" tone="text" centred>
-        {`${questions.length} more questions${isAllExplained ? ',\nevery one explained' : ''}`}
+        {headline}
       </Heading>
       <AppText variant="caption" tone="secondary" centred>
-        {`Mock tests then draw on all ${topicCount} topics.\nPay once. No adverts. Works offline.`}
+        {details.join('\n')}
       </AppText>
     </Card>
   );

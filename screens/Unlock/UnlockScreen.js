@@ -4,6 +4,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
 import { Page } from '../../components/Page';
+import { PrivacyLink } from '../../components/PrivacyLink';
 import { PurchaseNotices } from '../../components/PurchaseNotices';
 import { RestoreButton } from '../../components/RestoreButton';
 import { lockedTopics } from '../../rules/locks';
@@ -13,18 +14,18 @@ import { useUnlockStore } from '../../stores/unlockStore';
 import { ExampleRow } from './ExampleRow';
 import { OfferCard } from './OfferCard';
 
-function BuyButton({ price, isPricing, busy }) {
+function BuyButton({ price, isPricing, busy, canSell }) {
   const label =
     (busy === 'buy' && 'Buying…') ||
     (isPricing && 'Getting the price…') ||
     (price ? `Buy for ${price}` : 'Buy');
-  return <Button label={label} disabled={isPricing || Boolean(busy)} onPress={buy} />;
+  return <Button label={label} disabled={!canSell || isPricing || Boolean(busy)} onPress={buy} />;
 }
 
 export function UnlockScreen({ navigation }) {
   const { topics } = useBankStore();
   const { fullUnlocked, billing } = useUnlockStore();
-  const { price, isPricing, hasFailed, busy, notices } = useCheckout();
+  const { price, isPricing, hasFailed, busy, canSell, notices } = useCheckout();
   const topicsForSale = lockedTopics(topics, false);
   const page = useRef(null);
   const noticesShown = notices.join();
@@ -43,7 +44,7 @@ export function UnlockScreen({ navigation }) {
       }
       lead={
         <>
-          {/* Once unlocked, the screen is on its way out and a toast has the news. */}
+          {/* After an unlock this screen closes and a toast says so, so it shows no notice. */}
           <PurchaseNotices notices={fullUnlocked ? [] : notices} />
           {hasFailed && !price && (
             <ButtonRow>
@@ -61,8 +62,8 @@ export function UnlockScreen({ navigation }) {
               {billing.note}
             </AppText>
           )}
-          <BuyButton price={price} isPricing={isPricing} busy={busy} />
-          <RestoreButton busy={busy} onPress={restore} />
+          <BuyButton price={price} isPricing={isPricing} busy={busy} canSell={canSell} />
+          <RestoreButton busy={busy} canSell={canSell} onPress={restore} />
         </>
       }
     >
@@ -77,6 +78,7 @@ export function UnlockScreen({ navigation }) {
           />
         )}
       />
+      <PrivacyLink onPress={() => navigation.navigate('Privacy')} />
     </Page>
   );
 }

@@ -1,5 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, ScrollView } from 'react-native';
+import { noBilling } from '../../services/purchases/noBilling';
+import * as purchaseStore from '../../services/purchases/purchaseStore';
+import { useBankStore } from '../../stores/bankStore';
 import { currentQuestion } from '../../testing/child';
 import { billing } from '../../testing/fakeBilling';
 import {
@@ -17,7 +20,16 @@ import {
 const BUY = 'Buy for £3.49';
 const UNAVAILABLE = 'Store unavailable, try later';
 const WAITING = 'Waiting for approval';
+const SCROLLED_DOWN = {
+  nativeEvent: {
+    contentOffset: { y: 300 },
+    contentSize: { height: 900 },
+    layoutMeasurement: { height: 500 },
+  },
+};
 const isIos = Platform.OS === 'ios';
+
+const FOR_SALE = useBankStore.getState().topics.filter((topic) => !topic.freeInLite);
 
 const locks = () => screen.queryAllByRole('button', { name: /, locked$/ }).length;
 const shows = (text) => screen.queryByText(text) !== null;
@@ -32,11 +44,52 @@ beforeEach(async () => {
   await openApp();
 });
 
-test("the offer is counted from the bank, at the store's price, and a double tap buys once", async () => {
-  expect(locks()).toBe(6);
+afterEach(() => act(() => useBankStore.setState(useBankStore.getInitialState())));
+
+test('the offer is counted from the questions for sale', async () => {
+  const [free] = useBankStore.getState().topics.filter((topic) => topic.freeInLite);
+  const [paid] = FOR_SALE;
+  const questions = [
+    { level: 1, words: ['brisk', 'meek'] },
+    { level: 3, words: ['meek', 'frugal'] },
+    { level: 1, words: ['candid'] },
+  ].map((fields, index) => ({ ...paid.questions[index], ...fields }));
+  act(() => useBankStore.setState({ topics: [free, { ...paid, questions }] }));
+  await openUnlock();
+  expect(screen.getByText('3 more questions, every one explained')).toBeVisible();
+  expect(shows(/2 warm-up and 1 stretch\.\s+They explain 4 words\..*all 2 topics/s)).toBe(true);
+});
+
+test('the offer leads to the privacy policy, and back', async () => {
+  await openUnlock();
+  await press('Privacy policy');
+  expect(screen.getByText(/collects nothing and shares nothing/)).toBeVisible();
+  await press('Back');
+  expect(button(BUY)).toBeEnabled();
+});
+
+test("Android says to buy on the child's account, since only Apple shares a purchase", async () => {
+  await openUnlock();
+  expect(shows(/Buy on the account that your child uses/)).toBe(!isIos);
+  billing.shareFromFamily();
+  await press('Restore purchase');
+  expect([shows('All topics unlocked'), shows('No purchase found')]).toEqual([isIos, !isIos]);
+});
+
+test('a build with no billing says why, with Buy and Restore off', async () => {
+  jest.spyOn(purchaseStore, 'openPurchaseStore').mockReturnValueOnce(noBilling);
+  await openApp();
+  await openUnlock();
+  expect(screen.getByText('Buying needs the phone app')).toBeVisible();
+  expect(button('Buy')).toBeDisabled();
+  expect(button('Restore purchase')).toBeDisabled();
+  expect(shows(UNAVAILABLE)).toBe(false);
+});
+
+test("the price is the store's, and a double tap buys once", async () => {
+  expect(locks()).toBe(FOR_SALE.length);
   expect(shows(/£/)).toBe(false);
   await openUnlock();
-  expect(screen.getByText('240 more questions, every one explained')).toBeVisible();
   expect(shows(/Test store/)).toBe(false);
 
   billing.sheetAnswer = null;
@@ -53,7 +106,7 @@ test("the offer is counted from the bank, at the store's price, and a double tap
 
 test('each locked topic opens its worked example, and comes back to the offer', async () => {
   await openUnlock();
-  expect(screen.getAllByTestId(/^example-/)).toHaveLength(6);
+  expect(screen.getAllByTestId(/^example-/)).toHaveLength(FOR_SALE.length);
   await press('example-antonym-pairs');
   await press('option-0');
   expect(screen.getByTestId('explanation')).toBeVisible();
@@ -111,6 +164,17 @@ test('a paid family with purchases turned off is told what to change, on iOS', a
   expect(screen.getByText('All topics unlocked')).toBeVisible();
 });
 
+test.each([
+  ['the price', () => press('Back').then(openUnlock)],
+  ['Buy', () => press(BUY)],
+  ['Restore', () => press('Restore purchase')],
+])('with Screen Time turned on while the app runs, %s gives the advice, on iOS', async (_, ask) => {
+  await openUnlock();
+  billing.isRestricted = true;
+  await ask();
+  expect([shows(/allow in-app purchases/), shows(UNAVAILABLE)]).toEqual([isIos, false]);
+});
+
 describe('a purchase that is waiting for approval', () => {
   beforeEach(async () => {
     billing.sheetAnswer = 'ask';
@@ -125,6 +189,22 @@ describe('a purchase that is waiting for approval', () => {
     await press(BUY);
     expect(billing.count('requestPurchase')).toBe(2);
     expect(shows(WAITING)).toBe(true);
+  });
+
+  test.each([
+    ['Restore', 'Restore purchase', 'ask'],
+    // Google refuses a second order while the first is waiting.
+    ['a second Buy', BUY, isIos ? 'ask' : 'already-owned'],
+  ])('answers %s, and scrolls up to the answer', async (_, name, sheetAnswer) => {
+    expect(shows('Still waiting')).toBe(false);
+    const scrollers = screen.UNSAFE_getAllByType(ScrollView).slice(-2);
+    for (const each of scrollers) fireEvent.scroll(each, SCROLLED_DOWN);
+    const { scrollTo } = scrollers.at(-1).instance;
+    scrollTo.mockClear();
+    billing.sheetAnswer = sheetAnswer;
+    await press(name);
+    expect([shows('Still waiting'), shows(WAITING)]).toEqual([true, true]);
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 
   test('hides no failure', async () => {
@@ -167,17 +247,20 @@ describe('a purchase that is waiting for approval', () => {
   });
 });
 
-test('a refund closes an open topic and says why on iOS, the only platform to report one', async () => {
+test.each([
+  ['a refund', billing.refund],
+  ['the end of Family Sharing', billing.endFamilySharing],
+])('%s closes an open topic and says why on iOS, which alone reports it', async (_, revoke) => {
   await openUnlock();
   await press(BUY);
   await press('topic-odd-word-out');
-  billing.refund();
+  revoke();
   await returnToApp();
   expect(screen.queryAllByTestId('pie')).toHaveLength(isIos ? 0 : 1);
-  expect(locks()).toBe(isIos ? 6 : 0);
-  expect(shows(/refunded, so its topics are locked again/)).toBe(isIos);
+  expect(locks()).toBe(isIos ? FOR_SALE.length : 0);
+  expect(shows(/refunded or no longer shared, so its topics are locked again/)).toBe(isIos);
 
   await openApp();
   await press('Settings');
-  expect(shows('The purchase was refunded')).toBe(isIos);
+  expect(shows('Purchase refunded or no longer shared')).toBe(isIos);
 });

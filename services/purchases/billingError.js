@@ -1,4 +1,4 @@
-/** A failure with a known cause: 'restricted' by Screen Time, or a sign-in that was 'cancelled'. */
+/** A failure whose `reason` is known: 'restricted' by Screen Time, or a 'cancelled' sign-in. */
 export class BillingError extends Error {
   constructor(reason) {
     super(`Billing was ${reason}`);

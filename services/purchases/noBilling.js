@@ -4,6 +4,7 @@ const refuse = () => Promise.reject(new Error('This build has no billing'));
 export const noBilling = {
   name: 'none',
   note: 'Buying needs the phone app',
+  canSell: false,
   listsPending: false,
   getPrice: async () => null,
   buy: refuse,

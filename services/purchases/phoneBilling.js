@@ -22,15 +22,36 @@ import {
 } from './purchaseStatus';
 import { withTimeout } from './withTimeout';
 
-// The connection drops without a word, and opening an open one is free, so every call opens it.
+const IS_IOS = Platform.OS === 'ios';
+
+const ONE_GOOGLE_ACCOUNT =
+  'Buy on the account that your child uses: Google does not share purchases.';
+
+// The connection can drop without notice, so every call opens it first. That is free if it is open.
 async function connect() {
   const mayPurchase = await withTimeout(initConnection());
   if (!mayPurchase) throw new BillingError('restricted');
 }
 
+/**
+ * Connects, then makes the call. If Screen Time forbids purchases after the app has connected,
+ * connecting still works and the call fails. Most calls then give the cause only in an event.
+ */
 async function whenConnected(call) {
   await connect();
-  return withTimeout(call());
+  let isRestricted = false;
+  const errors = purchaseErrorListener(({ code }) => {
+    isRestricted ||= IS_IOS && code === 'iap-not-available';
+  });
+  try {
+    return await withTimeout(call());
+  } catch (error) {
+    // The event may be just behind the failure. One more trip to the native side lets it arrive.
+    await connect();
+    throw isRestricted ? new BillingError('restricted') : error;
+  } finally {
+    errors.remove();
+  }
 }
 
 async function getPrice(productId) {
@@ -42,13 +63,11 @@ async function getPrice(productId) {
 
 async function listPurchases() {
   const current = await whenConnected(getAvailablePurchases);
-  // Only Apple's full history can tell a refund from a list that is empty by mistake.
-  return current.length === 0 && Platform.OS === 'ios'
-    ? whenConnected(getAllTransactionsIOS)
-    : current;
+  // An empty list may mean a refund, or may be billing's mistake. Apple's full history says which.
+  return current.length === 0 && IS_IOS ? whenConnected(getAllTransactionsIOS) : current;
 }
 
-/** Resolves to whether it worked. Not timed, since the parent may be typing a password. */
+/** Resolves to whether the sync worked. It has no timeout: the parent may be typing a password. */
 async function syncAppleAccount() {
   await connect();
   return syncIOS().catch((error) => {
@@ -63,7 +82,8 @@ export function openPhoneBilling() {
 
   const unfinished = new Map();
 
-  // Google's failed acknowledgement looks like success, so only a later listing proves it.
+  // Finishing can fail on Android and still report success. So a purchase is finished again each
+  // time that Google lists it as not yet acknowledged.
   function noteUnfinished(purchases) {
     for (const purchase of purchases.filter(isPaid)) {
       if (purchase.isAcknowledgedAndroid) unfinished.delete(purchase.id);
@@ -79,7 +99,8 @@ export function openPhoneBilling() {
   function subscribe(productId, listener) {
     const subscription = purchaseUpdatedListener((purchase) => {
       const status = productStatus(productId, noteUnfinished([purchase]));
-      // A refund is left to `checkOwnership`, which also sees any purchase made since.
+      // A revoked purchase is ignored here, as the parent may have bought again since.
+      // `checkOwnership` sees both purchases, so it decides.
       if (isBuyOutcome(status)) listener(status);
     });
     return () => subscription.remove();
@@ -93,7 +114,8 @@ export function openPhoneBilling() {
     }, outcomeOfError);
     if (outcome) return outcome;
 
-    // "Already owned", an empty result and an error after the charge all end here.
+    // The sheet gave no clear outcome: "already owned", an empty result, or an error that may have
+    // come after the charge. So ask what the account owns.
     const status = await checkOwnership(productId);
     if (!isBuyOutcome(status)) throw new Error('The purchase did not go through');
     return status;
@@ -106,7 +128,8 @@ export function openPhoneBilling() {
     let unsubscribe, errors;
     return new Promise((resolve, reject) => {
       unsubscribe = subscribe(productId, resolve);
-      // Other calls' failures are broadcast here too, so an event never fails a purchase.
+      // This listener also hears the failures of other calls, such as a price fetch. So it takes only
+      // 'cancelled' and 'pending' from an event.
       errors = purchaseErrorListener((error) => {
         const outcome = outcomeOfError(error);
         if (outcome) resolve(outcome);
@@ -119,7 +142,7 @@ export function openPhoneBilling() {
   }
 
   async function restore() {
-    const isUpToDate = Platform.OS !== 'ios' || (await syncAppleAccount());
+    const isUpToDate = !IS_IOS || (await syncAppleAccount());
     const paid = noteUnfinished(await listPurchases()).filter(isPaid);
     if (!isUpToDate && paid.length === 0) throw new Error('The account could not be checked');
     return [...new Set(paid.map((purchase) => purchase.productId))];
@@ -135,8 +158,9 @@ export function openPhoneBilling() {
 
   return {
     name: 'app-store',
-    note: null,
-    listsPending: Platform.OS === 'android',
+    note: IS_IOS ? null : ONE_GOOGLE_ACCOUNT,
+    canSell: true,
+    listsPending: !IS_IOS,
     getPrice,
     buy,
     restore,

@@ -1,5 +1,5 @@
-// A live purchase outranks a refunded one: a parent may buy again after a refund.
-const STRONGEST_FIRST = ['purchased', 'pending', 'refunded'];
+// A parent may buy again after a refund, so a live purchase counts before a revoked one.
+const STRONGEST_FIRST = ['purchased', 'pending', 'revoked'];
 
 const OUTCOME_BY_ERROR_CODE = {
   'user-cancelled': 'cancelled',
@@ -7,11 +7,12 @@ const OUTCOME_BY_ERROR_CODE = {
   pending: 'pending',
 };
 
-const statusOf = (purchase) => (purchase.revocationDateIOS ? 'refunded' : purchase.purchaseState);
+// Apple gives a revocation date both for a refund and when Family Sharing ends.
+const statusOf = (purchase) => (purchase.revocationDateIOS ? 'revoked' : purchase.purchaseState);
 
 export const isPaid = (purchase) => statusOf(purchase) === 'purchased';
 
-/** What a list of purchases says about one product. */
+/** The product's status in a list of purchases: 'purchased', 'pending', 'revoked' or 'none'. */
 export function productStatus(productId, purchases) {
   const statuses = purchases.filter((purchase) => purchase.productId === productId).map(statusOf);
   return STRONGEST_FIRST.find((status) => statuses.includes(status)) ?? 'none';
@@ -19,11 +20,11 @@ export function productStatus(productId, purchases) {
 
 export const isBuyOutcome = (status) => status === 'purchased' || status === 'pending';
 
-/** Apple and Google report two ordinary outcomes as errors. Undefined for a real failure. */
+/** A cancelled or a pending purchase is reported as an error. Returns undefined for any other error. */
 export const outcomeOfError = (error) => OUTCOME_BY_ERROR_CODE[error.code];
 
 /**
- * expo-iap 5.8.1 lets this error lose its code on the way from Swift, which leaves only Apple's
- * words: "Request Canceled".
+ * When the parent cancels Apple's sign-in, expo-iap 5.8.1 loses the error's code. Only Apple's
+ * message, "Request Canceled", is left to recognise it by.
  */
 export const isCancelledSignIn = ({ code, message }) => /cancel/i.test(`${code} ${message}`);

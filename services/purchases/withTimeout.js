@@ -1,6 +1,6 @@
 export const BILLING_TIMEOUT_MS = 15_000;
 
-/** For billing calls that wait on no person, since any of them may never answer. */
+/** Rejects if billing does not answer in time. Not for a call that waits for the parent to act. */
 export function withTimeout(call) {
   let timer;
   const timeout = new Promise((_, reject) => {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import { z } from 'zod/v3';
 import { openVault } from './vault';
@@ -14,16 +15,31 @@ const schema = z.object({
 });
 
 /**
- * The cached purchase. `read` resolves to null when there is none, and both calls reject on
- * failure. `onDamage` hears that a corrupt one was moved aside.
+ * The purchase as saved on this device. `read` resolves to null if there is none. Both calls reject
+ * if the disk fails. A corrupt record is moved aside, and `onDamage` is called.
  */
 export function openEntitlement(onDamage) {
   const vault = openVault(1, onDamage);
-  const inTurn = pLimit(1);
-  const read = () => vault.read(KEY, schema);
+  const oneAtATime = pLimit(1);
+
+  async function read() {
+    try {
+      return await vault.read(KEY, schema);
+    } catch (error) {
+      // If the key is not even listed, nothing was bought, and the failed read has hidden nothing.
+      if ((await AsyncStorage.getAllKeys()).includes(KEY)) throw error;
+      return null;
+    }
+  }
+
+  async function save(entitlement) {
+    // Reading first makes the save fail, rather than write over a purchase that cannot be read.
+    await read();
+    await vault.write(KEY, entitlement);
+  }
+
   return {
-    read: () => inTurn(read),
-    // A purchase that cannot be read is never written over.
-    save: (entitlement) => inTurn(() => read().then(() => vault.write(KEY, entitlement))),
+    read: () => oneAtATime(read),
+    save: (entitlement) => oneAtATime(save, entitlement),
   };
 }
