@@ -18,7 +18,7 @@ export const PAID = JSON.stringify({
 
 // Sessions are written in format 1, which never changes. The app converts them to today's format.
 
-/** A session of the given questions, before or after `answers` are added to it. */
+/** An unfinished session of the given questions, with any `answers` given so far. */
 export function sessionOf(questions, answers = [], day = 0) {
   const isMock = questions.some(({ topicId }) => topicId !== questions[0].topicId);
   return {
@@ -56,7 +56,7 @@ export function finishedSession({ topicId, length, accuracy, day }, random) {
   return { ...session, finishedAt: session.startedAt + 600_000 };
 }
 
-/** Leaves the sessions where format 1 kept those it had yet to file, and relaunches. */
+/** Puts the sessions in format 1's journal and relaunches, so that the app adds them to its log. */
 export async function fileSessions(page, sessions) {
   for (let first = 0; first < sessions.length; first += BATCH) {
     const entries = sessions

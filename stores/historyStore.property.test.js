@@ -29,14 +29,15 @@ const anyStep = (readFaults) =>
   });
 
 /**
- * A test is lost only if its page of the log and a summary are both destroyed, so a life damages
- * one or the other. On iOS a failed read is damage too: the value is forgotten.
+ * A random run of steps, faults and damage. A test is rightly lost if both its page of the log and a
+ * summary are destroyed, so each run damages only `fragileKeys`. On iOS a failed read counts as
+ * damage too, because the value is then forgotten.
  */
 function anyLife(fragileKeys) {
   const readFaults = ['activeSession', ...(isIos ? [] : [...SUMMARIES, ...LOG_PAGES, undefined])];
   const isLog = fragileKeys === LOG_PAGES;
   const episode = fc.record({
-    // The log is struck only while the summaries are up to date, as they are after each episode.
+    // Only an episode's first step may damage the log, because the summaries are up to date then.
     first: anyStep([...readFaults, ...fragileKeys]),
     rest: fc.array(anyStep(isLog ? readFaults : [...readFaults, ...fragileKeys]), { maxLength: 3 }),
     rottenKey: fc.option(fc.constantFrom(...fragileKeys), { freq: 2 }),
@@ -115,7 +116,7 @@ test.each([
         disk.wipe();
         disk.values.set('entitlement', formatOne.entitlement);
         await relaunch();
-        // Nearly a page, so that a life crosses into the next.
+        // Eight tests nearly fill a page of the log, so the steps that follow start a new one.
         let tests = [];
         for (let turn = 0; turn < 8; turn += 1) {
           jest.setSystemTime(Date.now() + 20 * HOUR_MS);

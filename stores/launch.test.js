@@ -107,8 +107,9 @@ test('Results and Home say that a test is not saved, until leaving the app saves
 
 test('progress that could not be read says so, and is back on returning to the app', async () => {
   await takeMock(50);
-  disk.failOnce('read', 'progress');
+  disk.fail('read', 'progress');
   await openApp();
+  disk.heal();
   expect(screen.getByTestId('mock-card')).toHaveTextContent(/could not be read/);
   expect(screen.getByTestId('topic-synonyms')).toHaveTextContent(/0\/\d+ correct/);
   await changeAppState('background');

@@ -77,7 +77,8 @@ export async function catchUp(disk, kind, from) {
 
 /**
  * Works the summary out from nothing, and rejects at the first page that fails to read. `old` is the
- * same summary in another version, if there is one. Its bookmark is page 0 if the log is empty.
+ * same summary in another version, if there is one. With no log and no `old`, the bookmark stays at
+ * page 0, which tells the caller that there is nothing to save.
  */
 export async function rebuild(disk, kind, old) {
   const empty = { ...kind.empty, seen: { page: 0, ids: [], gaps: 0 } };

@@ -53,8 +53,11 @@ export function openReader(disk) {
     const list = await readMocks();
     const { logPage, ...listed } = list.mocks.at(-1) ?? {};
     const lastMock = laterMock(progress.lastMock, listed.id ? listed : null);
-    const mayHaveLostScores = list.hasGaps || !list.isWhole;
-    return { progress: { ...progress, lastMock }, isWhole, mayHaveLostScores };
+    return {
+      progress: { ...progress, lastMock },
+      isWhole: isWhole && list.isWhole,
+      mayHaveLostScores: list.hasGaps,
+    };
   }
 
   return {
