@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { claimTab } from '../services/liveTab';
 import { closeHistory, loadHistory, retryFailedSave, useHistoryStore } from './historyStore';
 import { forgetSession, offerSavedSession, retryFailedReads } from './quizStore';
-import { checkPurchase, loadUnlock } from './unlockStore';
+import { loadUnlock, retryUnreadPurchase } from './unlockStore';
 
 export { reloadTab } from '../services/liveTab';
 
@@ -79,7 +79,7 @@ export function watchStorage() {
   const unsubscribe = useHistoryStore.subscribe(({ isUnreadable }, before) => {
     if (!before.isUnreadable || isUnreadable) return;
     offerSavedSession();
-    checkPurchase();
+    retryUnreadPurchase();
   });
   return () => {
     appState.remove();

@@ -170,7 +170,7 @@ test('each thing that is found damaged at launch has its turn on the screen', as
   for (const key of ['answers', 'activeSession', 'entitlement']) disk.values.set(key, '{"v":');
   await openApp();
   act(() => announce('error', 'Later news'));
-  for (const words of [/saved purchase/, /past answers/, /test you had started/, /Later news/]) {
+  for (const words of [/past answers/, /test you had started/, /saved purchase/, /Later news/]) {
     expect(screen.getByTestId('toast')).toHaveTextContent(words);
     await wait(4500);
   }
