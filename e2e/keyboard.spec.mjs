@@ -1,6 +1,7 @@
 import { seededRandom } from '../testing/seededRandom.cjs';
 import { expect, test } from './fixtures.mjs';
 import { fileSessions, finishedSession } from './histories.mjs';
+import { inPage } from './runInPage.mjs';
 
 const MOST_TABS = 40;
 
@@ -47,11 +48,21 @@ test('a practice, its Review and Words work by keyboard, and each question is an
   await expect(app.id('filter-correct')).toHaveAccessibleName(/, 3, /);
 
   await keyTo(app, app.id('words-row'));
+  await keyTo(app, app.id('cover-meanings'), 'Space');
+  await keyTo(app, app.id(/^word-/).last());
+  await expect(app.text('Tap to see the meaning')).toHaveCount(1);
   await keyTo(app, app.id(/^word-/).last());
   for (const name of ['Finish', 'Practise these', 'Quit', 'Yes, quit']) {
     await keyTo(app, app.button(name));
   }
   await expect(app.title()).toHaveText('Words to learn');
+
+  await inPage(app.page, 'calendar').comeBackAfter(3);
+  await keyTo(app, app.id('check'));
+  for (const name of ['Skip', 'Skip', 'Skip', 'Review mistakes', 'Next', 'Next'])
+    await keyTo(app, app.button(name));
+  await keyTo(app, app.id('try-again'));
+  await expect(app.text('Question 1 of 3')).toBeVisible();
 });
 
 test('the keyboard scrolls a page that has only words on it', async ({ app, page }) => {

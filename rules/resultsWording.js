@@ -1,4 +1,5 @@
 // Every sentence on Results, worked out from the figures in results.js and from nothing else.
+import { isStretch } from './lesson.mjs';
 import { GOOD_SHARE, shareOf } from './results';
 import { formatCount, formatDuration } from './wording';
 
@@ -73,5 +74,5 @@ export function scoresHeading(scores) {
 export function missLine({ chosenIndex, isCorrect }, question) {
   if (isCorrect || !question) return null;
   const miss = chosenIndex === null ? 'Skipped' : `You chose ${question.options[chosenIndex]}`;
-  return question.level === 3 ? `${miss} · a stretch question` : miss;
+  return isStretch(question) ? `${miss} · a stretch question` : miss;
 }

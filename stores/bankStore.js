@@ -6,8 +6,6 @@ export { loadGlossary, lookUp } from '../services/bank';
 /** The questions that a test can draw. */
 export const useBankStore = create(() => loadBank());
 
-export const isRetired = ({ id }) => !useBankStore.getState().questionsById.has(id);
-
 /** A live or a retired question. Undefined if it, or its topic, was dropped as invalid. */
 export function findQuestion(id) {
   const { questionsById, topicsById } = useBankStore.getState();
@@ -17,7 +15,7 @@ export function findQuestion(id) {
 
 /** The ids of the questions that she has met and the bank no longer has. */
 export const replacedIds = (progress) =>
-  Object.keys(progress.questions).filter((id) => isRetired({ id }));
+  Object.keys(progress.questions).filter((id) => !useBankStore.getState().questionsById.has(id));
 
 /** Those questions themselves, from every topic or from the one with `topicId`. */
 export const replacedQuestions = (progress, topicId) =>
