@@ -28,6 +28,10 @@ const heavyRoots = [
   { name: 'date-fns', message: 'Import date-fns/<function>.' },
   { name: '@expo/vector-icons', message: 'Use components/Icon.js.' },
 ];
+const privatePaths = {
+  group: ['@expo/vector-icons/build/*'],
+  message: 'These paths are private, and can change in any release.',
+};
 const fontWeight = {
   selector: ":matches(Property[key.name='fontWeight'], JSXAttribute[name.name='fontWeight'])",
   message: 'Use BOLD from theme/metrics. Android fakes a weight set on top of a font file.',
@@ -48,7 +52,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-properties': ['error', ...missingFromHermes],
-      'no-restricted-imports': ['error', { paths: heavyRoots }],
+      'no-restricted-imports': ['error', { paths: heavyRoots, patterns: [privatePaths] }],
       'no-restricted-syntax': ['error', fontWeight],
     },
   },

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { PHONE, setWindow, TURNED_PHONE } from '../testing/device';
@@ -20,6 +20,7 @@ function turnTo(size) {
   let pane = screen.getByTestId('lead');
   while (!pane.props.onLayout) pane = pane.parent;
   fireEvent(pane.parent, 'layout', { nativeEvent: { layout } });
+  act(() => jest.advanceTimersByTime(20));
 }
 
 describe.each([

@@ -53,7 +53,11 @@ export function PageContent({
     body.current = { top, depth, isSplit };
     if (isSplit === wasSplit) return;
     scrollToTop();
-    if (depth > 0) bodyMover.current.scrollView().scrollTo({ y: top + depth, animated: false });
+    if (depth <= 0) return;
+    // A phone's views have their new sizes only by the next frame, and could not scroll this far yet.
+    requestAnimationFrame(() =>
+      bodyMover.current?.scrollView().scrollTo({ y: top + depth, animated: false }),
+    );
   }
 
   // In a browser, even an empty `stickyHeaderIndices` re-keys the children, so a turn would remount them.

@@ -1,10 +1,10 @@
 /**
- * `fill` is the solid colour and `onFill` the text on it; `text` is readable on a card or on
- * `tint`; `edge` outlines `tint`.
+ * One colour in five roles. `fill` is the solid colour, and `onFill` is for text on it. `tint` is a
+ * pale ground, and `edge` is its border. `text` is for words on a card or on the tint.
  */
 const tone = (fill, text, tint, edge, onFill = '#FFFFFF') => ({ fill, text, tint, edge, onFill });
 
-// Red means an incorrect answer, so a button that deletes something is `danger`, a dark slate.
+// Red is kept for incorrect answers. So `danger`, for errors and buttons that delete, is a slate.
 const shared = {
   danger: '#4A5270',
   onFill: '#FFFFFF',

@@ -6,7 +6,8 @@ import { DARK, LIGHT, TONES } from './palettes';
 
 const themes = new Map();
 
-// One object for each look, so that resizing a window redraws nothing until the layout changes.
+// The same palette and fit always give the same object. Resizing a window therefore redraws nothing
+// until it changes the fit.
 function themeFor(palette, fit) {
   const key = JSON.stringify([palette.isDark, fit]);
   if (!themes.has(key)) themes.set(key, { ...palette, fit });

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 /**
- * `{ question, instructions, place }`. Only the parts that show words read it, so a new question redraws
- * those and leaves the buttons and the layout alone.
+ * Holds `{ question, instructions, place }`. Only the parts that show words read it, so a new
+ * question redraws those and leaves the buttons and the layout alone.
  */
 export const AskedQuestion = createContext(null);

@@ -8,7 +8,7 @@ import { Question } from '../../components/question/Question';
 import { useBankStore } from '../../stores/bankStore';
 import { LessonPage } from './LessonPage';
 
-/** One example: the question to try, then its lesson. Question guards taps as it comes and goes. */
+/** The question to try, then its lesson. Question starts the tap guard as it appears and as it goes. */
 function Example({ topic, question, place, header, footer }) {
   // Undefined until she chooses, and null if she asks to be shown.
   const [chosenIndex, choose] = useState();
