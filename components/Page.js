@@ -6,26 +6,33 @@ import { themedStyles, useTheme } from '../theme/theme';
 import { IsConfined } from './AppText';
 import { PageContent } from './PageContent';
 
+// The header, and a pane of about two rows.
+const LEAST_ABOVE_FOOTER = 155;
+
 /**
  * Every screen's frame: a header, content that scrolls, and a footer that stays put. The content is
  * `lead`, then the children, then any `list` (a FlatList's props). On a turned phone or tablet,
  * `lead` has a pane of its own, and the footer sits under the pane that `footerUnder` names.
+ * If it would leave that pane too little room, it takes one side and all the content the other.
  * Turning changes only styles, so nothing on the page loses its state. `ref` gets `scrollToTop`.
  */
 export function Page({ ref, header, lead, list, footer, footerUnder = 'body', children }) {
   const styles = useStyles();
-  const isSplit = useTheme().fit.isTurned && Boolean(lead);
+  const hasTwoSides = useTheme().fit.isTurned && Boolean(lead);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   // Under one pane, the footer lies over the content, so that pane has to end above it.
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooter, setMeasuredFooter] = useState(0);
+  const footerHeight = footer ? measuredFooter : 0;
+  const roomAboveFooter = useWindowDimensions().height - top - bottom - footerHeight;
+  const isSplit = hasTwoSides && roomAboveFooter >= LEAST_ABOVE_FOOTER;
   const frame = {
     pageRef: ref,
     hasBody: Boolean(children) || list?.data.length > 0,
     lead,
     isSplit,
     footerUnder,
-    footerHeight: footer ? footerHeight : 0,
+    footerHeight,
   };
 
   return (
@@ -36,10 +43,10 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
       <View
         style={[
           styles.fill,
-          isSplit && { marginLeft: left, marginRight: right, marginBottom: bottom },
+          hasTwoSides && { marginLeft: left, marginRight: right, marginBottom: bottom },
         ]}
       >
-        <View style={[styles.fill, !isSplit && sides]}>
+        <View style={[styles.fill, hasTwoSides ? !isSplit && styles.besideFooter : sides]}>
           {list ? (
             <FlatList
               ListHeaderComponent={<>{children}</>}
@@ -53,16 +60,18 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
         </View>
         <View
           style={
-            isSplit
-              ? [styles.underPane, styles[footerUnder]]
+            hasTwoSides
+              ? [styles.underPane, styles[isSplit ? footerUnder : 'body']]
               : [footer && styles.bar, sides, { paddingBottom: bottom }]
           }
         >
           {footer && (
             <View
               testID="page-footer"
-              style={[styles.stack, isSplit ? styles.paneFooter : styles.footer]}
-              onLayout={({ nativeEvent }) => isSplit && setFooterHeight(nativeEvent.layout.height)}
+              style={[styles.stack, hasTwoSides ? styles.paneFooter : styles.footer]}
+              onLayout={({ nativeEvent }) =>
+                hasTwoSides && setMeasuredFooter(nativeEvent.layout.height)
+              }
             >
               <IsConfined value>{footer}</IsConfined>
             </View>
@@ -101,6 +110,7 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
       justifyContent: 'center',
     }),
   },
+  besideFooter: { marginRight: '50%' },
   underPane: { position: 'absolute', bottom: 0, backgroundColor: colors.background },
   lead: { left: fit.gutter / 2, right: '50%' },
   body: { left: '50%', right: fit.gutter / 2 },

@@ -14,6 +14,9 @@ function Part({ name }) {
   return <View testID={name} />;
 }
 
+const isOneColumn = () =>
+  scrollerOf(screen.getByTestId('lead')) === scrollerOf(screen.getByTestId('row'));
+
 function turnTo(size) {
   setWindow(size);
   const layout = { width: 350, height: LEAD_HEIGHT };
@@ -37,14 +40,21 @@ describe.each([
   });
 
   test('turns into two panes and back, and mounts nothing twice', () => {
-    const isOneColumn = () =>
-      scrollerOf(screen.getByTestId('lead')) === scrollerOf(screen.getByTestId('row'));
     expect(isOneColumn()).toBe(true);
     turnTo(TURNED_PHONE);
     expect(isOneColumn()).toBe(false);
     turnTo(PHONE);
     expect(isOneColumn()).toBe(true);
     expect(mounted.mock.calls.flat()).toEqual(['lead', 'row', 'footer']);
+  });
+
+  test('stays in one column beside a footer that would fill a small pane', () => {
+    turnTo({ width: 568, height: 272 });
+    fireEvent(screen.getByTestId('page-footer'), 'layout', {
+      nativeEvent: { layout: { height: 190 } },
+    });
+    expect(isOneColumn()).toBe(true);
+    expect(mounted).toHaveBeenCalledTimes(3);
   });
 
   test('keeps her place in the body through a turn, either way', () => {

@@ -27,8 +27,8 @@ export function Scroller({ ref, isIdle, frameStyle, style, children, ...props })
   useImperativeHandle(ref, () => ({
     scrollView: () => scrollView.current,
     scrollToTop() {
-      // Scrolling makes a browser lay the page out, which most answers do not need.
-      if (sizes.current.offset === 0) return;
+      // Scrolling makes a browser lay the page out, which is wasted on a page that fits.
+      if (!overflows && sizes.current.offset === 0) return;
       scrollView.current.scrollTo({ y: 0, animated: false });
       measure({ offset: 0 });
     },

@@ -29,7 +29,7 @@ const SCREENS = [
   { width: 320, height: 568, inView: [], offsets: WRONG, hasLargestText: true },
 ];
 
-// The app refuses a saved test that is longer than a mock.
+// The app refuses a saved mock that is longer than this.
 const LONGEST_TEST = 50;
 
 // Only Quiz is promised to fit these, so the questions come in saved tests and Review is left out.

@@ -28,7 +28,7 @@ export function questionFit({ width, height, fontScale = 1 }, { isTablet, isTurn
   const wordScale = Math.min(fontScale, LARGEST_SCALE.confined);
   return {
     pairs: canPair ? (isTurned && 'all') || 'groups' : 'none',
-    wordSize: stepped((cardWidth - 20) / WORD_WIDTH / wordScale, 24, isShort ? 36 : 80),
+    wordSize: stepped((cardWidth - 16) / WORD_WIDTH / wordScale, 24, isShort ? 36 : 80),
     optionHeight: stepped(height * 0.08, isCramped ? SMALLEST_TARGET : TOUCH_TARGET, 96),
   };
 }
