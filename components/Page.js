@@ -26,6 +26,10 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
   const footerHeight = footer ? measuredFooter : 0;
   const roomAboveFooter = useWindowDimensions().height - top - bottom - footerHeight;
   const isSplit = hasTwoSides && roomAboveFooter >= LEAST_ABOVE_FOOTER;
+  function measureFooter({ nativeEvent: { layout } }) {
+    // A browser gives no size to a screen that is under another.
+    if (hasTwoSides && layout.height > 0) setMeasuredFooter(layout.height);
+  }
   const frame = {
     pageRef: ref,
     hasBody: Boolean(children) || list?.data.length > 0,
@@ -69,9 +73,7 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
             <View
               testID="page-footer"
               style={[styles.stack, hasTwoSides ? styles.paneFooter : styles.footer]}
-              onLayout={({ nativeEvent }) =>
-                hasTwoSides && setMeasuredFooter(nativeEvent.layout.height)
-              }
+              onLayout={measureFooter}
             >
               <IsConfined value>{footer}</IsConfined>
             </View>

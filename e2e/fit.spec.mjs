@@ -29,10 +29,7 @@ const SCREENS = [
   { width: 320, height: 568, inView: [], offsets: WRONG, hasLargestText: true },
 ];
 
-// The app refuses a saved mock that is longer than this.
-const LONGEST_TEST = 50;
-
-// Only Quiz is promised to fit these, so the questions come in saved tests and Review is left out.
+// Only Quiz is promised to fit these, so the questions come in one saved practice and Review is left out.
 const QUIZ_SCREENS = [
   { width: 320, height: 568, bars: 72, hasRetired: true },
   { width: 568, height: 320, bars: 48, hasRetired: true },
@@ -48,18 +45,15 @@ for (const screen of QUIZ_SCREENS) {
   }) => {
     // A retired question is met only in a resumed test. It may scroll, but nothing in it may break.
     const mayScroll = screen.hasRetired ? retired : [];
-    const waiting = [...bank.questions, ...mayScroll];
-    const plan = { mayScrollIds: mayScroll.map(({ id }) => id), guardMs: PAST_THE_GUARD_MS };
-    const faults = [];
+    const questions = [...bank.questions, ...mayScroll];
     await switchScreen(page, screen);
-    while (waiting.length > 0) {
-      const questions = waiting.splice(0, LONGEST_TEST);
-      await app.relaunchWith({ activeSession: JSON.stringify(sessionOf(questions)) });
-      await app.press('Resume');
-      await app.id('option-0').waitFor();
-      faults.push(...(await inPage(page, 'fit').checkQuiz({ ...plan, questions })));
-    }
-    expect(faults).toEqual([]);
+    const practice = { ...sessionOf(questions), kind: 'practice' };
+    await app.relaunchWith({ activeSession: JSON.stringify(practice) });
+    await app.press('Resume');
+    await app.id('option-0').waitFor();
+    const mayScrollIds = mayScroll.map(({ id }) => id);
+    const plan = { questions, mayScrollIds, guardMs: PAST_THE_GUARD_MS };
+    expect(await inPage(page, 'fit').checkQuiz(plan)).toEqual([]);
   });
 }
 
