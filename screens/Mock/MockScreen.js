@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { LinkRow, useRowStyle } from '../../components/Card';
@@ -49,7 +49,8 @@ export function MockScreen({ navigation }) {
     : formatList(playable.map(({ title }) => title));
   const [newestFirst, setNewestFirst] = useState([]);
   const refresh = useCallback(() => {
-    loadMocks().then(({ mocks }) => setNewestFirst([...mocks].reverse()));
+    // The chart is drawn first, and the rows follow it.
+    loadMocks().then(({ mocks }) => startTransition(() => setNewestFirst([...mocks].reverse())));
   }, []);
   // The rows are read when the hub comes into view. Redrawing them as a mock ends would delay Results.
   useFocusEffect(refresh);
