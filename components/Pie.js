@@ -15,7 +15,7 @@ function Slice({ slice, radius, isChosen }) {
       d={slicePath(slice, radius)}
       fill={theme[slice.status].fill}
       stroke={isChosen ? theme.accent.text : theme.card}
-      strokeWidth={isChosen ? 2 : gap}
+      strokeWidth={isChosen ? 2.5 : gap}
       strokeLinejoin="round"
     />
   );
@@ -48,13 +48,13 @@ export function Pie({ counts, size, chosen }) {
   const counted = chosen ? slices.filter(({ share }) => share >= COUNT.smallestShare) : [];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
+      {/* Drawn first, so that its outline cannot hide a thin neighbour. */}
+      {chosenSlice && <Slice slice={chosenSlice} radius={RADIUS.chosen} isChosen />}
       {slices
         .filter((slice) => slice !== chosenSlice)
         .map((slice) => (
           <Slice key={slice.status} slice={slice} radius={radius} />
         ))}
-      {/* Drawn last, so that its neighbours do not cover its outline. */}
-      {chosenSlice && <Slice slice={chosenSlice} radius={RADIUS.chosen} isChosen />}
       {counted.map((slice) => (
         <Count key={`${slice.status} count`} slice={slice} count={counts[slice.status]} />
       ))}

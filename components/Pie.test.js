@@ -13,11 +13,11 @@ test.each(['correct', 'incorrect', 'unattempted'])(
     render(
       <Pie counts={{ correct: 3, incorrect: 1, unattempted: 36 }} size={200} chosen={chosen} />,
     );
-    const [first, second, last] = all(Path);
-    expect(outlined()).toEqual([last]);
-    expect(last.fill).toBe(LIGHT[chosen].fill);
-    expect(radiusOf(last)).toBeGreaterThan(Math.max(radiusOf(first), radiusOf(second)));
-    expect(new Set([first.fill, second.fill, last.fill]).size).toBe(3);
+    const [first, ...others] = all(Path);
+    expect(outlined()).toEqual([first]);
+    expect(first.fill).toBe(LIGHT[chosen].fill);
+    expect(radiusOf(first)).toBeGreaterThan(Math.max(...others.map(radiusOf)));
+    expect(new Set(all(Path).map(({ fill }) => fill)).size).toBe(3);
   },
 );
 
