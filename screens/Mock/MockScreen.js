@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, startTransition, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { LinkRow, useRowStyle } from '../../components/Card';
@@ -10,7 +10,7 @@ import { playableTopics } from '../../rules/locks';
 import { canDrawMock, MOCK_LENGTH } from '../../rules/selection';
 import { formatList, formatMockScore } from '../../rules/wording';
 import { useBankStore } from '../../stores/bankStore';
-import { loadMocks, readMockAnswers } from '../../stores/historyStore';
+import { loadMocks, readMockAnswers, useHistoryStore } from '../../stores/historyStore';
 import { startMock } from '../../stores/starts';
 import { useUnlockStore } from '../../stores/unlockStore';
 import { SPACE } from '../../theme/metrics';
@@ -40,6 +40,10 @@ const MockRow = memo(function MockRow({ mock, index, count, onOpen }) {
   );
 });
 
+function refresh() {
+  loadMocks();
+}
+
 export function MockScreen({ navigation }) {
   const { topics } = useBankStore();
   const fullUnlocked = useUnlockStore((state) => state.fullUnlocked);
@@ -47,12 +51,9 @@ export function MockScreen({ navigation }) {
   const sources = fullUnlocked
     ? `all ${topics.length} topics`
     : formatList(playable.map(({ title }) => title));
-  const [newestFirst, setNewestFirst] = useState([]);
-  const refresh = useCallback(() => {
-    // The chart is drawn first, and the rows follow it.
-    loadMocks().then(({ mocks }) => startTransition(() => setNewestFirst([...mocks].reverse())));
-  }, []);
-  // The rows are read when the hub comes into view. Redrawing them as a mock ends would delay Results.
+  const mockList = useHistoryStore((state) => state.mockList);
+  const newestFirst = [...(mockList?.mocks ?? [])].reverse();
+  // The scores are read when the hub comes into view. Redrawing it as a mock ends would delay Results.
   useFocusEffect(refresh);
 
   // She may have started the mock from far down the list, and should come back to its new bar.

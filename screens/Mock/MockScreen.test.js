@@ -9,7 +9,7 @@ import { mockMoves, relaunch, takeMock } from '../../testing/child';
 import { PHONE, setWindow, TURNED_PHONE } from '../../testing/device';
 import { disk } from '../../testing/fakeDisk';
 import { formatOneHistory } from '../../testing/formatOne';
-import { button, newPhone, openApp, play, press, wait } from '../../testing/phone';
+import { button, newPhone, openApp, play, press, setAppState, wait } from '../../testing/phone';
 import { placeSentTo, scrollPage } from '../../testing/scrolling';
 import formatOne from '../../testing/storedFormats/1.json';
 import { CHART_HEIGHT } from './Bars';
@@ -199,3 +199,15 @@ test.each([1, 2])(
     }
   },
 );
+
+test('the rows catch up with the chart when a read works on her return to the app', async () => {
+  await takeMock(20);
+  await openApp();
+  disk.fail('read', 'mocks');
+  await press('mock-card');
+  expect(screen.queryByTestId('mock-row-1')).toBeNull();
+  disk.heal();
+  await setAppState('active');
+  await wait();
+  expect(screen.getByTestId('mock-row-1')).toHaveTextContent(/20\/50/);
+});
