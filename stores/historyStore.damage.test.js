@@ -68,6 +68,17 @@ test.each([
   ['a date that no clock can show', 'mocks', ({ records }) => (records[0][1] = 9e15)],
   ['option 9', 'progress', ({ questions }) => (questions[0][4] = 9)],
   ['a run longer than its attempts', 'progress', ({ questions }) => (questions[0][9] = 999)],
+  [
+    'a right answer with no option',
+    'progress',
+    ({ questions }) => (questions.find((row) => row[5])[4] = null),
+  ],
+  [
+    'a star with no date',
+    'progress',
+    ({ questions }) => questions.find((row) => row[5]).splice(9, 2, 1, null),
+  ],
+  ['an answer with no time', 'progress', ({ questions }) => (questions[0][6] = null)],
   ['a bookmark of 0', 'progress', ({ seen }) => (seen.page = 0)],
 ])('a summary that holds %s is rebuilt', async (_, key, spoil) => {
   const shown = [progress(), await loadMocks()];
@@ -85,6 +96,27 @@ test('a record with option 9 is never reviewed, and a rebuild skips only it', as
   disk.values.delete('progress');
   await relaunch();
   expect([attempts(), toast()]).toEqual([22 * 50, LOST_TESTS]);
+});
+
+test('a record with a right answer and no option is skipped, and the rebuild lasts', async () => {
+  rewrite('answers:3', (text) => text.replace(/ [^ ]+"\]\]/, ' new::1:900"]]'));
+  disk.values.delete('progress');
+  await relaunch();
+  expect([attempts(), toast()]).toEqual([22 * 50, LOST_TESTS]);
+  await relaunch();
+  expect(setAside()).toEqual([]);
+});
+
+test.each([
+  ['no questions', (test) => (test[7] = '')],
+  ['a score already', (test) => (test[6] = 50)],
+])('a mock under way with %s is damaged, and adds no score', async (_, spoil) => {
+  await startMock();
+  await play('w');
+  disk.edit('activeSession', ({ test }) => spoil(test));
+  await relaunch();
+  expect([quiz().phase, await scores()]).toEqual(['idle', TAKEN]);
+  expect(toast()).toMatch(/started was damaged/);
 });
 
 test('mocks of another version keep the scores that the log has lost', async () => {

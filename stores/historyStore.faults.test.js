@@ -16,7 +16,7 @@ import {
 } from '../testing/child';
 import { disk } from '../testing/fakeDisk';
 import formatOne from '../testing/storedFormats/1.json';
-import { loadMocks, readMockAnswers, retryFailedSave } from './historyStore';
+import { loadMocks, readMockAnswers, resetHistory, retryFailedSave } from './historyStore';
 import { abandon, resume, retryFailedReads } from './quizStore';
 import { startMock, startPractice } from './starts';
 import { hideToast } from './toastStore';
@@ -216,6 +216,35 @@ describe('a failed read', () => {
     },
   );
 
+  test.each([
+    ['is from a newer release', () => disk.edit('activeSession', (saved) => (saved.v += 1))],
+    [
+      'is corrupt on a full disk',
+      () => {
+        disk.values.set('activeSession', disk.values.get('activeSession').slice(0, -1));
+        disk.capacity = disk.size();
+      },
+    ],
+  ])('is how a saved mock is treated that %s', async (_, spoil) => {
+    await startMock();
+    await play('r'.repeat(30));
+    spoil();
+    await relaunch();
+    expect(toast()).toBe(UNREAD_TEST);
+    hideToast();
+    await startPractice(topic('synonyms'), 'all', 5);
+    await disk.idle();
+    expect(toast()).toMatch(/a new one has replaced it/);
+  });
+
+  test('of `progress` alone leaves the hub its scores', async () => {
+    await takeMock(10);
+    disk.fail('read', 'progress');
+    await relaunch();
+    await takeMock(20);
+    expect(await loadMocks()).toMatchObject({ isWhole: true, mocks: { length: 2 } });
+  });
+
   test('at launch is caught up by the next finished test', async () => {
     await takeMock(10);
     disk.fail('list');
@@ -307,6 +336,33 @@ describe('a failed write', () => {
     expect(history().isUnsaved).toBe(false);
     await relaunch();
     expect([attempts(), await scores()]).toEqual([50, [30]]);
+  });
+
+  test.each([
+    ['counts once', async () => {}, [10, 20]],
+    ['does not outlive a reset', resetHistory, []],
+  ])('that lands after its deadline %s', async (_, then, expected) => {
+    jest.useFakeTimers();
+    await takeMock(10);
+    await startMock();
+    await play(mockMoves(20).slice(0, -1));
+    disk.delayMs = 6000;
+    await play('w');
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(history().isUnsaved).toBe(true);
+    // Both phones serve calls in order, so the next one ends after the late write has landed.
+    disk.delayMs = 1500;
+    then();
+    retryFailedSave();
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect([history().isUnsaved, attempts()]).toEqual([false, 50 * expected.length]);
+    disk.delayMs = 0;
+    await relaunch();
+    expect([attempts(), await scores(), quiz().phase]).toEqual([
+      50 * expected.length,
+      expected,
+      'idle',
+    ]);
   });
 
   test('that waits behind a read that never answers is still made', async () => {

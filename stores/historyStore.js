@@ -108,7 +108,7 @@ async function catchUpProgress() {
 }
 
 /** Reads again whatever is on show and could not be read before. */
-export async function retryFailedRead() {
+export async function catchUpHistory() {
   await catchUpProgress();
   if (getState().mockList?.isWhole === false) await showMocks();
 }
@@ -126,17 +126,17 @@ export const readActive = () =>
 /** A null session leaves nothing to resume. */
 export const keepActive = (session) => history().keepActive(session);
 
+/** Reading the progress saves the summaries. What is on show is already up to date. */
+const updateSummaries = () =>
+  history()
+    .readProgress()
+    .catch(() => {});
+
 export function keepFinished(session) {
   history().keepFinished(session);
   setState({ progress: countSession(getState().progress, session) });
   // The summaries wait for Results to be drawn. If they are never written, a launch catches them up.
-  setTimeout(() => {
-    if (getState().isUnreadable) retryFailedRead();
-    else
-      history()
-        .updateSummaries()
-        .catch(() => {});
-  });
+  setTimeout(() => (getState().isUnreadable ? catchUpHistory() : updateSummaries()));
 }
 
 export async function loadMocks() {

@@ -103,6 +103,14 @@ test('mocks waiting in the journal are filed in the order they were taken', asyn
   expect(await scores()).toEqual(taken);
 });
 
+test('a mock said to be on page 1e9 of the log is found where it really is', async () => {
+  const old = formatOneHistory(2);
+  const list = JSON.parse(old.values.get('mocks'));
+  list.records[0][3] = 1e9;
+  await open(old.values.set('mocks', JSON.stringify(list)));
+  expect([await scores(), toast()]).toEqual([old.scores, undefined]);
+});
+
 test('a reset under way is completed', async () => {
   await open(new Map(Object.entries(formatOne)).set('resetting', '{"v":1}'));
   expect([...disk.values.keys()]).toEqual(['entitlement']);

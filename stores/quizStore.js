@@ -4,10 +4,10 @@ import { feelTap } from '../services/haptics';
 import { randomId } from '../services/randomId';
 import { findQuestion, useBankStore } from './bankStore';
 import {
+  catchUpHistory,
   keepActive,
   keepFinished,
   readActive,
-  retryFailedRead,
   useHistoryStore,
 } from './historyStore';
 import { dropGoodNews } from './toastStore';
@@ -114,7 +114,7 @@ export async function offerSavedSession() {
 
 /** The history is read first, because it shows whether the saved test was in fact finished. */
 export async function retryFailedReads() {
-  await retryFailedRead();
+  await catchUpHistory();
   await offerSavedSession();
 }
 

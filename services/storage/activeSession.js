@@ -5,7 +5,7 @@ import { packTest, unpackUnfinished } from './records';
 import { unpackedBy } from './rows';
 import { readValue, writeValue } from './vault';
 
-export const ACTIVE = 'activeSession';
+const KEY = 'activeSession';
 
 const origin = z.object({ place: z.string(), topicId: z.string().nullish() }).passthrough();
 const schema = z.object({
@@ -22,12 +22,27 @@ export const ACTIVE_FORMAT = {
   older: { 1: formatOneTest.transform(packActive).pipe(schema) },
 };
 
-/** Resolves to the session, or to null if there is none. */
-export async function readActive(disk) {
-  const stored = await readValue(disk, ACTIVE, ACTIVE_FORMAT);
-  return stored && { ...stored.test, ...(stored.origin && { origin: stored.origin }) };
-}
+/** `onUnreadReplaced()` is called if a saved test is written over without ever having been read. */
+export function openActive(disk, onUnreadReplaced) {
+  let isKnown = false;
+  const isUnread = () => !isKnown && disk.has(KEY);
 
-/** `packed` is from `packActive`, or null to leave nothing to resume. */
-export const writeActive = (disk, packed) =>
-  packed ? writeValue(disk, ACTIVE, ACTIVE_FORMAT, packed) : disk.erase([ACTIVE]);
+  return {
+    isUnread,
+
+    /** Resolves to the session, or to null if there is none. */
+    async read() {
+      const stored = await readValue(disk, KEY, ACTIVE_FORMAT);
+      isKnown = true;
+      return stored && { ...stored.test, ...(stored.origin && { origin: stored.origin }) };
+    },
+
+    /** `packed` is from `packActive`, or null to leave nothing to resume. */
+    async write(packed) {
+      const wasUnread = isUnread();
+      await (packed ? writeValue(disk, KEY, ACTIVE_FORMAT, packed) : disk.erase([KEY]));
+      isKnown = true;
+      if (wasUnread) onUnreadReplaced();
+    },
+  };
+}

@@ -9,7 +9,7 @@ const READ_PATIENCE_MS = 15_000;
  * Texts in AsyncStorage. `onDamage(key)` is called when a key's text turns out to be lost, and
  * `onStep()` each time that a call to AsyncStorage ends.
  */
-export function openDisk({ onDamage = () => {}, onStep = () => {} }) {
+export function openDisk({ onDamage = () => {}, onStep = () => {} } = {}) {
   // Each key's text as last read or saved, or undefined if the key has only been listed. A key is
   // never read twice, because iOS would return the text of a write that had failed.
   const texts = new Map();
@@ -36,7 +36,6 @@ export function openDisk({ onDamage = () => {}, onStep = () => {} }) {
   return {
     has,
     onDamage,
-    isUnread: (key) => has(key) && texts.get(key) === undefined,
     keys: (pattern) => [...texts.keys()].filter((key) => pattern.test(key) && has(key)),
 
     async listKeys() {

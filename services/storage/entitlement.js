@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import { z } from 'zod/v3';
-import { openVault } from './vault';
+import { openDisk } from './disk';
+import { readValue, writeValue } from './vault';
 
 const KEY = 'entitlement';
 
@@ -13,21 +13,23 @@ const schema = z.object({
   lastVerifiedAt: timestamp,
   grantedBy: z.enum(['app-store', 'test-store']),
 });
+const FORMAT = { version: 1, schema };
 
 /**
  * The purchase as saved on this device. `read` resolves to null if there is none. Both calls reject
  * if the disk fails. A corrupt record is moved aside, and `onDamage` is called.
  */
 export function openEntitlement(onDamage) {
-  const vault = openVault(1, onDamage);
+  const disk = openDisk({ onDamage });
   const oneAtATime = pLimit(1);
 
   async function read() {
     try {
-      return await vault.read(KEY, schema);
+      return await readValue(disk, KEY, FORMAT);
     } catch (error) {
       // If the key is not even listed, nothing was bought, and the failed read has hidden nothing.
-      if ((await AsyncStorage.getAllKeys()).includes(KEY)) throw error;
+      await disk.listKeys();
+      if (disk.has(KEY)) throw error;
       return null;
     }
   }
@@ -35,7 +37,7 @@ export function openEntitlement(onDamage) {
   async function save(entitlement) {
     // Reading first makes the save fail, rather than write over a purchase that cannot be read.
     await read();
-    await vault.write(KEY, entitlement);
+    await writeValue(disk, KEY, FORMAT, entitlement);
   }
 
   return {

@@ -28,3 +28,12 @@ test('a purchase that could not be read is not written over', async () => {
   await expect(entitlement.save({ ...paid, fullUnlocked: false })).rejects.toThrow();
   expect(disk.json('entitlement')).toMatchObject(paid);
 });
+
+test('a read ends in failure if neither the purchase nor the list of keys answers', async () => {
+  jest.useFakeTimers();
+  disk.fault = () => 'hang';
+  const onFailure = jest.fn();
+  openEntitlement().read().catch(onFailure);
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(onFailure).toHaveBeenCalled();
+});

@@ -46,12 +46,24 @@ async function addPagesUpTo(end, kind, summary, read) {
   return summary;
 }
 
-/** If a bookmark were left past the log's end, new tests would go before it and never be counted. */
-async function moveBookmarkBack(disk, kind, summary, page) {
-  const tests = (await readPage(disk, page)).records.map(unpackFinished);
-  const counted = tests.filter((test) => test && kind.hasCounted(summary, test));
-  const ids = [...new Set([...summary.seen.ids, ...counted.map(({ id }) => id)])];
-  return withBookmark(summary, { page, ids });
+/**
+ * If a bookmark were left past the log's end, new tests would go before it and never be counted. So
+ * it goes back to the last test in its `ids`. If the log has lost all of those, the summary is asked
+ * which tests on the last page it has counted.
+ */
+async function moveBookmarkBack(disk, kind, summary, end) {
+  const { ids } = summary.seen;
+  const moveTo = (page, counted) =>
+    withBookmark(summary, { page, ids: [...new Set([...counted, ...ids])] });
+
+  for (let page = end; page >= kind.firstPage; page -= 1) {
+    const logged = (await readPage(disk, page)).records.map(idOf);
+    const last = logged.findLastIndex((id) => ids.includes(id));
+    if (last >= 0) return moveTo(page, logged.slice(0, last));
+  }
+  const tests = (await readPage(disk, end)).records.map(unpackFinished).filter(Boolean);
+  const counted = tests.filter((test) => kind.hasCounted(summary, test)).map(({ id }) => id);
+  return moveTo(end, counted);
 }
 
 /**
@@ -86,10 +98,10 @@ export async function rebuild(disk, kind, old) {
   const rebuilt = await addPagesUpTo(endOfLog(disk), kind, empty, read);
   if (!old) {
     if (rebuilt.seen.gaps > 0) disk.onDamage(LOG);
-    return rebuilt;
+    return { summary: rebuilt, isWhole: true };
   }
   // The old summary had counted the tests that the log has lost since, so those leave no new gap.
   const page = Math.max(rebuilt.seen.page, kind.firstPage);
   const seen = { ...rebuilt.seen, page, gaps: old.seen?.gaps ?? 0 };
-  return { ...kind.keepLost(rebuilt, old), seen };
+  return { summary: { ...kind.keepLost(rebuilt, old), seen }, isWhole: true };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
-import { openVault } from './vault';
+import { openDisk } from './disk';
+import { readValue, writeValue } from './vault';
 
 const KEY = 'gate';
 
@@ -10,11 +11,11 @@ const schema = z.object({
   /** When the wait after three misses ends, by the device's clock. */
   waitUntil: z.number(),
 });
-const open = () => openVault(1);
+const FORMAT = { version: 1, schema };
 
 /** Resolves to null if the adult gate has not been opened since it was last passed. */
-export const readGate = () => open().read(KEY, schema);
+export const readGate = () => readValue(openDisk(), KEY, FORMAT);
 
-export const saveGate = (record) => open().write(KEY, record);
+export const saveGate = (record) => writeValue(openDisk(), KEY, FORMAT, record);
 
-export const eraseGate = () => open().erase([KEY]);
+export const eraseGate = () => openDisk().erase([KEY]);

@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
 import { countSessions } from '../../rules/progress';
 import { mockResultOf } from '../../rules/scoring';
-import { ACTIVE } from './activeSession';
+import { openActive } from './activeSession';
 import { readDismissed, writeDismissed } from './bankNotice';
 import { openDisk } from './disk';
 import { openReader } from './historyReader';
+import { findTest } from './log';
 import { openOutbox } from './outbox';
 import { beginReset, finishReset, isResetting } from './reset';
 
@@ -12,17 +13,18 @@ const NO_MOCKS_READ = { mocks: [], isWhole: false };
 
 /**
  * Her tests, both on the disk and waiting to get there. Work on the disk is done one job at a time.
- * `listeners` has `onSave(didWork)`, and those that `openDisk` and `openOutbox` take.
+ * `listeners` has `onSave(didWork)`, and those that `openDisk` and `openActive` take.
  */
 export function openHistory(listeners) {
   const oneAtATime = pLimit(1);
-  let disk, reader, outbox, isPrepared;
+  let disk, active, reader, outbox, isPrepared;
   let isSaveQueued = false;
 
   function startAfresh() {
     disk = openDisk(listeners);
+    active = openActive(disk, listeners.onUnreadReplaced);
     reader = openReader(disk);
-    outbox = openOutbox(listeners.onUnreadReplaced);
+    outbox = openOutbox(disk, active.write);
     isPrepared = false;
   }
   startAfresh();
@@ -44,20 +46,18 @@ export function openHistory(listeners) {
     oneAtATime(async () => {
       isSaveQueued = false;
       await prepare();
-      await outbox.flush(disk);
+      await outbox.flush();
     }).then(
       () => listeners.onSave(true),
       () => listeners.onSave(false),
     );
   }
 
-  const withUnsaved = (progress) => countSessions(progress, outbox.finishedSessions());
-
   return {
     save,
     close: () => disk.close(),
     isResetting: () => isResetting(disk),
-    hasUnreadActive: () => disk.isUnread(ACTIVE),
+    hasUnreadActive: () => active.isUnread(),
 
     keepActive(session) {
       outbox.putActive(session);
@@ -69,12 +69,11 @@ export function openHistory(listeners) {
       save();
     },
 
-    updateSummaries: () => enqueue(() => reader.readProgress()),
-
+    /** Brings the summaries up to date. The progress also counts tests that are not saved yet. */
     readProgress: () =>
       enqueue(async () => {
         const stored = await reader.readProgress();
-        return { ...stored, progress: withUnsaved(stored.progress) };
+        return { ...stored, progress: countSessions(stored.progress, outbox.finishedSessions()) };
       }),
 
     /** A mock that is not saved yet carries its `session`, because the log cannot supply it. */
@@ -89,9 +88,16 @@ export function openHistory(listeners) {
         return { mocks: [...byId.values()], isWhole };
       }),
 
+    readUnfinished: () =>
+      enqueue(async () => {
+        const session = await active.read();
+        // A kill can come after a test is added to the log and before it is erased from here.
+        return session && !reader.wasJustCounted(session.id) ? session : null;
+      }),
+
     readLastSavedProgress: () => enqueue(() => reader.readLastSavedProgress()),
-    readTest: async (mock) => mock.session ?? enqueue(() => reader.readTest(mock)),
-    readUnfinished: () => enqueue(() => reader.readUnfinished()),
+    readTest: async ({ session, logPage, id }) =>
+      session ?? enqueue(() => findTest(disk, logPage, id)),
     readDismissed: () => enqueue(() => readDismissed(disk)),
     writeDismissed: (count) => enqueue(() => writeDismissed(disk, count)),
 

@@ -1,21 +1,26 @@
-import { readActive } from './activeSession';
 import { MOCKS, pagesOf, SESSIONS } from './listSummaries';
-import { readPage } from './log';
 import { migrate } from './migration';
-import { laterMock, PROGRESS } from './progressSummary';
-import { idOf, unpackFinished } from './records';
+import { PROGRESS } from './progressSummary';
 import { openSummaries, readSummary } from './summaries';
+import { versionOf } from './vault';
 
-/** Reads what the disk holds of her tests, bringing the summaries up to date on the way. */
+/** If the list has her last mock, or she has none, then the list's own last is at least as recent. */
+function lastMockOf(mocks, lastMock) {
+  if (mocks.length === 0 || (lastMock && !mocks.some(({ id }) => id === lastMock.id)))
+    return lastMock;
+  const { id, takenAt, score } = mocks.at(-1);
+  return { id, takenAt, score };
+}
+
+/** Reads the summaries of her tests, bringing them up to date on the way. */
 export function openReader(disk) {
-  const updateSummary = openSummaries(disk);
+  const update = openSummaries(disk);
   let isMigrated = false;
   let lastCountedIds = [];
 
-  async function update(kind) {
+  async function migrateOnce() {
     if (!isMigrated) await migrate(disk);
     isMigrated = true;
-    return updateSummary(kind);
   }
 
   async function updateLists(changedFrom) {
@@ -29,6 +34,8 @@ export function openReader(disk) {
     const list = { mocks: [], isWhole: true, hasGaps: false };
     try {
       for (const kind of pagesOf(disk, MOCKS)) {
+        // Migrating reads `progress`, so asking only when needed spares the hub if that read fails.
+        if ((await versionOf(disk, kind.key)) === 1) await migrateOnce();
         const { summary, isWhole } = await update(kind);
         list.mocks.push(...summary.records);
         list.isWhole &&= isWhole;
@@ -42,6 +49,7 @@ export function openReader(disk) {
 
   /** Resolves to `{ progress, isWhole, mayHaveLostScores }`. */
   async function readProgress() {
+    await migrateOnce();
     const { summary, isWhole, changedFrom } = await update(PROGRESS);
     const { seen, ...progress } = summary;
     lastCountedIds = seen.ids;
@@ -51,10 +59,8 @@ export function openReader(disk) {
 
     // Tests were lost before `progress` could count them, but the list of mocks may still have them.
     const list = await readMocks();
-    const { logPage, ...listed } = list.mocks.at(-1) ?? {};
-    const lastMock = laterMock(progress.lastMock, listed.id ? listed : null);
     return {
-      progress: { ...progress, lastMock },
+      progress: { ...progress, lastMock: lastMockOf(list.mocks, progress.lastMock) },
       isWhole: isWhole && list.isWhole,
       mayHaveLostScores: list.hasGaps,
     };
@@ -63,22 +69,12 @@ export function openReader(disk) {
   return {
     readMocks,
     readProgress,
+    wasJustCounted: (id) => lastCountedIds.includes(id),
 
     /** The progress as it was last saved, by any release, for when the log cannot be read. */
     async readLastSavedProgress() {
-      const { seen, ...progress } = (await readSummary(disk, PROGRESS)).body ?? PROGRESS.empty;
+      const { seen, ...progress } = (await readSummary(disk, PROGRESS)).summary ?? PROGRESS.empty;
       return progress;
-    },
-
-    async readTest({ id, logPage }) {
-      const { records } = await readPage(disk, logPage);
-      return unpackFinished(records.find((record) => idOf(record) === id));
-    },
-
-    async readUnfinished() {
-      const session = await readActive(disk);
-      // A kill can come after a test is added to the log and before it is erased from here.
-      return session && !lastCountedIds.includes(session.id) ? session : null;
     },
   };
 }

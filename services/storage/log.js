@@ -1,6 +1,6 @@
 // The log holds every finished test, in order. The summaries are all worked out from it.
 import { z } from 'zod/v3';
-import { idOf } from './records';
+import { idOf, unpackFinished } from './records';
 import { readValue, versionOf, writeValue } from './vault';
 
 export const LOG = 'answers';
@@ -31,6 +31,12 @@ export async function readPage(disk, page) {
   // A marker takes the place of a lost page, so that a later rebuild knows that tests are missing.
   if (!body) await writePage(disk, page, LOST_PAGE).catch(() => {});
   return body ?? LOST_PAGE;
+}
+
+/** Resolves to undefined if the test is damaged, or is no longer on that page. */
+export async function findTest(disk, page, id) {
+  const { records } = await readPage(disk, page);
+  return unpackFinished(records.find((record) => idOf(record) === id));
 }
 
 /** The one write at which a test counts. If the last page is lost or unreadable, it starts a new one. */

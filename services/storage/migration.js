@@ -4,8 +4,11 @@ import { MOCK_LENGTH } from '../../rules/selection';
 import { letPageDraw } from './letPageDraw';
 import { append, keyOf, keysOf, LOG, pageOf, readPage, writePage } from './log';
 import { idOf, packTest, unpackFinished } from './records';
-import { count, moment, orNull, text, unpackRow } from './rows';
+import { count, moment, orNull, text, unpackRow, upTo } from './rows';
 import { readValue, versionOf } from './vault';
+
+// More than format 1 had room for. A higher page is damage, and walking up to it would hang the launch.
+const MOST_OLD_PAGES = 1000;
 
 // These check only what converting needs. Today's columns check the result.
 const anything = (value) => value ?? null;
@@ -21,7 +24,7 @@ const OLD_MOCK = {
   id: text,
   finishedAt: moment,
   score: count,
-  logPage: (page) => count(page) || undefined,
+  logPage: (page) => upTo(MOST_OLD_PAGES)(page) || undefined,
 };
 const OLD_SESSION = {
   id: text,

@@ -1,13 +1,12 @@
-import { ACTIVE, packActive, writeActive } from './activeSession';
+import { packActive } from './activeSession';
 import { append } from './log';
 import { packTest } from './records';
 
 /**
  * Holds what has yet to reach the disk, until a write of it works. Sessions are packed as they come
  * in, so a field that cannot be stored throws at its source and is not mistaken for a full disk.
- * `onUnreadReplaced()` is called if a saved test is written over without ever having been read.
  */
-export function openOutbox(onUnreadReplaced) {
+export function openOutbox(disk, writeActive) {
   const finished = [];
   // What `activeSession` should hold: null to erase it, or undefined if it is up to date.
   let active;
@@ -27,16 +26,14 @@ export function openOutbox(onUnreadReplaced) {
       active = null;
     },
 
-    async flush(disk) {
+    async flush() {
       while (finished.length > 0) {
         await append(disk, finished[0].record);
         finished.shift();
       }
       const written = active;
       if (written === undefined) return;
-      const wasUnread = disk.isUnread(ACTIVE);
-      await writeActive(disk, written);
-      if (wasUnread) onUnreadReplaced();
+      await writeActive(written);
       // An answer given during the write has still to be written.
       if (active === written) active = undefined;
     },

@@ -2,7 +2,7 @@
 import { z } from 'zod/v3';
 import { countSessions, NO_PROGRESS, STATUSES } from '../../rules/progress';
 import { bookmarkSchema } from './fold';
-import { ANSWER_COLUMNS, mockScore, option } from './records';
+import { ANSWER_COLUMNS, isPossibleAnswer, mockScore, option } from './records';
 import { count, flag, moment, oneOf, orNull, packRow, rowsOf, text } from './rows';
 
 const FORMAT_2_COLUMNS = {
@@ -38,10 +38,11 @@ function unpackQuestion({ id, at, ...row }) {
 
 const byId = (rows) => Object.fromEntries(rows.map(unpackQuestion));
 
-const isPossible = ({ status, attempts, run }) =>
+const isPossible = ({ status, attempts, run, since, at, chosenIndex, isCorrect, timeMs }) =>
   (status === 'unattempted') === (attempts === 0) &&
-  (run === 0 || status === 'correct') &&
-  run <= attempts;
+  (run === 0 || (status === 'correct' && since !== null)) &&
+  run <= attempts &&
+  (at === null || (timeMs !== null && isPossibleAnswer({ chosenIndex, isCorrect })));
 
 /** Formats 1 and 2 kept no stars. These values last only for a row whose answers the log has lost. */
 function withoutStar(row) {
@@ -72,19 +73,22 @@ const formatOne = z
     return { questions: byId(rows.map(withoutStar)), lastMock: null };
   });
 
+/** The old summary has caught up, so its latest answer is the true one. Format 1 kept only a date. */
+const isLatestLost = (logged, old) =>
+  old.latest ? old.latest.at !== logged.latest.at : old.lastAnsweredAt > logged.latest.at;
+
 /** One question's row after an upgrade, from what the log holds of it and what the old summary did. */
 function keepLostAnswers(logged, old) {
   if (!logged) return old;
   if (logged.attempts > old.attempts) return logged;
-  if ((old.latest?.at ?? old.lastAnsweredAt) > logged.latest.at) return old;
+  if (isLatestLost(logged, old)) return old;
   if (logged.attempts === old.attempts) return logged;
   // Only earlier answers are lost. They may have been misses, so the first in the log earns no star.
   const run = logged.misses === 0 ? logged.run - 1 : logged.run;
-  const { status, lastAnsweredAt } = old.lastAnsweredAt > logged.lastAnsweredAt ? old : logged;
+  // If the latest answer is a skip, the one that set the status may be among those lost.
+  const { status, lastAnsweredAt } = logged.latest.chosenIndex === null ? old : logged;
   return { ...logged, status, lastAnsweredAt, attempts: old.attempts, run };
 }
-
-export const laterMock = (one, other) => (!one || other?.takenAt > one.takenAt ? other : one);
 
 export const PROGRESS = {
   key: 'progress',
@@ -102,12 +106,12 @@ export const PROGRESS = {
     ...summary,
     questions: Object.entries(summary.questions).map(packQuestion),
   }),
-  hasCounted: ({ questions }, { answers, finishedAt }) =>
-    answers.every(({ questionId }) => questions[questionId]?.latest?.at >= finishedAt),
+  hasCounted: ({ questions }, { finishedAt }) =>
+    Object.values(questions).some(({ latest }) => latest?.at >= finishedAt),
   keepLost(rebuilt, old) {
     const questions = { ...rebuilt.questions };
     for (const id in old.questions)
       questions[id] = keepLostAnswers(questions[id], old.questions[id]);
-    return { questions, lastMock: laterMock(rebuilt.lastMock, old.lastMock) };
+    return { questions, lastMock: old.lastMock ?? rebuilt.lastMock };
   },
 };

@@ -15,6 +15,9 @@ export const ANSWER_COLUMNS = {
   timeMs: count,
 };
 
+/** A skip has no option, so it cannot be right. */
+export const isPossibleAnswer = ({ chosenIndex, isCorrect }) => chosenIndex !== null || !isCorrect;
+
 export const SESSION_COLUMNS = {
   id: text,
   kind: oneOf(['practice', 'mock']),
@@ -56,10 +59,15 @@ function unpackQuestions(packed) {
 export const packTest = ({ questionIds, answers, ...details }) =>
   packRow(TEST_COLUMNS, { ...details, questions: packQuestions(questionIds, answers) });
 
+const isPossibleTest = ({ kind, score, questionIds, answers }) =>
+  (kind !== 'mock' || questionIds.length <= MOCK_LENGTH) &&
+  (score === null || questionIds.length === 0) &&
+  answers.every(isPossibleAnswer);
+
 function unpackTest(row) {
   const { questions, ...details } = unpackRow(TEST_COLUMNS, row) ?? {};
-  const isTooLong = details.kind === 'mock' && questions.questionIds.length > MOCK_LENGTH;
-  return questions && !isTooLong ? { ...details, ...questions } : undefined;
+  const test = { ...details, ...questions };
+  return questions && isPossibleTest(test) ? test : undefined;
 }
 
 // These two return undefined if the row is damaged, so the caller can skip it and keep the others.
@@ -71,7 +79,7 @@ export function unpackFinished(row) {
 
 export function unpackUnfinished(row) {
   const test = unpackTest(row);
-  return test?.finishedAt === null ? test : undefined;
+  return test?.finishedAt === null && test.questionIds.length > 0 ? test : undefined;
 }
 
 /** A row's first column is its id. A damaged row is given one too, so it is reported only once. */

@@ -1,6 +1,5 @@
 // Versioned JSON on the disk. A format is `{ version, schema, older }`, where `older` holds the
 // schema of each earlier version that today's schema cannot read, giving today's shape.
-import { openDisk } from './disk';
 
 function parseJson(text) {
   try {
@@ -44,13 +43,3 @@ export async function readValue(disk, key, format) {
 
 export const writeValue = (disk, key, { version }, body) =>
   disk.write(key, JSON.stringify({ v: version, ...body }));
-
-/** For a value that stands apart from the history. `onDamage(key)` is called if it was corrupt. */
-export function openVault(version, onDamage) {
-  const disk = openDisk({ onDamage });
-  return {
-    read: (key, schema) => readValue(disk, key, { version, schema }),
-    write: (key, body) => writeValue(disk, key, { version }, body),
-    erase: disk.erase,
-  };
-}
