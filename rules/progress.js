@@ -30,23 +30,23 @@ export function isMastered(counts) {
 }
 
 /** A skip counts as a miss and becomes the latest answer, but leaves the status and attempts alone. */
-function countAnswer(before, answer, at) {
-  const status = outcomeOf(answer);
-  const attempt = status !== 'skipped' && {
-    status,
-    lastAnsweredAt: at,
-    attempts: before.attempts + 1,
-  };
-  const memory = remember(before, answer.isCorrect, at);
-  return { ...before, ...attempt, ...memory, latest: { ...answer, at } };
+function countAnswer(before, latest) {
+  const { misses, run, since } = remember(before, latest.isCorrect, latest.at);
+  const outcome = outcomeOf(latest);
+  const { status, lastAnsweredAt, attempts } =
+    outcome === 'skipped'
+      ? before
+      : { status: outcome, lastAnsweredAt: latest.at, attempts: before.attempts + 1 };
+  return { status, lastAnsweredAt, attempts, misses, run, since, latest };
 }
 
 /** Adds finished sessions, oldest first. */
 export function countSessions(progress, sessions) {
   const questions = { ...progress.questions };
   for (const { answers, finishedAt } of sessions) {
-    for (const { questionId, ...answer } of answers) {
-      questions[questionId] = countAnswer(questions[questionId] ?? UNATTEMPTED, answer, finishedAt);
+    for (const { questionId, ...latest } of answers) {
+      latest.at = finishedAt;
+      questions[questionId] = countAnswer(questions[questionId] ?? UNATTEMPTED, latest);
     }
   }
   const mock = sessions.filter(({ kind }) => kind === 'mock').at(-1);
