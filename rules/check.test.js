@@ -1,4 +1,4 @@
-import { questionsToCheck } from './check';
+import { questionsToCheck, sizeOfCheck } from './check';
 
 const HOUR_MS = 60 * 60 * 1000;
 const NOW = Date.UTC(2027, 0, 6);
@@ -11,7 +11,9 @@ const answered = (hoursAgo, { misses = 0, run = 1, isCorrect = true } = {}) => (
 
 function checked(records) {
   const questions = [...Object.keys(records), 'unmet'].map((id) => ({ id }));
-  return questionsToCheck(questions, { questions: records }, NOW).map(({ id }) => id);
+  const asked = questionsToCheck(questions, { questions: records }, NOW);
+  expect(sizeOfCheck(questions, { questions: records }, NOW)).toBe(asked.length);
+  return asked.map(({ id }) => id);
 }
 
 test('a question is checked once its latest answer is right and 60 hours old', () => {

@@ -38,27 +38,21 @@ function pieChange(topic, before, after, wentWell) {
 }
 
 /** Lists of question ids. `toCome` were right, but must be right again days later for a star. */
-function starChange(answers, topics, before, after) {
-  const liveIds = new Set(topics.flatMap(({ questions }) => questions.map(({ id }) => id)));
-  const idsWhere = (holds) =>
-    answers
-      .filter(
-        ({ questionId: id, isCorrect }) =>
-          liveIds.has(id) &&
-          holds({ had: hasStar(before, id), has: hasStar(after, id), isCorrect }),
-      )
-      .map(({ questionId }) => questionId);
-  return {
-    won: idsWhere(({ had, has }) => has && !had),
-    kept: idsWhere(({ had, has }) => had && has),
-    lost: idsWhere(({ had, has }) => had && !has),
-    toCome: idsWhere(({ has, isCorrect }) => isCorrect && !has),
-  };
+function starChange(answers, before, after) {
+  const stars = { won: [], kept: [], lost: [], toCome: [] };
+  for (const { questionId: id, isCorrect } of answers.filter(({ isRetired }) => !isRetired)) {
+    const [had, has] = [hasStar(before, id), hasStar(after, id)];
+    if (has) (had ? stars.kept : stars.won).push(id);
+    else if (had) stars.lost.push(id);
+    else if (isCorrect) stars.toCome.push(id);
+  }
+  return stars;
 }
 
 /**
- * Each answer carries its `topicId` and `guideSeconds`. A test that has just ended comes with the
- * progress `before` and `after` it, and then has `stars`, and a `pie` if it kept to one topic.
+ * Each answer carries its `topicId`, `guideSeconds` and whether it `isRetired`. A test that has just
+ * ended comes with the progress `before` and `after` it. It then has `stars`, and a `pie` if it kept
+ * to one topic.
  */
 export function resultsOf(answers, topics, { before, after } = {}) {
   const summary = summarise(answers);
@@ -71,6 +65,6 @@ export function resultsOf(answers, topics, { before, after } = {}) {
     topic,
     pace: paceOf(answers),
     pie: before && topic && pieChange(topic, before, after, wentWell),
-    stars: before && starChange(answers, topics, before, after),
+    stars: before && starChange(answers, before, after),
   };
 }

@@ -92,7 +92,7 @@ test.each([
 });
 
 test('a retired question in a resumed test changes no pie and wins no star', () => {
-  const answers = [{ ...answerOf(TOPIC, 0, 'r'), questionId: 'retired' }];
+  const answers = [{ ...answerOf(TOPIC, 0, 'r'), questionId: 'old', isRetired: true }];
   const { pie, stars } = lastOf([answers], [TOPIC]).results;
   expect([pieLine(pie), starsLine(stars)]).toEqual(['The pie is unchanged', '']);
 });

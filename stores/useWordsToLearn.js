@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { questionsToCheck } from '../rules/check';
+import { questionsToCheck, sizeOfCheck } from '../rules/check';
 import { playableTopics } from '../rules/locks';
 import { wordsToLearn } from '../rules/wordsToLearn';
 import { useBankStore } from './bankStore';
@@ -28,6 +28,8 @@ export function useWordsToLearn(progress, topicId) {
     .filter(({ id }) => !topicId || id === topicId)
     .flatMap((topic) => topic.questions);
   const drawCheck = () => questionsToCheck(questions, progress, Date.now());
-  const checkSize = useSyncExternalStore(whenTimePasses, () => drawCheck().length);
+  const checkSize = useSyncExternalStore(whenTimePasses, () =>
+    sizeOfCheck(questions, progress, Date.now()),
+  );
   return { waiting: wordsToLearn(questions, progress), checkSize, drawCheck };
 }

@@ -18,7 +18,7 @@ import { dateOf } from './mockWording';
 import { Scores } from './Scores';
 
 // The chart fills most of the first screen, and a row is quick to draw as she nears it.
-const FEW_ROWS_AHEAD = { initialNumToRender: 6, windowSize: 5 };
+const FEW_ROWS_AHEAD = { initialNumToRender: 4, windowSize: 5 };
 
 const MockRow = memo(function MockRow({ mock, index, count, onOpen }) {
   const rowStyle = useRowStyle();

@@ -45,20 +45,21 @@ function NextSteps({ mistakes, onReviewAll, onReviewMistakes, onDone }) {
   );
 }
 
-function withTopic(answer, topicsById) {
+function withTopic(answer, { topicsById, questionsById }) {
   const topic = topicsById.get(findQuestion(answer.questionId)?.topicId);
-  return { ...answer, topicId: topic?.id, guideSeconds: topic?.guideSeconds };
+  const isRetired = !questionsById.has(answer.questionId);
+  return { ...answer, topicId: topic?.id, guideSeconds: topic?.guideSeconds, isRetired };
 }
 
 /** A test that has just ended comes with `progressBefore`, so that Results can show what it changed. */
 export function ResultsScreen({ navigation, route }) {
   const { title, progressBefore: before } = route.params;
-  const { topics, topicsById } = useBankStore();
+  const bank = useBankStore();
   const after = useHistoryStore((state) => state.progress);
   const isUnsaved = useHistoryStore((state) => state.isUnsaved);
   const rowStyle = useRowStyle();
-  const answers = route.params.answers.map((answer) => withTopic(answer, topicsById));
-  const results = resultsOf(answers, topics, { before, after });
+  const answers = route.params.answers.map((answer) => withTopic(answer, bank));
+  const results = resultsOf(answers, bank.topics, { before, after });
   const mistakes = answers.filter(({ isCorrect }) => !isCorrect);
 
   const reviewAll = (firstPage) =>

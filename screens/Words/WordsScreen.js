@@ -15,6 +15,9 @@ import { CheckCard } from './CheckCard';
 import { CoverToggle } from './CoverToggle';
 import { PuzzleRow, SectionHeading, WordRow } from './WordRow';
 
+// As many as an upright phone has room for. The list draws the rest just after.
+const ROWS_IN_VIEW = 8;
+
 const HOW_WORDS_GET_HERE =
   'When you get a question wrong or skip it, its word waits here until you get it right. ' +
   'Three days after a right answer, you can check here that you still know it.';
@@ -97,6 +100,7 @@ export function WordsScreen({ navigation, route }) {
         testID: 'words-list',
         data: rows,
         keyExtractor: ({ question }) => question.id,
+        initialNumToRender: ROWS_IN_VIEW,
         renderItem: renderRow,
       }}
       footer={

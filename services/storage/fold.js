@@ -1,7 +1,7 @@
 // Adds the log to a summary, a page at a time. See summaries.js for what a `kind` of summary is.
 import { z } from 'zod/v3';
 import { letPageDraw } from './letPageDraw';
-import { lastPageOf, LOG, readPage } from './log';
+import { keyOf, lastPageOf, LOG, readPage } from './log';
 import { idOf, unpackFinished } from './records';
 
 /**
@@ -71,6 +71,10 @@ async function moveBookmarkBack(disk, kind, summary, end) {
  * whole. It rejects at a second, because iOS may forget every page that fails.
  */
 export async function catchUp(disk, kind, from) {
+  // Most pages of a long list are complete, and finding the log's end for each would slow the hub.
+  const isComplete = from.seen.page > kind.lastPage && disk.has(keyOf(LOG, from.seen.page));
+  if (isComplete) return { summary: from, isWhole: true };
+
   let isWhole = true;
   function skipUnreadablePage(error) {
     if (!isWhole) throw error;
