@@ -1,13 +1,27 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDEST_COLUMN } from '../theme/metrics';
 import { themedStyles, useTheme } from '../theme/theme';
 import { IsConfined } from './AppText';
 import { PageContent } from './PageContent';
+import { noteViewChange } from './tapGuard';
 
 // The header, and a pane of about two rows.
 const LEAST_ABOVE_FOOTER = 155;
+
+/**
+ * Returns a layout handler for a page with a footer. When a toast comes or goes, the page's height
+ * changes and one button can take another's place under her finger, so the tap guard starts.
+ */
+function useGuardOnResize() {
+  const lastHeight = useRef(0);
+  return ({ nativeEvent: { layout } }) => {
+    // A height of 0 is a page that has yet to be shown, or is under another in a browser.
+    if (lastHeight.current > 0 && layout.height > 0) noteViewChange();
+    lastHeight.current = layout.height;
+  };
+}
 
 /**
  * Every screen's frame: a header, content that scrolls, and a footer that stays put. The content is
@@ -20,6 +34,7 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
   const styles = useStyles();
   const hasTwoSides = useTheme().fit.isTurned && Boolean(lead);
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const guardOnResize = useGuardOnResize();
   const sides = { paddingLeft: left, paddingRight: right };
   // Under one pane, the footer lies over the content, so that pane has to end above it.
   const [measuredFooter, setMeasuredFooter] = useState(0);
@@ -40,7 +55,7 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
   };
 
   return (
-    <View role="main" style={styles.page}>
+    <View role="main" style={styles.page} onLayout={(event) => footer && guardOnResize(event)}>
       <View testID="page-header" style={[styles.header, sides, { paddingTop: top }]}>
         <IsConfined value>{header}</IsConfined>
       </View>

@@ -79,3 +79,25 @@ test('a held key answers one question', async ({ app, page }) => {
   await app.pastGuard();
   await expect(app.text('Question 2 of 5')).toBeVisible();
 });
+
+test.describe('with the test store', () => {
+  test.use({ build: 'dist-demo' });
+
+  test('a tap aimed at Restore as a toast leaves does not land on Buy', async ({ app, page }) => {
+    for (const name of ['Settings', 'Reset progress']) await app.press(name);
+    await app.passGate();
+    for (const name of ['Reset', 'Back']) await app.press(name);
+    await app.openUnlock();
+    await app.button(/^Buy for/).waitFor();
+    await app.id('toast').waitFor();
+    await inPage(page, 'time').stopClock();
+    await app.pastGuard();
+    const restore = await app.button('Restore purchase').boundingBox();
+
+    await app.id('toast').waitFor({ state: 'detached' });
+    await inPage(page, 'time').settleAndSkip(BETWEEN_TAPS_MS);
+    await page.mouse.click(restore.x + restore.width / 2, restore.y + restore.height / 2);
+    await app.press('Back');
+    await expect(app.locks()).toHaveCount(6);
+  });
+});
