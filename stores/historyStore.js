@@ -126,7 +126,7 @@ export const readActive = () =>
 /** A null session leaves nothing to resume. */
 export const keepActive = (session) => history().keepActive(session);
 
-/** Reading the progress saves the summaries. What is on show is already up to date. */
+/** Saves the summaries, which a read does on its way. The screens already have the result. */
 const updateSummaries = () =>
   history()
     .readProgress()

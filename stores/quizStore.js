@@ -34,7 +34,8 @@ export const shownPosition = ({ session }) => session.answers.length;
 export const shownQuestion = (state) =>
   findQuestion(state.session.questionIds[shownPosition(state)]);
 
-// A practice that spans topics has no topic to be named after, so its filter gives its title.
+// Check, a second try and Words to learn can each mix topics, so they are stored without one. Check
+// is told apart by its filter of 'correct', and a second try by 'incorrect'.
 const TITLES_BY_FILTER = { correct: 'Check', incorrect: 'Second try' };
 
 export function titleOf({ kind, topicId, filter }) {

@@ -104,7 +104,8 @@ export async function rebuild(disk, kind, old) {
     if (rebuilt.seen.gaps > 0) disk.onDamage(LOG);
     return { summary: rebuilt, isWhole: true };
   }
-  // The old summary had counted the tests that the log has lost since, so those leave no new gap.
+  // `old` counted those tests before the log lost them. Its rows are kept, so the rebuilt summary is
+  // missing only what `old` was already missing.
   const page = Math.max(rebuilt.seen.page, kind.firstPage);
   const seen = { ...rebuilt.seen, page, gaps: old.seen?.gaps ?? 0 };
   return { summary: { ...kind.keepLost(rebuilt, old), seen }, isWhole: true };

@@ -4,7 +4,10 @@ import { PROGRESS } from './progressSummary';
 import { openSummaries, readSummary } from './summaries';
 import { versionOf } from './vault';
 
-/** If the list has her last mock, or she has none, then the list's own last is at least as recent. */
+/**
+ * Her latest mock, when `progress` may have missed some. The list's last is used, unless `progress`
+ * has a `lastMock` that the list lacks, which shows that the list has lost more.
+ */
 function lastMockOf(mocks, lastMock) {
   if (mocks.length === 0 || (lastMock && !mocks.some(({ id }) => id === lastMock.id)))
     return lastMock;
@@ -34,7 +37,8 @@ export function openReader(disk) {
     const list = { mocks: [], isWhole: true, hasGaps: false };
     try {
       for (const kind of pagesOf(disk, MOCKS)) {
-        // Migrating reads `progress`, so asking only when needed spares the hub if that read fails.
+        // Only a page in format 1 waits for the migration. That step reads `progress`, and the hub
+        // should still show its scores when `progress` cannot be read.
         if ((await versionOf(disk, kind.key)) === 1) await migrateOnce();
         const { summary, isWhole } = await update(kind);
         list.mocks.push(...summary.records);

@@ -10,7 +10,7 @@ import { readValue, versionOf } from './vault';
 // More than format 1 had room for. A higher page is damage, and walking up to it would hang the launch.
 const MOST_OLD_PAGES = 1000;
 
-// These check only what converting needs. Today's columns check the result.
+// Format 1's columns. They are loose, because each converted test is checked as a format 2 one.
 const anything = (value) => value ?? null;
 const list = (value) => (Array.isArray(value) ? value : undefined);
 const OLD_ANSWER = {

@@ -85,7 +85,8 @@ function keepLostAnswers(logged, old) {
   if (logged.attempts === old.attempts) return logged;
   // Only earlier answers are lost. They may have been misses, so the first in the log earns no star.
   const run = logged.misses === 0 ? logged.run - 1 : logged.run;
-  // If the latest answer is a skip, the one that set the status may be among those lost.
+  // A skip leaves the status alone. So if her latest answer is a skip, the status came from an
+  // earlier answer, which may be lost, and the old summary's status is the one to trust.
   const { status, lastAnsweredAt } = logged.latest.chosenIndex === null ? old : logged;
   return { ...logged, status, lastAnsweredAt, attempts: old.attempts, run };
 }
