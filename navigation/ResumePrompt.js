@@ -9,13 +9,14 @@ import { abandon, resume, titleOf, useQuizStore } from '../stores/quizStore';
 // Back must not throw a child's answers away, so the choice has to be made with a button.
 const stayOpen = () => {};
 
-/** The screen that Quit and Done return to. */
-function routeUnder(session) {
+/** The screens between Home and the quiz, as she left them. Quit and Done return to the last. */
+function routesUnder(session) {
   const { place, topicId } = originOf(session);
-  if (place === 'mock') return { name: 'Mock' };
-  // The topic is missing if it was dropped from the bank as invalid.
-  if (!useBankStore.getState().topicsById.has(topicId)) return { name: 'Words' };
-  return { name: place === 'topic' ? 'Topic' : 'Words', params: { topicId } };
+  if (place === 'mock') return [{ name: 'Mock' }];
+  // There is no topic for the whole list of words, or if it was dropped from the bank as invalid.
+  if (!useBankStore.getState().topicsById.has(topicId)) return [{ name: 'Words' }];
+  if (place === 'topic') return [{ name: 'Topic', params: { topicId, filter: session.filter } }];
+  return ['Topic', 'Words'].map((name) => ({ name, params: { topicId } }));
 }
 
 /** Offers an interrupted test, over whichever screen is open. */
@@ -32,7 +33,7 @@ export function ResumePrompt({ navigation }) {
   function resumeTest() {
     const [home] = navigation.getRootState().routes;
     resume();
-    navigation.reset({ routes: [home, routeUnder(session), { name: 'Quiz' }] });
+    navigation.reset({ routes: [home, ...routesUnder(session), { name: 'Quiz' }] });
   }
 
   const place = formatPlace(session.answers.length, session.questionIds.length).toLowerCase();
@@ -41,7 +42,7 @@ export function ResumePrompt({ navigation }) {
       // If Start was pressed, iOS must have failed to present this dialog. A new key tries again.
       key={refusedStarts}
       title="Resume or discard"
-      message={`You stopped at ${place} in ${titleOf(session)}. Would you like to carry on?`}
+      message={`${titleOf(session)}: you stopped at ${place}. Would you like to carry on?`}
       cancel={{ label: 'Discard', onPress: abandon }}
       confirm={{ label: 'Resume', onPress: resumeTest }}
       onEscape={stayOpen}

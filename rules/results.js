@@ -19,7 +19,6 @@ function topicScores(answers, topics) {
 
 function milestoneOf({ questions }, before, after) {
   const [was, is] = [before, after].map((progress) => countStatuses(questions, progress));
-  if (hasTrophy(questions, after) && !hasTrophy(questions, before)) return 'trophy';
   if (isMastered(is) && !isMastered(was)) return 'all-green';
   return was.incorrect > 0 && is.incorrect === 0 ? 'no-red' : null;
 }
@@ -49,6 +48,11 @@ function starChange(answers, before, after) {
   return stars;
 }
 
+const trophiesWon = (scores, before, after) =>
+  scores
+    .map(({ topic }) => topic)
+    .filter(({ questions }) => hasTrophy(questions, after) && !hasTrophy(questions, before));
+
 /**
  * Each answer carries its `topicId`, `guideSeconds` and whether it `isRetired`. A test that has just
  * ended comes with the progress `before` and `after` it. It then has `stars`, and a `pie` if it kept
@@ -63,8 +67,10 @@ export function resultsOf(answers, topics, { before, after } = {}) {
     summary,
     scores,
     topic,
+    wentWell,
     pace: paceOf(answers),
     pie: before && topic && pieChange(topic, before, after, wentWell),
     stars: before && starChange(answers, before, after),
+    trophies: before && wentWell ? trophiesWon(scores, before, after) : [],
   };
 }

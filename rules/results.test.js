@@ -9,6 +9,7 @@ import {
   pieLine,
   scoresHeading,
   starsLine,
+  starsToComeLine,
 } from './resultsWording';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -71,24 +72,26 @@ test.each([
   [[r(39) + w(1), r(40)], '1 turned green', 'All 40 are green!'],
   [[r(40), s(5)], 'The pie is unchanged', undefined],
   [[r(40), r(5)], 'The pie is unchanged', undefined],
-  [[r(40)], '40 turned green', 'A star on every question!'],
+  [[r(40)], '40 turned green', 'All 40 are green!'],
 ])('the pie after %j reads "%s", then %s', (moves, line, milestone) => {
   const { pie } = resultsAfter(moves);
   expect([pieLine(pie), milestoneLine(pie)]).toEqual([line, milestone]);
 });
 
 test.each([
-  [['rrw'], 0, '2 stars won.'],
+  [['rrw'], 0, '2 stars won', null],
   [
     ['rrw', 'rsr'],
     0,
-    '1 star kept. 1 star lost, for now. 1 star to win if you are right again in 3 days.',
+    '1 star kept, 1 lost',
+    'Get 1 of these right again days later to win its star.',
   ],
-  [['w', 'r', 'r'], 3, '1 star won.'],
-  [['rw', 'rw'], 3, '1 star kept.'],
-  [['w', 'w'], 3, ''],
-])('the stars after %j, %i days apart, read "%s"', (moves, daysApart, line) => {
-  expect(starsLine(resultsAfter(moves, { daysApart }).stars)).toBe(line);
+  [['ww', 'rr', 'rr'], 2, '', 'Get 2 of these right again days later to win their stars.'],
+  [['w', 'r', 'r'], 3, '1 star won', null],
+  [['w', 'w'], 3, '', null],
+])('the stars after %j, %i days apart, read "%s"', (moves, daysApart, ...lines) => {
+  const { stars } = resultsAfter(moves, { daysApart });
+  expect([starsLine(stars), starsToComeLine(stars)]).toEqual(lines);
 });
 
 test('a retired question in a resumed test changes no pie and wins no star', () => {
@@ -183,7 +186,10 @@ describe('over random tests and pies', () => {
         expect(records.every((each) => each?.status === 'correct')).toBe(true);
       if (/red/.test(milestone))
         expect(records.some((each) => each?.status === 'incorrect')).toBe(false);
-      if (/star/.test(milestone)) expect(records.every((each) => each?.run > 0)).toBe(true);
+      if (share < 0.6) expect(results.trophies).toEqual([]);
+      for (const { id } of results.trophies.flatMap(({ questions }) => questions)) {
+        expect(after.questions[id].run).toBeGreaterThan(0);
+      }
     });
   });
 
@@ -192,7 +198,7 @@ describe('over random tests and pies', () => {
       const starsIn = ({ questions }) =>
         Object.values(questions).filter(({ run }) => run > 0).length;
       const stars = starsLine(results.stars);
-      expect(figure(stars, /(\d+) stars? won/) - figure(stars, /(\d+) stars? lost/)).toBe(
+      expect(figure(stars, /(\d+) (?:stars? )?won/) - figure(stars, /(\d+) (?:stars? )?lost/)).toBe(
         starsIn(after) - starsIn(before),
       );
       if (!results.pie) return;

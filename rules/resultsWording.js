@@ -1,7 +1,7 @@
 // Every sentence on Results, worked out from the figures in results.js and from nothing else.
 import { isStretch } from './lesson.mjs';
 import { GOOD_SHARE, shareOf } from './results';
-import { formatCount, formatDuration } from './wording';
+import { formatCount, formatDuration, formatList } from './wording';
 
 const HEADINGS = [
   [1, 'Full marks!'],
@@ -24,23 +24,28 @@ export function pieLine({ turnedGreen, turnedRed }) {
 
 export const milestoneLine = ({ milestone, counts }) =>
   ({
-    trophy: 'A star on every question!',
     'all-green': `All ${counts.correct} are green!`,
     'no-red': 'The red slice is gone!',
   })[milestone];
 
-/** Empty if the test did nothing for her stars. */
-export function starsLine({ won, kept, lost, toCome }) {
-  const stars = ({ length }) => formatCount(length, 'star');
-  return [
-    won.length > 0 && `${stars(won)} won.`,
-    kept.length > 0 && `${stars(kept)} kept.`,
-    lost.length > 0 && `${stars(lost)} lost, for now.`,
-    toCome.length > 0 && `${stars(toCome)} to win if you are right again in 3 days.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** Such as "2 stars won, 7 kept, 1 lost". Empty if the test did none of these. */
+export function starsLine({ won, kept, lost }) {
+  return Object.entries({ won, kept, lost })
+    .filter(([, ids]) => ids.length > 0)
+    .map(
+      ([verb, { length }], turn) => `${turn === 0 ? formatCount(length, 'star') : length} ${verb}`,
+    )
+    .join(', ');
 }
+
+/** Why some right answers have no star. Null if they all have one. */
+export function starsToComeLine({ toCome: { length } }) {
+  if (length === 0) return null;
+  return `Get ${length} of these right again days later to win ${length === 1 ? 'its star' : 'their stars'}.`;
+}
+
+export const trophiesLine = (topics) =>
+  `A star on every question in ${formatList(topics.map(({ title }) => title))}!`;
 
 const VERDICTS = {
   'too-slow': 'too slow for now',
@@ -53,7 +58,8 @@ function paceReason({ verdict, answered, slow, guideSeconds }) {
   if (verdict === 'too-quick') return 'There is time to read every choice before you tap.';
   const guide = guideSeconds ? `the ${guideSeconds} s guide` : 'their topic’s guide';
   if (answered === 1) return `Your answer was ${slow ? 'over' : 'inside'} ${guide}.`;
-  if (slow === 0) return `All ${answered} answers were inside ${guide}.`;
+  if (slow === 0)
+    return `${answered === 2 ? 'Both' : `All ${answered}`} answers were inside ${guide}.`;
   return `${slow} of ${answered} answers went over ${guide}.`;
 }
 

@@ -123,6 +123,8 @@ const useStyles = themedStyles(({ fit }) => ({
   shortcut: {
     flexGrow: 1,
     minWidth: '45%',
+    // They share a row, however long their words are, unless large text needs the whole width.
+    flexBasis: fit.hasLargeText ? 'auto' : 0,
     maxWidth: '100%',
     paddingVertical: 10,
     ...(fit.isWide ? ROW : { gap: 4 }),

@@ -21,7 +21,7 @@ test('a practice gives its score, its pie change, its pace, and a row for each k
   expect(control('total-incorrect')).toHaveTextContent('1Incorrect');
   expect(control('total-skipped')).toHaveTextContent('1Skipped');
   expect(control('pie-change')).toHaveTextContent('3 turned green, 1 red');
-  expect(control('star-change')).toHaveTextContent(/3 stars won\.$/);
+  expect(control('star-change')).toHaveTextContent(/3 stars won$/);
   expect(control('pace')).toHaveTextContent(
     /1.0 s a question: fast enough1 of 4 answers went over the 30 s guide. 35.5 s in all/,
   );
@@ -54,9 +54,7 @@ test('clearing the red slice slowly earns a flourish, advice on pace, and Done',
 
   expect(screen.getByRole('heading', { name: 'Full marks!' })).toBeVisible();
   expect(control('pie-change')).toHaveTextContent('1 turned greenThe red slice is gone!');
-  expect(control('star-change')).toHaveTextContent(
-    /1 star to win if you are right again in 3 days/,
-  );
+  expect(control('star-change')).toHaveTextContent(/^Get 1 of these right again days later/);
   expect(control('flourish')).toBeVisible();
   expect(control('pace')).toHaveTextContent(/3 min 05 s a question: too slow/);
   expect(button('Review mistakes')).toBeDisabled();
@@ -107,7 +105,7 @@ test('skipping five in a finished topic tells one story', async () => {
   await play('sssss');
   expect(control('score')).toHaveTextContent('0%');
   expect(control('pie-change')).toHaveTextContent('The pie is unchanged');
-  expect(control('star-change')).toHaveTextContent(/5 stars lost, for now\.$/);
+  expect(control('star-change')).toHaveTextContent(/5 stars lost$/);
   expect(screen.queryByText(/!/)).toBeNull();
 });
 

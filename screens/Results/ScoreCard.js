@@ -2,12 +2,13 @@ import { View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Flourish } from '../../components/Flourish';
-import { Icon, STATUS_WORDS } from '../../components/Icon';
+import { STATUS_WORDS } from '../../components/Icon';
 import { Pie } from '../../components/Pie';
-import { headingFor, milestoneLine, pieLine, starsLine } from '../../rules/resultsWording';
+import { headingFor, milestoneLine, pieLine } from '../../rules/resultsWording';
 import { formatPercent } from '../../rules/wording';
-import { CENTRE, RADIUS, ROW, SPACE, WRAPPING_ROW } from '../../theme/metrics';
+import { CENTRE, RADIUS, SPACE, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles, useTheme } from '../../theme/theme';
+import { StarChange } from './StarChange';
 
 function PieChange({ pie }) {
   const styles = useStyles();
@@ -19,25 +20,10 @@ function PieChange({ pie }) {
         {pieLine(pie)}
       </AppText>
       {pie.milestone && (
-        <AppText variant="tag" tone={pie.milestone === 'trophy' ? 'accent' : 'correct'} centred>
+        <AppText variant="tag" tone="correct" centred>
           {milestoneLine(pie)}
         </AppText>
       )}
-    </View>
-  );
-}
-
-function StarChange({ stars, isTrophy }) {
-  const styles = useStyles();
-  const line = starsLine(stars);
-  if (!line) return null;
-  const icon = (isTrophy && 'trophy') || (stars.won.length > 0 ? 'star' : 'star-outline');
-  return (
-    <View testID="star-change" style={styles.stars}>
-      <Icon name={icon} tone="accent" />
-      <AppText variant="tag" tone="accent">
-        {line}
-      </AppText>
     </View>
   );
 }
@@ -58,7 +44,7 @@ export function ScoreCard({ results }) {
         </View>
         {pie && <PieChange pie={pie} />}
       </View>
-      {stars && <StarChange stars={stars} isTrophy={pie?.milestone === 'trophy'} />}
+      {stars && <StarChange results={results} />}
       <View style={[styles.figures, styles.totals]}>
         {['correct', 'incorrect', 'skipped'].map((outcome) => (
           <View key={outcome} testID={`total-${outcome}`} accessible>
@@ -79,15 +65,5 @@ const useStyles = themedStyles((colors) => ({
   card: { borderRadius: RADIUS.sheet },
   figures: { ...WRAPPING_ROW, justifyContent: 'space-around' },
   totals: { paddingTop: SPACE.tight, borderTopWidth: 1, borderTopColor: colors.border },
-  stars: {
-    ...ROW,
-    gap: 6,
-    alignSelf: 'center',
-    maxWidth: '100%',
-    paddingVertical: 4,
-    paddingHorizontal: SPACE.gap,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.accent.tint,
-  },
   pie: { ...CENTRE, gap: 2, maxWidth: '100%' },
 }));

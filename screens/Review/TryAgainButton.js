@@ -1,6 +1,11 @@
 import { Button } from '../../components/Button';
 import { secondTryQuestions, startSecondTry } from '../../stores/starts';
 
+function labelFor(count, mistakeCount) {
+  if (count < mistakeCount) return `Try these again (${count} of them)`;
+  return count === 1 ? 'Try this one again' : `Try these ${count} again`;
+}
+
 /** Starts a practice of the `mistakes` that can be asked again. Hidden if there are none. */
 export function TryAgainButton({ mistakes, navigation }) {
   const count = secondTryQuestions(mistakes).length;
@@ -13,6 +18,5 @@ export function TryAgainButton({ mistakes, navigation }) {
     navigation.reset({ routes: [...underResults, { name: 'Quiz' }] });
   }
 
-  const label = count === 1 ? 'Try this one again' : `Try these ${count} again`;
-  return <Button testID="try-again" label={label} onPress={tryAgain} />;
+  return <Button testID="try-again" label={labelFor(count, mistakes.length)} onPress={tryAgain} />;
 }

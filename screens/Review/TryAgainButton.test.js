@@ -102,7 +102,7 @@ test("a mock's first ten mistakes are asked, and Done returns to the hub", async
   await play(moves);
   const missed = missedIds(moves);
   await pageToLastMistake();
-  await press('Try these 10 again');
+  await press('Try these again (10 of them)');
   expect(askedIds()).toEqual(missed.slice(0, 10).sort());
   await play('r'.repeat(10));
   await press('Done');

@@ -8,10 +8,11 @@ export const usePracticeChoice = () => useContext(ChoiceContext);
 
 /**
  * What Start would start: a slice of the pie, and how many of its questions. It is held apart from
- * the screen, so that a tap redraws only the pie's card and the footer.
+ * the screen, so that a tap redraws only the pie's card and the footer. A resumed test gives the
+ * `firstFilter`.
  */
-export function PracticeChoice({ counts, progress, children }) {
-  const [tapped, setTapped] = useState({});
+export function PracticeChoice({ counts, progress, firstFilter, children }) {
+  const [tapped, setTapped] = useState(firstFilter ? { filter: firstFilter, progress } : {});
   const [wantedCount, chooseCount] = useState(DEFAULT_COUNT);
   const chooseFilter = useCallback((filter) => setTapped({ filter, progress }), [progress]);
 

@@ -35,9 +35,10 @@ const SliceButton = memo(function SliceButton({ status, count, percent, selected
   );
 });
 
-function radiusFor({ isTablet, isTurned, isShort }) {
-  if (isTablet) return isTurned ? 160 : 210;
-  return isShort ? 80 : 105;
+/** Small enough to leave the rows under the pie's card in view. */
+function radiusFor({ isTablet, isShort }) {
+  if (isTablet) return 150;
+  return isShort ? 66 : 105;
 }
 
 /** Finds the slice from the touch's angle, since on some Android phones paths ignore presses. */

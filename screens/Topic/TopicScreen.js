@@ -61,7 +61,7 @@ export function TopicScreen({ navigation, route }) {
   const aside = pace ? `usually ${formatRoughDuration(pace.medianMs)} a question` : topic.summary;
 
   return (
-    <PracticeChoice counts={counts} progress={progress}>
+    <PracticeChoice counts={counts} progress={progress} firstFilter={route.params.filter}>
       <Page
         header={
           <HeaderBar

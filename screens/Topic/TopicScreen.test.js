@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { pie, practise, topic } from '../../testing/child';
 import { openDevice } from '../../testing/device';
 import { control, tapPie } from '../../testing/finger';
-import { button, play, press, wait } from '../../testing/phone';
+import { button, openApp, play, press, wait } from '../../testing/phone';
 
 async function openSynonymsAfter(moves) {
   await openDevice({ past: moves && (() => practise('synonyms', moves)) });
@@ -68,13 +68,17 @@ test('a count larger than the slice is disabled and falls back to All', async ()
   expect(chosen()).toEqual(['filter-unattempted', 'count-10']);
 });
 
-test('Quit keeps the slice that she chose', async () => {
-  await openSynonymsAfter('rrww');
-  for (const name of ['filter-incorrect', 'Start']) await press(name);
-  await play('r');
-  for (const name of ['Quit', 'Yes, quit']) await press(name);
-  expect(chosen()).toEqual(['filter-incorrect', 'count-all']);
-});
+test.each([false, true])(
+  'Quit keeps the slice that she chose; after a kill: %s',
+  async (isKilled) => {
+    await openSynonymsAfter('rrww');
+    for (const name of ['filter-incorrect', 'Start']) await press(name);
+    await play('r');
+    if (isKilled) await openApp().then(() => press('Resume'));
+    for (const name of ['Quit', 'Yes, quit']) await press(name);
+    expect(chosen()).toEqual(['filter-incorrect', 'count-all']);
+  },
+);
 
 test.each([
   ['r'.repeat(38) + 'ss', /^2 questions you skipped\./],

@@ -13,7 +13,7 @@ export function CheckCard({ size, onPress }) {
       <Icon name="star" tone="accent" />
       <RowWords
         title={`Still know ${size === 1 ? 'it' : 'them'}?`}
-        detail={`${size} you got right days ago`}
+        detail={`You got ${size} right days ago`}
       />
       <View style={styles.action}>
         <Button testID="check" label="Check" onPress={onPress} />

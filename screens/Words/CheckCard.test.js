@@ -30,7 +30,7 @@ test('Home, Topic and the list offer Check after 60 hours, and do not show its w
   await press('topic-synonyms');
   expect(control('words-row')).toHaveTextContent(/1 word to learnand 3 ready to check/);
   await press('words-row');
-  expect(screen.getByText(/^3 you got right days ago/)).toBeVisible();
+  expect(screen.getByText('You got 3 right days ago')).toBeVisible();
   const known = asked.questionIds.slice(0, 3);
   for (const id of known) expect(screen.queryByText(findQuestion(id).keyWord)).toBeNull();
 
@@ -38,7 +38,7 @@ test('Home, Topic and the list offer Check after 60 hours, and do not show its w
   expect([...quiz().session.questionIds].sort()).toEqual(known.sort());
   await play('rrw');
   expect(screen.getByText('Check')).toBeVisible();
-  expect(control('star-change')).toHaveTextContent(/2 stars kept. 1 star lost/);
+  expect(control('star-change')).toHaveTextContent(/2 stars kept, 1 lost/);
   await press('Done');
   expect(screen.queryByTestId('check')).toBeNull();
   expect(screen.getAllByTestId(/^word-/)).toHaveLength(2);
@@ -87,7 +87,9 @@ test('a blind tapper gets every question green, with 8 stars and no trophy', asy
 });
 
 test('a mended word comes back first in Check, and its star completes the trophy', async () => {
-  await openDevice({ past: () => practise('synonyms', 'r'.repeat(39) + 'w') });
+  const past = () =>
+    practise('antonyms', 'r').then(() => practise('synonyms', 'r'.repeat(39) + 'w'));
+  await openDevice({ past });
   await pressEach('topic-synonyms', 'Start');
   const [mended] = quiz().session.questionIds;
   await play('r');
@@ -95,11 +97,12 @@ test('a mended word comes back first in Check, and its star completes the trophy
   expect(control('stars')).toHaveTextContent(/39$/);
 
   await comeBackAfter(72);
-  await pressEach('words-row', 'check');
+  await pressEach('Back', 'words-card', 'check');
   expect(quiz().session.questionIds).toContain(mended);
   await play('r'.repeat(10));
-  expect(control('star-change')).toHaveTextContent(/1 star won. 9 stars kept\.$/);
-  expect(control('pie-change')).toHaveTextContent(/A star on every question!/);
-  await pressEach('Done', 'Back');
+  expect(control('star-change')).toHaveTextContent(/1 star won, 9 kept/);
+  expect(screen.getAllByTestId(/^score-/)).toHaveLength(2);
+  expect(screen.getByText('A star on every question in Synonyms!')).toBeVisible();
+  await pressEach('Done', 'Back', 'topic-synonyms');
   expect(control('trophy')).toHaveTextContent(/Well done! A star on all 40\./);
 });

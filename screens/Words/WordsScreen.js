@@ -47,6 +47,7 @@ export function WordsScreen({ navigation, route }) {
   const { waiting, checkSize, drawCheck } = useWordsToLearn(progress, topicId);
   const earlier = wordsToLearn(replacedQuestions(progress, topicId), progress);
   const sections = sectionsOf(waiting, earlier, topics);
+  const hasMeanings = sections.some(({ kind }) => kind !== 'puzzles');
   const rows = sections.flatMap((section) =>
     section.words.map((word, position) => ({ ...word, section, position })),
   );
@@ -96,6 +97,22 @@ export function WordsScreen({ navigation, route }) {
           end={topicId && <HeaderMark topicId={topicId} />}
         />
       }
+      lead={
+        (checkSize > 0 || hasMeanings) && (
+          <>
+            {checkSize > 0 && (
+              <CheckCard size={checkSize} onPress={() => openQuiz(startCheck, drawCheck())} />
+            )}
+            {hasMeanings && (
+              <CoverToggle
+                isOn={uncovered !== null}
+                onPress={() => setUncovered(uncovered ? null : [])}
+              />
+            )}
+          </>
+        )
+      }
+      footerUnder="lead"
       list={{
         testID: 'words-list',
         data: rows,
@@ -112,17 +129,8 @@ export function WordsScreen({ navigation, route }) {
         )
       }
     >
-      {checkSize > 0 && (
-        <CheckCard size={checkSize} onPress={() => openQuiz(startCheck, drawCheck())} />
-      )}
       {waiting.length === 0 && (
         <MessageCard icon="bookmarks" title="No words are waiting" advice={HOW_WORDS_GET_HERE} />
-      )}
-      {sections.some(({ kind }) => kind !== 'puzzles') && (
-        <CoverToggle
-          isOn={uncovered !== null}
-          onPress={() => setUncovered(uncovered ? null : [])}
-        />
       )}
     </Page>
   );

@@ -173,4 +173,6 @@ test("a practice begun in a topic's part returns to it, after a kill too", async
   await play('rr');
   await press('Done');
   expect(screen.getByText('Synonyms only')).toBeVisible();
+  await press('Back');
+  expect(control('pie')).toBeVisible();
 });
