@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 const readAsset = (name) => JSON.parse(readFileSync(new URL(`../assets/${name}`, import.meta.url)));
 
 export const bank = readAsset('questionBank.json');
+export const LOCKED_COUNT = bank.topics.filter(({ freeInLite }) => !freeInLite).length;
 export const retired = readAsset('retiredQuestions.json');
 export const glossary = readAsset('glossary.json');
 const questionsById = new Map(bank.questions.map((question) => [question.id, question]));

@@ -67,7 +67,7 @@ test('checks 8, 9 and 11: three mocks make three bars, and Reset clears all but 
   await app.passGate();
   await app.press('Reset');
   await app.press('Back');
-  await expect(app.text('0/40 correct')).toHaveCount(9);
+  await expect(app.text('0/40 correct')).toHaveCount(bank.topics.length);
   await page.reload();
   await expect(app.id('mock-card')).toContainText('No mock tests yet');
   await expect(app.locks()).toHaveCount(0);

@@ -1,4 +1,4 @@
-import { bank, wrongIndex } from './driver.mjs';
+import { bank, LOCKED_COUNT, wrongIndex } from './driver.mjs';
 import { expect, expectLegend, test } from './fixtures.mjs';
 
 const GREY = 'rgb(191, 198, 214)';
@@ -21,13 +21,13 @@ test.use({ hasTouch: true });
 
 test('check 1: a fresh install has grey pies, three open topics and no mocks', async ({ app }) => {
   await expect(app.id(/^topic-/)).toContainText(bank.topics.map(({ title }) => title));
-  await expect(app.text('0/40 correct')).toHaveCount(9);
+  await expect(app.text('0/40 correct')).toHaveCount(bank.topics.length);
   const fills = await app
     .id(/^topic-/)
     .locator('path')
     .evaluateAll((paths) => paths.map((path) => getComputedStyle(path).fill));
-  expect(fills).toEqual(Array(9).fill(GREY));
-  await expect(app.locks()).toHaveCount(6);
+  expect(fills).toEqual(bank.topics.map(() => GREY));
+  await expect(app.locks()).toHaveCount(LOCKED_COUNT);
   await expect(app.id('mock-card')).toContainText('No mock tests yet');
   await expect(app.id('unlock-banner')).toContainText('Unlock all');
 });

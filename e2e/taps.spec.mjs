@@ -1,4 +1,5 @@
 import { seededRandom } from '../testing/seededRandom.cjs';
+import { LOCKED_COUNT } from './driver.mjs';
 import { expect, test } from './fixtures.mjs';
 import { fileSessions, finishedSession } from './histories.mjs';
 import { inPage } from './runInPage.mjs';
@@ -98,6 +99,6 @@ test.describe('with the test store', () => {
     await inPage(page, 'time').settleAndSkip(BETWEEN_TAPS_MS);
     await page.mouse.click(restore.x + restore.width / 2, restore.y + restore.height / 2);
     await app.press('Back');
-    await expect(app.locks()).toHaveCount(6);
+    await expect(app.locks()).toHaveCount(LOCKED_COUNT);
   });
 });

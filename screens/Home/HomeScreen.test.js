@@ -8,13 +8,14 @@ import { control } from '../../testing/finger';
 import { play, press, startPractice, wait } from '../../testing/phone';
 
 const FREE = ['alphabetical-order', 'antonyms', 'synonyms'];
+const LOCKED_COUNT = bundled.topics.length - FREE.length;
 
 const cards = () => screen.getAllByTestId(/^topic-/);
 const lockedCards = () => screen.queryAllByRole('button', { name: /, locked$/ });
 
-test('a new device has nine untried topics, six of them locked, and no words or mocks', async () => {
+test('a new device has every topic untried, all but three of them locked, and no words or mocks', async () => {
   await openDevice();
-  expect(cards()).toHaveLength(9);
+  expect(cards()).toHaveLength(bundled.topics.length);
   cards().forEach((card, index) => {
     const { id, order, title, summary } = topic(card.props.testID.replace('topic-', ''));
     const lock = FREE.includes(id) ? '' : ', locked';
@@ -23,7 +24,9 @@ test('a new device has nine untried topics, six of them locked, and no words or 
   });
   expect(control('words-card')).toHaveTextContent(/None waiting/);
   expect(control('mock-card')).toHaveTextContent(/No mock tests yet/);
-  expect(control('unlock-banner')).toHaveTextContent(/6 more topics/);
+  expect(control('unlock-banner')).toHaveTextContent(`${LOCKED_COUNT} more topics`, {
+    exact: false,
+  });
 });
 
 test('a locked topic opens the gate, not the topic', async () => {
@@ -63,7 +66,9 @@ test('invalid questions cost only themselves, even when they are all of a locked
   await openDevice();
   await wait(5000);
   expect(control('topic-synonyms')).toHaveTextContent(/0\/39 correct/);
-  expect(control('unlock-banner')).toHaveTextContent(/5 more topics/);
+  expect(control('unlock-banner')).toHaveTextContent(`${LOCKED_COUNT - 1} more topics`, {
+    exact: false,
+  });
   warn.mockRestore();
   act(() => useBankStore.setState(useBankStore.getInitialState()));
 });
