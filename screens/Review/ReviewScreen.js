@@ -55,12 +55,9 @@ export function ReviewScreen({ navigation, route }) {
           subtitle={place}
           onBack={navigation.goBack}
           end={
-            // An answer that comes from Words to learn may have no time.
-            Number.isFinite(answer.timeMs) && (
-              <AppText variant="caption" tone="secondary" style={styles.time}>
-                {formatDuration(answer.timeMs)}
-              </AppText>
-            )
+            <AppText variant="caption" tone="secondary" style={styles.time}>
+              {formatDuration(answer.timeMs)}
+            </AppText>
           }
         />
       </Announced>
