@@ -21,6 +21,10 @@ export const FORMS = {
   'odd-one-out': { groups: [] },
 };
 
+export const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+
+export const answerOf = ({ options, correctIndex }) => options[correctIndex];
+
 export const wordsIn = (text) => text.toLowerCase().match(/[a-z]+/g) ?? [];
 
 /** The prompt's words, in the groups that its form gives them. */

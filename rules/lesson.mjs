@@ -1,4 +1,4 @@
-import { FORMS, optionsInOrder, promptGroups, wordsIn } from './forms.mjs';
+import { answerOf, FORMS, optionsInOrder, ORDINALS, promptGroups, wordsIn } from './forms.mjs';
 import { decidingPositions, mendedPositions, unmatchedPositions } from './letters.mjs';
 import {
   lightLetters,
@@ -9,14 +9,10 @@ import {
   markQuestion,
 } from './marks.mjs';
 
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
-
 // The names of these letters begin with a vowel sound: "an f", but "a u".
 const LETTERS_AFTER_AN = 'aefhilmnorsx';
 
 export const isStretch = ({ level }) => level === 3;
-
-const answerOf = ({ options, correctIndex }) => options[correctIndex];
 
 function orderLesson(question) {
   const words = optionsInOrder(question);

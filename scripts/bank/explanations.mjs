@@ -1,8 +1,8 @@
-import { wordsIn } from '../../rules/forms.mjs';
+import { answerOf, ORDINALS, wordsIn } from '../../rules/forms.mjs';
 import { causeIf, eachQuestion } from './faults.mjs';
 import { mentions } from './lexicon.mjs';
 import { looseLetterCauses, proseCauses } from './prose.mjs';
-import { answerOf, answerWordsOf, ORDINALS } from './questions.mjs';
+import { answerWordsOf } from './questions.mjs';
 
 const PLACES = [...ORDINALS, '[1-5](st|nd|rd|th)', 'last', 'top', 'middle', 'bottom'].join('|');
 

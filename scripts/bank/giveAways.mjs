@@ -1,6 +1,7 @@
+import { answerOf } from '../../rules/forms.mjs';
 import { causeIf, eachQuestion, faultsAmong } from './faults.mjs';
 import { baseFormOf } from './lexicon.mjs';
-import { answerOf, promptWordsOf, questionsAndExamples } from './questions.mjs';
+import { promptWordsOf, questionsAndExamples } from './questions.mjs';
 
 const NEGATIVE_PREFIXES = ['un', 'in', 'im', 'il', 'ir', 'dis', 'non'];
 

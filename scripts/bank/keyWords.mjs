@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
+import { answerOf } from '../../rules/forms.mjs';
 import { causeIf, eachQuestion, fault, quoted, repeats } from './faults.mjs';
-import { answerOf, answerWordsOf, promptWordsOf } from './questions.mjs';
+import { answerWordsOf, promptWordsOf } from './questions.mjs';
 
 function candidatesOf(question) {
   const answerWords = answerWordsOf(question);

@@ -1,5 +1,6 @@
+import { ORDINALS } from '../../rules/forms.mjs';
 import { causeIf, faultsAmong, quoted } from './faults.mjs';
-import { ORDINALS, questionsAndExamples } from './questions.mjs';
+import { questionsAndExamples } from './questions.mjs';
 import { OPTIONS_PER_QUESTION } from './standard.mjs';
 
 const WORD = '<word>';

@@ -1,7 +1,7 @@
-import { wordsIn } from '../../rules/forms.mjs';
+import { answerOf, wordsIn } from '../../rules/forms.mjs';
 import { unmatchedPositions } from '../../rules/letters.mjs';
 import { causeIf, eachQuestion, fault } from './faults.mjs';
-import { answerOf, questionsByTopic, wrongOptionsOf } from './questions.mjs';
+import { questionsByTopic, wrongOptionsOf } from './questions.mjs';
 
 const WARM_UP = 1;
 const TYPICAL = 2;

@@ -1,6 +1,6 @@
-import { promptGroups, wordsIn } from '../../rules/forms.mjs';
+import { answerOf, promptGroups, wordsIn } from '../../rules/forms.mjs';
 import { eachQuestion } from './faults.mjs';
-import { answerOf, pairings, pairingsOf, promptWordsOf, wrongOptionsOf } from './questions.mjs';
+import { pairings, pairingsOf, promptWordsOf, wrongOptionsOf } from './questions.mjs';
 import { areAntonyms, areSynonyms } from './wordnet.mjs';
 
 const SYNONYMS = { name: 'synonyms', holds: areSynonyms };

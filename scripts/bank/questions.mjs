@@ -1,8 +1,4 @@
-import { promptGroups, wordsIn } from '../../rules/forms.mjs';
-
-export const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
-
-export const answerOf = ({ options, correctIndex }) => options[correctIndex];
+import { answerOf, promptGroups, wordsIn } from '../../rules/forms.mjs';
 
 export const wrongOptionsOf = ({ options, correctIndex }) =>
   options.filter((_, index) => index !== correctIndex);

@@ -1,7 +1,7 @@
-import { optionsInOrder, wordsIn } from '../../rules/forms.mjs';
+import { answerOf, optionsInOrder, ORDINALS, wordsIn } from '../../rules/forms.mjs';
 import { eachQuestion, quoted } from './faults.mjs';
 import { isAnyWord } from './lexicon.mjs';
-import { answerOf, ORDINALS, pairingsOf } from './questions.mjs';
+import { pairingsOf } from './questions.mjs';
 
 const sortedLetters = (word) => [...word].sort().join('');
 

@@ -1,7 +1,6 @@
-import { wordsIn } from '../../rules/forms.mjs';
+import { answerOf, wordsIn } from '../../rules/forms.mjs';
 import { eachQuestion, fault, percent } from './faults.mjs';
 import { baseFormOf, isBritish, isCommon, isProfane } from './lexicon.mjs';
-import { answerOf } from './questions.mjs';
 
 const distinctWordsOf = ({ questions }) => [...new Set(questions.flatMap(({ words }) => words))];
 
