@@ -39,7 +39,7 @@ export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, on
   const wait = useSyncExternalStore(onEachTick, () => secondsToWait(gate, performance.now()));
   const input = useRef(null);
   const [isShown, setIsShown] = useState(false);
-  const { isTurned, isTablet } = useTheme().fit;
+  const { isTurnedPhone } = useTheme().fit;
   const question = `Type ${gate.sum.left} × ${gate.sum.right}`;
   const cancel = { label: 'Cancel', onPress: onCancel };
   // A miss empties the field, so a second Enter or tap would otherwise submit nothing.
@@ -79,7 +79,7 @@ export function AdultGate({ gate, purpose, confirmation, onAnswer, onConfirm, on
     >
       <View style={styles.sum}>
         <Announced message={question}>
-          <AppText testID="gate-question" variant={isTurned && !isTablet ? 'figure' : 'display'}>
+          <AppText testID="gate-question" variant={isTurnedPhone ? 'figure' : 'display'}>
             {question}
           </AppText>
         </Announced>

@@ -104,6 +104,6 @@ const useStyles = themedStyles(({ fit, ...colors }) => {
       borderColor: colors.outline,
       backgroundColor: colors.card,
     },
-    ...(fit.isTurned && !fit.isTablet && TWO_LINES),
+    ...(fit.isTurnedPhone && TWO_LINES),
   };
 });

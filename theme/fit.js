@@ -19,6 +19,7 @@ export function fitFor({ width, height, fontScale }, systemBars = 0) {
   return {
     isTablet,
     isTurned,
+    isTurnedPhone: isTurned && !isTablet,
     isShort,
     hasLargeText: fontScale > LARGEST_SCALE.confined,
     isWide: isTablet || isTurned,

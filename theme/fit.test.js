@@ -3,8 +3,8 @@ import { fitFor } from './fit';
 test.each([
   [320, 568, ['isShort']],
   [390, 844, []],
-  [568, 320, ['isTurned', 'isShort', 'isWide']],
-  [844, 390, ['isTurned', 'isShort', 'isWide']],
+  [568, 320, ['isTurned', 'isTurnedPhone', 'isShort', 'isWide']],
+  [844, 390, ['isTurned', 'isTurnedPhone', 'isShort', 'isWide']],
   [820, 1180, ['isTablet', 'isWide']],
   [1024, 600, ['isTablet', 'isTurned', 'isWide']],
   [400, 380, ['isShort']],

@@ -8,8 +8,6 @@ import { AppText, Heading } from '../AppText';
 // In a row, words need more than a space between them, or they read as a phrase.
 const WIDE_SPACE = '   ';
 
-const isTurnedPhone = (fit) => fit.isTurned && !fit.isTablet;
-
 /**
  * One word, a fixed question, or groups of words. Groups stand side by side with a word to a line.
  * A turned phone's card is too narrow for two long words, so there each group is a row.
@@ -27,7 +25,7 @@ export const Prompt = memo(function Prompt({ form, prompt }) {
       </Heading>
     );
   }
-  const separator = isTurnedPhone(fit) && groups.length > 1 ? WIDE_SPACE : '\n';
+  const separator = fit.isTurnedPhone && groups.length > 1 ? WIDE_SPACE : '\n';
   return (
     <View role="heading" aria-level={2} aria-label={prompt} style={styles.groups}>
       {groups.map((group, index) => (
@@ -49,12 +47,12 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
   groups: {
     alignSelf: 'stretch',
     gap: fit.spacing,
-    ...(!isTurnedPhone(fit) && { flexDirection: 'row', flexWrap: 'wrap' }),
+    ...(!fit.isTurnedPhone && { flexDirection: 'row', flexWrap: 'wrap' }),
   },
   group: {
     flexGrow: 1,
     minWidth: '40%',
-    paddingVertical: (isTurnedPhone(fit) && 1) || (fit.isShort && 3) || SPACE.gap,
+    paddingVertical: (fit.isTurnedPhone && 1) || (fit.isShort && 3) || SPACE.gap,
     paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     borderWidth: 1,
