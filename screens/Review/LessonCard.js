@@ -3,9 +3,9 @@ import { AppText, Heading } from '../../components/AppText';
 import { MarkedText } from '../../components/MarkedText';
 import { QuestionCard } from '../../components/QuestionCard';
 import { marked } from '../../rules/marks.mjs';
+import { entryFor } from '../../stores/entryFor';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles, useTheme } from '../../theme/theme';
-import { entryFor } from './entryFor';
 import { LetterTiles, Misspelling, OrderedWords } from './LessonPictures';
 import { WordMeaning } from './WordMeaning';
 

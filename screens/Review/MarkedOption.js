@@ -3,9 +3,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { StatusIcon } from '../../components/Icon';
 import { MarkedText } from '../../components/MarkedText';
+import { entryFor } from '../../stores/entryFor';
 import { RADIUS, WRAPPING_ROW } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { entryFor } from './entryFor';
 
 /** An option in its status's colour, with `labels` that say the same in words. */
 export function MarkedOption({ question, option, status, labels }) {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { entryFor } from '../../stores/entryFor';
 import { SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { entryFor } from './entryFor';
 import { WordMeaning } from './WordMeaning';
 
 /** The meanings that come after Why. Most words of a retired question have none, and are left out. */

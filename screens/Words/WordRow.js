@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { LinkRow } from '../../components/Card';
 import { TopicMark } from '../../components/TopicMark';
-import { lookUp } from '../../stores/bankStore';
+import { entryFor } from '../../stores/entryFor';
 import { ROW, SPACE } from '../../theme/metrics';
 
 const TITLES = { puzzles: 'Puzzles to try again', earlier: 'Earlier words' };
@@ -36,8 +36,7 @@ export function PuzzleRow({ question, ...props }) {
 }
 
 export function WordRow({ question, isCovered, ...props }) {
-  // Only a retired question has a meaning of its own. The glossary may give it another sense.
-  const meaning = question.keyWordMeaning ?? lookUp(question.keyWord)?.meaning;
+  const { meaning } = entryFor(question, question.keyWord);
   const detail = isCovered ? 'Tap to see the meaning' : meaning;
   return (
     <LinkRow

@@ -1,4 +1,4 @@
-import retired from '../../assets/retiredQuestions.json';
+import retired from '../assets/retiredQuestions.json';
 import { entryFor } from './entryFor';
 
 test("every retired question has its key word's stored meaning, and no other word has one", () => {

@@ -1,4 +1,4 @@
-import { lookUp } from '../../stores/bankStore';
+import { lookUp } from './bankStore';
 
 /**
  * What a question's page says about one of its words: a `meaning`, any `partOfSpeech` and, for the
