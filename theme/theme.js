@@ -5,13 +5,15 @@ import { fitFor } from './fit';
 import { DARK, LIGHT, TONES } from './palettes';
 
 const themes = new Map();
+let latestTheme;
 
 // The same palette and fit always give the same object. Resizing a window therefore redraws nothing
 // until it changes the fit.
 function themeFor(palette, fit) {
   const key = JSON.stringify([palette.isDark, fit]);
   if (!themes.has(key)) themes.set(key, { ...palette, fit });
-  return themes.get(key);
+  latestTheme = themes.get(key);
+  return latestTheme;
 }
 
 const ThemeContext = createContext(themeFor(LIGHT, fitFor({ width: 390, height: 800 })));
@@ -28,13 +30,19 @@ export function useTheme() {
   return useContext(ThemeContext);
 }
 
-/** Returns a hook that gives the style sheet for the current theme, built once. */
+/**
+ * Returns a hook that gives the style sheet for the current theme. Like a plain sheet, the first is
+ * built as its file loads, so opening a screen does not wait for it.
+ */
 export function themedStyles(describe) {
   const sheets = new Map();
-  return function useStyles() {
-    const theme = useTheme();
+  function sheetFor(theme) {
     if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
     return sheets.get(theme);
+  }
+  sheetFor(latestTheme);
+  return function useStyles() {
+    return sheetFor(useTheme());
   };
 }
 
