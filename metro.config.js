@@ -1,19 +1,19 @@
 const { readdirSync } = require('node:fs');
-const { join } = require('node:path');
+const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
 // With inlineRequires, a named import runs its module when it is first used, not at launch. The
-// screens and the parts of a question are exempt, so that loading a screen ahead of its use also
-// loads everything that it imports.
+// folders below are exempt, so that loading a screen ahead of its use also loads what it imports.
+const LOADED_WHOLE = [
+  join(__dirname, 'screens'),
+  join(__dirname, 'components/question'),
+  dirname(require.resolve('date-fns')),
+];
 const filesIn = (folder) =>
-  readdirSync(join(__dirname, folder), { recursive: true }).map((file) =>
-    join(__dirname, folder, file),
-  );
-const blockList = Object.fromEntries(
-  ['screens', 'components/question'].flatMap(filesIn).map((file) => [file, true]),
-);
+  readdirSync(folder, { recursive: true }).map((file) => join(folder, file));
+const blockList = Object.fromEntries(LOADED_WHOLE.flatMap(filesIn).map((file) => [file, true]));
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });

@@ -15,12 +15,15 @@ export const LATER_SCREENS = {
   Privacy: () => require('../screens/Settings/PrivacyScreen').PrivacyScreen,
 };
 
+// Otherwise Start would have to load the first of these, and her first answer the second.
+const QUIZ_LIBRARIES = [() => require('expo-crypto'), () => require('expo-haptics')];
+
 const PAUSE_MS = 20;
 
-/** Loads their code and the glossary while the child reads Home. A tap is answered in the pauses. */
+/** Loads all that and the glossary while the child reads Home. A tap is answered in the pauses. */
 export function useLoadAhead() {
   useEffect(() => {
-    const waiting = [...Object.values(LATER_SCREENS), loadGlossary];
+    const waiting = [...Object.values(LATER_SCREENS), loadGlossary, ...QUIZ_LIBRARIES];
     let pause = setTimeout(loadNext, PAUSE_MS);
     function loadNext() {
       waiting.shift()();
