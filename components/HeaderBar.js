@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { centredSquare, ROW, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { AppText, Heading } from './AppText';
-import { Icon } from './Icon';
+import { Icon, iconTile } from './Icon';
 import { Tappable } from './Tappable';
 import { TopicMark } from './TopicMark';
 import { useWindowControlsInset } from './useWindowControlsInset';
@@ -14,19 +14,13 @@ export const HeaderButton = memo(function HeaderButton({ icon, label, onPress })
   const styles = useStyles();
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.slot}>
-      <View style={styles.tile}>
-        <Icon name={icon} tone="text" />
-      </View>
+      <Icon name={icon} tone="text" style={styles.tile} />
     </Tappable>
   );
 });
 
 export function HeaderMark({ topicId }) {
-  return (
-    <View style={useStyles().slot}>
-      <TopicMark topicId={topicId} />
-    </View>
-  );
+  return <TopicMark topicId={topicId} style={useStyles().mark} />;
 }
 
 /** Starts with Back when given `onBack`, and otherwise with the topic's mark or the app's. */
@@ -61,10 +55,10 @@ const useStyles = themedStyles(({ fit, ...colors }) => ({
     paddingHorizontal: fit.gutter - (TOUCH_TARGET - TILE) / 2,
   },
   slot: centredSquare(TOUCH_TARGET * fit.scale),
+  mark: { margin: ((TOUCH_TARGET - TILE) / 2) * fit.scale },
   tile: {
-    ...centredSquare(TILE * fit.scale),
+    ...iconTile(TILE * fit.scale, 1),
     borderRadius: 10,
-    borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.inset,
   },

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
+import { Text } from 'react-native';
 import { stylesByTone, themedStyles } from '../theme/theme';
 
 const SIZES = { small: 16, medium: 22, huge: 48 };
@@ -18,17 +19,41 @@ export const STATUS_WORDS = {
   unattempted: 'Unattempted',
 };
 
-/** An icon is only decoration: the words beside it carry its meaning. */
+/**
+ * An icon is only decoration: the words beside it carry its meaning. It is one character of the
+ * Ionicons font. The app loads that at launch, so it skips the library's component, in which every
+ * icon checks for the font again and builds styles of its own.
+ */
 export const Icon = memo(function Icon({ name, size = 'medium', tone = 'secondary', style }) {
   const styles = useStyles();
-  return <Ionicons aria-hidden name={name} style={[styles[size], styles[tone], style]} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles[size], styles[tone], style]}>
+      {String.fromCodePoint(Ionicons.getRawGlyphMap()[name])}
+    </Text>
+  );
 });
 
 export function StatusIcon({ status }) {
   return <Icon name={STATUS_ICONS[status]} tone={status} />;
 }
 
-const glyph = (size) => ({ fontSize: size, lineHeight: size, width: size });
+/** An Icon's style that centres it on a square, which can then have a colour and corners. */
+export const iconTile = (side, borderWidth = 0) => ({
+  width: side,
+  lineHeight: side - 2 * borderWidth,
+  borderWidth,
+  flexShrink: 0,
+  textAlign: 'center',
+  overflow: 'hidden',
+});
+
+const glyph = (size) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize: size,
+  lineHeight: size,
+  width: size,
+  userSelect: 'none',
+});
 
 const useStyles = themedStyles((theme) => ({
   ...Object.fromEntries(
