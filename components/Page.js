@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDEST_COLUMN } from '../theme/metrics';
 import { themedStyles, useTheme } from '../theme/theme';
@@ -25,12 +25,21 @@ function useGuardOnResize() {
 
 /**
  * Every screen's frame: a header, content that scrolls, and a footer that stays put. The content is
- * `lead`, then the children, then any `list` (a FlatList's props). On a turned phone or tablet,
+ * `lead`, then the children, drawn by `Content` with any other props. On a turned phone or tablet,
  * `lead` has a pane of its own, and the footer sits under the pane that `footerUnder` names.
  * If it would leave that pane too little room, it takes one side and all the content the other.
  * Turning changes only styles, so nothing on the page loses its state. `ref` gets `scrollToTop`.
  */
-export function Page({ ref, header, lead, list, footer, footerUnder = 'body', children }) {
+export function Page({
+  ref,
+  header,
+  lead,
+  footer,
+  footerUnder = 'body',
+  children,
+  Content = PageContent,
+  ...contentProps
+}) {
   const styles = useStyles();
   const hasTwoSides = useTheme().fit.isTurned && Boolean(lead);
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -47,7 +56,7 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
   }
   const frame = {
     pageRef: ref,
-    hasBody: Boolean(children) || list?.data.length > 0,
+    hasBody: Boolean(children),
     lead,
     isSplit,
     footerUnder,
@@ -66,16 +75,9 @@ export function Page({ ref, header, lead, list, footer, footerUnder = 'body', ch
         ]}
       >
         <View style={[styles.fill, hasTwoSides ? !isSplit && styles.besideFooter : sides]}>
-          {list ? (
-            <FlatList
-              ListHeaderComponent={<>{children}</>}
-              ListHeaderComponentStyle={styles.stack}
-              renderScrollComponent={(props) => <PageContent {...props} {...frame} isList />}
-              {...list}
-            />
-          ) : (
-            <PageContent {...frame}>{children}</PageContent>
-          )}
+          <Content {...frame} {...contentProps}>
+            {children}
+          </Content>
         </View>
         <View
           style={

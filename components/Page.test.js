@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PHONE, setWindow, TURNED_PHONE } from '../testing/device';
 import { placeSentTo, scrollerOf, scrollPage } from '../testing/scrolling';
 import { ThemeProvider } from '../theme/theme';
+import { ListPage } from './ListPage';
 import { Page } from './Page';
 
 const LEAD_HEIGHT = 300;
@@ -27,15 +28,15 @@ function turnTo(size) {
 }
 
 describe.each([
-  ['children', { children: <Part name="row" /> }],
-  ['a list', { list: { data: ['row'], renderItem: ({ item }) => <Part name={item} /> } }],
-])('a page with %s', (_, body) => {
+  ['children', Page, { children: <Part name="row" /> }],
+  ['a list', ListPage, { list: { data: ['row'], renderItem: ({ item }) => <Part name={item} /> } }],
+])('a page with %s', (_, Frame, body) => {
   beforeEach(() => {
     jest.useFakeTimers();
     mounted.mockClear();
     setWindow(PHONE);
     const parts = { lead: <Part name="lead" />, footer: <Part name="footer" />, ...body };
-    render(<Page {...parts} />, { wrapper: ThemeProvider });
+    render(<Frame {...parts} />, { wrapper: ThemeProvider });
     turnTo(PHONE);
   });
 

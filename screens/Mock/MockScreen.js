@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { LinkRow, useRowStyle } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
-import { Page } from '../../components/Page';
+import { ListPage } from '../../components/ListPage';
 import { StartButton } from '../../components/StartButton';
 import { playableTopics } from '../../rules/locks';
 import { canDrawMock, MOCK_LENGTH } from '../../rules/selection';
@@ -74,7 +74,7 @@ export function MockScreen({ navigation }) {
   );
 
   return (
-    <Page
+    <ListPage
       ref={page}
       header={
         <HeaderBar
@@ -102,7 +102,7 @@ export function MockScreen({ navigation }) {
       }
     >
       {count > 0 && <Heading style={styles.heading}>Past mocks</Heading>}
-    </Page>
+    </ListPage>
   );
 }
 

@@ -3,19 +3,26 @@ import { Button, ButtonRow } from '../../components/Button';
 import { Card, RowWords, useRowStyle } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
 import { Icon } from '../../components/Icon';
+import { ListPage } from '../../components/ListPage';
 import { NotSavedNotice } from '../../components/NotSavedNotice';
-import { Page } from '../../components/Page';
 import { resultsOf } from '../../rules/results';
 import { paceLines } from '../../rules/resultsWording';
 import { findQuestion, useBankStore } from '../../stores/bankStore';
 import { useHistoryStore } from '../../stores/historyStore';
 import { ROW } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import { AnswerRow } from './AnswerRow';
 import { ScoreCard } from './ScoreCard';
 import { TopicScores } from './TopicScores';
 
-// As many as an upright phone has room for under the score. The list draws the rest just after.
-const ROWS_IN_VIEW = 5;
+const ROWS_UNDER_SCORE = 5;
+
+/** The list draws these first. On an upright phone, each topic's score takes the room of one. */
+function useRowsInView({ scores }) {
+  const { isWide } = useTheme().fit;
+  if (isWide || scores.length <= 1) return ROWS_UNDER_SCORE;
+  return Math.max(ROWS_UNDER_SCORE - scores.length, 1);
+}
 
 function PaceCard({ results }) {
   return (
@@ -60,6 +67,7 @@ export function ResultsScreen({ navigation, route }) {
   const rowStyle = useRowStyle();
   const answers = route.params.answers.map((answer) => withTopic(answer, bank));
   const results = resultsOf(answers, bank.topics, { before, after });
+  const rowsInView = useRowsInView(results);
   const mistakes = answers.filter(({ isCorrect }) => !isCorrect);
 
   const reviewAll = (firstPage) =>
@@ -82,7 +90,7 @@ export function ResultsScreen({ navigation, route }) {
   );
 
   return (
-    <Page
+    <ListPage
       header={<HeaderBar title="Results" subtitle={title} topicId={results.topic?.id} />}
       lead={
         <>
@@ -96,7 +104,7 @@ export function ResultsScreen({ navigation, route }) {
         testID: 'answer-list',
         data: answers,
         keyExtractor: ({ questionId }) => questionId,
-        initialNumToRender: ROWS_IN_VIEW,
+        initialNumToRender: rowsInView,
         renderItem: renderRow,
       }}
       footer={

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useRowStyle } from '../../components/Card';
 import { HeaderBar, HeaderMark } from '../../components/HeaderBar';
+import { ListPage } from '../../components/ListPage';
 import { MessageCard } from '../../components/MessageCard';
-import { Page } from '../../components/Page';
 import { StartButton } from '../../components/StartButton';
 import { noteViewChange } from '../../components/tapGuard';
 import { formatCount } from '../../rules/wording';
@@ -88,7 +88,7 @@ export function WordsScreen({ navigation, route }) {
   }
 
   return (
-    <Page
+    <ListPage
       header={
         <HeaderBar
           title="Words to learn"
@@ -132,6 +132,6 @@ export function WordsScreen({ navigation, route }) {
       {waiting.length === 0 && (
         <MessageCard icon="bookmarks" title="No words are waiting" advice={HOW_WORDS_GET_HERE} />
       )}
-    </Page>
+    </ListPage>
   );
 }
