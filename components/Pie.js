@@ -12,7 +12,7 @@ function Slice({ slice, radius, isChosen }) {
   const gap = slice.share === 1 ? 0 : 1.2;
   return (
     <Path
-      d={slicePath(slice, radius)}
+      d={slicePath(slice, isChosen ? RADIUS.chosen : radius)}
       fill={theme[slice.status].fill}
       stroke={isChosen ? theme.accent.text : theme.card}
       strokeWidth={isChosen ? 2.5 : gap}
@@ -46,15 +46,14 @@ export function Pie({ counts, size, chosen }) {
   const chosenSlice = slices.find(({ status }) => status === chosen);
   const radius = (chosenSlice && RADIUS.other) || (chosen ? RADIUS.chosen : RADIUS.whole);
   const counted = chosen ? slices.filter(({ share }) => share >= COUNT.smallestShare) : [];
+  // The chosen slice goes first, so that its outline cannot hide a thin neighbour.
+  const others = slices.filter((slice) => slice !== chosenSlice);
+  const inDrawingOrder = chosenSlice ? [chosenSlice, ...others] : others;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
-      {/* Drawn first, so that its outline cannot hide a thin neighbour. */}
-      {chosenSlice && <Slice slice={chosenSlice} radius={RADIUS.chosen} isChosen />}
-      {slices
-        .filter((slice) => slice !== chosenSlice)
-        .map((slice) => (
-          <Slice key={slice.status} slice={slice} radius={radius} />
-        ))}
+      {inDrawingOrder.map((slice) => (
+        <Slice key={slice.status} slice={slice} radius={radius} isChosen={slice === chosenSlice} />
+      ))}
       {counted.map((slice) => (
         <Count key={`${slice.status} count`} slice={slice} count={counts[slice.status]} />
       ))}
