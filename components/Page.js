@@ -11,14 +11,14 @@ import { noteViewChange } from './tapGuard';
 const LEAST_ABOVE_FOOTER = 155;
 
 /**
- * Returns a layout handler for a page with a footer. When a toast comes or goes, the page's height
- * changes and one button can take another's place under her finger, so the tap guard starts.
+ * Returns the page's layout handler. When a toast comes or goes, the page's height changes and one
+ * of the footer's buttons can take another's place under her finger, so the tap guard starts.
  */
-function useGuardOnResize() {
+function useGuardOnResize(hasFooter) {
   const lastHeight = useRef(0);
   return ({ nativeEvent: { layout } }) => {
     // A height of 0 is a page that has yet to be shown, or is under another in a browser.
-    if (lastHeight.current > 0 && layout.height > 0) noteViewChange();
+    if (hasFooter && lastHeight.current > 0 && layout.height > 0) noteViewChange();
     lastHeight.current = layout.height;
   };
 }
@@ -43,7 +43,7 @@ export function Page({
   const styles = useStyles();
   const hasTwoSides = useTheme().fit.isTurned && Boolean(lead);
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const guardOnResize = useGuardOnResize();
+  const guardOnResize = useGuardOnResize(Boolean(footer));
   const sides = { paddingLeft: left, paddingRight: right };
   // Under one pane, the footer lies over the content, so that pane has to end above it.
   const [measuredFooter, setMeasuredFooter] = useState(0);
@@ -64,7 +64,7 @@ export function Page({
   };
 
   return (
-    <View role="main" style={styles.page} onLayout={(event) => footer && guardOnResize(event)}>
+    <View role="main" style={styles.page} onLayout={guardOnResize}>
       <View testID="page-header" style={[styles.header, sides, { paddingTop: top }]}>
         <IsConfined value>{header}</IsConfined>
       </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PHONE, setWindow, TURNED_PHONE } from '../testing/device';
 import { placeSentTo, scrollerOf, scrollPage } from '../testing/scrolling';
 import { ThemeProvider } from '../theme/theme';
+import { Button } from './Button';
 import { ListPage } from './ListPage';
 import { Page } from './Page';
 
@@ -66,4 +67,22 @@ describe.each([
     turnTo(PHONE);
     expect(placeSentTo('row')).toBe(LEAD_HEIGHT + 700);
   });
+});
+
+test('a footer that came after the page ignores a tap just after a toast has moved it', () => {
+  jest.useFakeTimers();
+  const onPress = jest.fn();
+  const resizeTo = (height) =>
+    fireEvent(screen.root, 'layout', { nativeEvent: { layout: { height } } });
+  render(<Page />);
+  resizeTo(800);
+  screen.rerender(<Page footer={<Button label="Start" onPress={onPress} />} />);
+  jest.advanceTimersByTime(1000);
+
+  resizeTo(740);
+  fireEvent.press(screen.getByRole('button'));
+  expect(onPress).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(400);
+  fireEvent.press(screen.getByRole('button'));
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
