@@ -28,7 +28,7 @@ export const Icon = memo(function Icon({ name, size = 'medium', tone = 'secondar
   const styles = useStyles();
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles[size], styles[tone], style]}>
-      {String.fromCodePoint(Ionicons.getRawGlyphMap()[name])}
+      {String.fromCharCode(Ionicons.getRawGlyphMap()[name])}
     </Text>
   );
 });

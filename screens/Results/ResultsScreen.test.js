@@ -79,6 +79,7 @@ test('a mock gives its score in each topic, weakest first, and Done returns to t
   expect(screen.getByRole('heading', { name: 'By topic, weakest first' })).toBeVisible();
   expect(control('star-change')).toHaveTextContent(/11 stars won/);
   expect(control('answer-list').props.data).toHaveLength(50);
+  expect(control('result-2')).toBeVisible();
   await press('Done');
   expect(button('Start Mock')).toBeVisible();
 });
