@@ -4,7 +4,7 @@ import { Announced } from '../../components/Announced';
 import { AppText, IsConfined } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { useLeadWidth } from '../../components/Page';
+import { useLeadWidth } from '../../components/PageFrame';
 import { Tappable } from '../../components/Tappable';
 import { CENTRE, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
